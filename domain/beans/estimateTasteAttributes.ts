@@ -1,0 +1,76 @@
+import { meanBy } from 'es-toolkit';
+import { getFlavorFamily, type FlavorFamily } from './flavorNotes';
+import {
+  INTENSITIES,
+  type BeanProcess,
+  type BeanTraits,
+  type Intensity,
+  type RoastLevel,
+  type SensoryAxis,
+  type TasteAttributes,
+} from './types';
+
+/** Offsets from `NEUTRAL_INTENSITY`, in steps of the 1–5 scale. */
+type AxisOffsets = Record<SensoryAxis, number>;
+
+const NEUTRAL_INTENSITY = 3;
+
+const FAMILY_OFFSETS: Record<FlavorFamily, AxisOffsets> = {
+  berry: { acidity: 1.1, body: 0, sweetness: 0.4 },
+  citrus: { acidity: 1.5, body: -0.6, sweetness: -0.4 },
+  stoneFruit: { acidity: 0.5, body: 0, sweetness: 0.7 },
+  tropical: { acidity: 0.9, body: 0, sweetness: 1 },
+  driedFruit: { acidity: -0.3, body: 0.8, sweetness: 0.9 },
+  floral: { acidity: 0.4, body: -1.4, sweetness: 0.2 },
+  sweet: { acidity: -0.6, body: 0.4, sweetness: 1.5 },
+  cocoa: { acidity: -1, body: 1.1, sweetness: 0.3 },
+  nutty: { acidity: -1.1, body: 0.4, sweetness: 0.1 },
+  spice: { acidity: -0.4, body: 0.6, sweetness: -0.4 },
+  fermented: { acidity: 0.4, body: 0.7, sweetness: 0.3 },
+  green: { acidity: 0.6, body: -0.5, sweetness: -1.1 },
+  roasted: { acidity: -1.3, body: 1.2, sweetness: -1.2 },
+};
+
+const PROCESS_OFFSETS: Record<BeanProcess, AxisOffsets> = {
+  washed: { acidity: 0.3, body: -0.3, sweetness: -0.1 },
+  natural: { acidity: -0.2, body: 0.4, sweetness: 0.5 },
+  honey: { acidity: -0.2, body: 0.2, sweetness: 0.7 },
+  anaerobic: { acidity: 0.1, body: 0.4, sweetness: 0.6 },
+  other: { acidity: 0, body: 0, sweetness: 0 },
+};
+
+const ROAST_OFFSETS: Record<RoastLevel, AxisOffsets> = {
+  light: { acidity: 0.6, body: -0.4, sweetness: 0 },
+  medium: { acidity: -0.1, body: 0.1, sweetness: 0.2 },
+  dark: { acidity: -1, body: 0.8, sweetness: -0.5 },
+};
+
+function roundToIntensity(value: number): Intensity {
+  return INTENSITIES.find(intensity => value < intensity + 0.5) ?? 5;
+}
+
+/** Proposes the three axes from what a bag's label states. */
+export function estimateTasteAttributes({
+  notes,
+  process,
+  roast,
+}: Pick<BeanTraits, 'notes' | 'process' | 'roast'>): TasteAttributes {
+  function estimateAxis(axis: SensoryAxis): Intensity {
+    const noteOffset =
+      notes.length > 0
+        ? meanBy(notes, note => FAMILY_OFFSETS[getFlavorFamily(note)][axis])
+        : 0;
+    return roundToIntensity(
+      NEUTRAL_INTENSITY +
+        noteOffset +
+        PROCESS_OFFSETS[process][axis] +
+        ROAST_OFFSETS[roast][axis],
+    );
+  }
+
+  return {
+    acidity: estimateAxis('acidity'),
+    body: estimateAxis('body'),
+    sweetness: estimateAxis('sweetness'),
+  };
+}
