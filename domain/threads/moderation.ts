@@ -1,0 +1,48 @@
+import { countBy, maxBy } from 'es-toolkit';
+import type { ModerationAction, ModerationCase, Report } from './reportTypes';
+
+type ReportSummary = Pick<
+  ModerationCase,
+  'reasonCounts' | 'isAuthorReported' | 'reportedAt'
+>;
+
+/** Summarizes the reports made after `decidedAt`. Returns undefined when there are none. */
+export function summarizeOpenReports(
+  reports: Report[],
+  decidedAt: number | null,
+): ReportSummary | undefined {
+  const openReports = reports.filter(
+    report => report.createdAt > (decidedAt ?? 0),
+  );
+  const newestReport = maxBy(openReports, report => report.createdAt);
+  return (
+    newestReport && {
+      reasonCounts: countBy(openReports, report => report.reason),
+      isAuthorReported: openReports.some(report => report.subject === 'author'),
+      reportedAt: newestReport.createdAt,
+    }
+  );
+}
+
+export function listAllowedActions(
+  moderationCase: ModerationCase,
+): ModerationAction[] {
+  switch (moderationCase.status) {
+    case 'open':
+      return moderationCase.isAuthorReported && moderationCase.authorId !== null
+        ? ['dismiss', 'hide', 'hideAndPause']
+        : ['dismiss', 'hide'];
+    case 'hidden':
+      return ['restore'];
+    case 'dismissed':
+      return [];
+  }
+}
+
+export function getCaseStatusAfter(
+  action: ModerationAction,
+): 'hidden' | 'dismissed' {
+  return action === 'hide' || action === 'hideAndPause'
+    ? 'hidden'
+    : 'dismissed';
+}
