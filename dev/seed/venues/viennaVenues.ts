@@ -1,0 +1,61 @@
+import { HOURS, defineCityVenues } from './defineCityVenues';
+
+export const VIENNA_VENUES = defineCityVenues(
+  { city: 'Vienna', citySlug: 'vienna-at', timeZone: 'Europe/Vienna' },
+  [
+    {
+      id: 'ringstrasse-roasters',
+      name: 'Ringstraße Roasters',
+      address: 'Schottenring 19, Innere Stadt',
+      lat: 48.2161,
+      lon: 16.3659,
+      attributes: ['work'],
+      kind: 'roaster',
+      openingHours: HOURS.closedSunday,
+      website: 'https://ringstrasse.example',
+    },
+    {
+      id: 'dreivierteltakt',
+      name: 'Dreivierteltakt',
+      address: 'Burggasse 31, Neubau',
+      lat: 48.2042,
+      lon: 16.3521,
+      attributes: ['work', 'dog'],
+      openingHours: HOURS.extended,
+    },
+    {
+      id: 'kleiner-brauner',
+      name: 'Kleiner Brauner',
+      address: 'Schleifmühlgasse 14, Wieden',
+      lat: 48.1974,
+      lon: 16.3648,
+      attributes: ['outdoor'],
+      brewMethods: ['espresso', 'cezve', 'mokaPot'],
+    },
+    {
+      id: 'donau-drip',
+      name: 'Donau Drip',
+      address: 'Praterstraße 24, Leopoldstadt',
+      lat: 48.2139,
+      lon: 16.3832,
+      attributes: ['dog', 'outdoor'],
+    },
+    {
+      id: 'salon-bohne',
+      name: 'Salon Bohne',
+      address: 'Lange Gasse 45, Josefstadt',
+      lat: 48.2112,
+      lon: 16.3514,
+      attributes: ['work'],
+      brewMethods: ['espresso', 'frenchPress', 'chemex'],
+      openingHours: HOURS.split,
+    },
+    {
+      id: 'stiegenhaus',
+      name: 'Stiegenhaus',
+      address: 'Singerstraße 22, Innere Stadt',
+      lat: 48.2066,
+      lon: 16.3758,
+    },
+  ],
+);
