@@ -1,0 +1,10 @@
+export const MAX_MEDIA_BYTES = 500_000;
+export const MAX_MEDIA_BASE64_LENGTH = Math.floor(MAX_MEDIA_BYTES / 3) * 4;
+
+/** Documents hold only `scheme://uuid`, so that no user can make others load a web address. */
+export const MEDIA_URL_PATTERN = /^[a-z]{1,16}:\/\/([0-9a-f-]{36})$/;
+
+/** Returns the uuid of a media `url`, or `undefined` when `url` has another shape. */
+export function parseMediaId(url: string): string | undefined {
+  return MEDIA_URL_PATTERN.exec(url)?.[1];
+}

@@ -1,0 +1,4 @@
+export interface GoogleSignInService {
+  /** Returns Google's id token, or `undefined` when the user cancels. */
+  requestIdToken(): Promise<string | undefined>;
+}

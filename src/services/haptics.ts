@@ -1,0 +1,5 @@
+export type HapticKind = 'selection' | 'impact' | 'success' | 'error';
+
+export interface HapticsService {
+  playFeedback(kind: HapticKind): void;
+}

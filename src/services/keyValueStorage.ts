@@ -1,0 +1,12 @@
+/** The part of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(
+    keys: readonly string[],
+  ): Promise<readonly [string, string | null][]>;
+  multiSet(entries: [string, string][]): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}
