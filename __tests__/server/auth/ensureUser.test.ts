@@ -1,0 +1,51 @@
+import { ensureUser } from '../../../functions/src/auth/ensureUser';
+import { findLiveUser } from '../../../functions/src/shared/findLiveUser';
+import { buildUser } from '../../support/buildUser';
+import { callOverHttp, runCallable } from '../../support/functions';
+import {
+  createGuestClient,
+  createSignedInClient,
+  createUser,
+} from '../../support/users';
+
+const request = {
+  displayName: ' Marta ',
+  language: 'pl',
+  timeZone: 'Europe/Warsaw',
+};
+
+it('creates an ordinary user, whatever role the request names', async () => {
+  const user = buildUser();
+
+  await runCallable(ensureUser, user, {
+    ...request,
+    role: 'curator',
+    miles: 500,
+  });
+
+  expect(await findLiveUser(user.id)).toMatchObject({
+    displayName: 'Marta',
+    role: 'user',
+    miles: 0,
+  });
+});
+
+it('leaves an existing user unchanged', async () => {
+  const user = await createUser({ miles: 40 });
+  const client = await createSignedInClient(user);
+
+  await callOverHttp(client, 'ensureUser', request);
+
+  expect(await findLiveUser(user.id)).toMatchObject({
+    displayName: user.displayName,
+    miles: 40,
+  });
+});
+
+it('rejects a guest', async () => {
+  const result = callOverHttp(createGuestClient(), 'ensureUser', request);
+
+  await expect(result).rejects.toMatchObject({
+    details: { reason: 'signInRequired' },
+  });
+});

@@ -1,0 +1,39 @@
+import { secondsInHour, secondsInMinute } from 'date-fns/constants';
+
+const NUMBER = String.raw`(\d+(?:\.\d+)?)`;
+const HOURS = `(?:${NUMBER}(?:hours?|hrs?|h|std|год|時間))?`;
+const MINUTES = `(?:${NUMBER}(?:minutes?|mins?|m|хв|分|['’′]))?`;
+const SECONDS = `(?:${NUMBER}(?:seconds?|secs?|sek|seg|s|mp|сек|с|秒|["”]|′′)?)?`;
+const UNIT_FORMAT = new RegExp(`^${HOURS}${MINUTES}${SECONDS}$`);
+const SHORT_CLOCK_FORMAT = /^()(\d+):([0-5]\d)(?:min)?$/;
+const LONG_CLOCK_FORMAT = /^(\d+):([0-5]\d):([0-5]\d)$/;
+/** `2.30` can mean 2.3 s or 2 min 30 s. */
+const AMBIGUOUS_FORMAT = /^\d+\.\d{2,}$/;
+
+/**
+ * Parses `150`, `2:30`, `1:02:30`, `2 min 30 s` or `12 h` into whole seconds.
+ * Returns undefined for unreadable or ambiguous text.
+ */
+export function parseDuration(text: string): number | undefined {
+  const compactText = text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\s/g, '')
+    .replace(/,/g, '.');
+  if (compactText === '' || AMBIGUOUS_FORMAT.test(compactText)) {
+    return undefined;
+  }
+  const match =
+    SHORT_CLOCK_FORMAT.exec(compactText) ??
+    LONG_CLOCK_FORMAT.exec(compactText) ??
+    UNIT_FORMAT.exec(compactText);
+  if (!match) {
+    return undefined;
+  }
+  const [, hours = 0, minutes = 0, seconds = 0] = match;
+  return Math.round(
+    Number(hours) * secondsInHour +
+      Number(minutes) * secondsInMinute +
+      Number(seconds),
+  );
+}

@@ -1,0 +1,44 @@
+import { createHash } from 'node:crypto';
+import { encodeDocument } from '../../../domain/shared/documentTimes';
+import { firestore } from './admin';
+import { createRefusal } from './createRefusal';
+import { findDocument } from './documents';
+
+interface RateLimit {
+  /** Identifies the action and its subject, such as `redeemFriendCode:<uid>`. Only its hash is stored. */
+  key: string;
+  maxCount: number;
+  windowMs: number;
+}
+
+interface RateLimitWindow {
+  count: number;
+  expiresAt: number;
+}
+
+/** Counts one attempt. Throws a refusal with the reason `rateLimited` when the window is full. */
+export async function consumeRateLimit({
+  key,
+  maxCount,
+  windowMs,
+}: RateLimit): Promise<void> {
+  const path = `rateLimits/${createHash('sha256').update(key).digest('hex')}`;
+  await firestore.runTransaction(async transaction => {
+    const storedWindow = await findDocument<RateLimitWindow>(path, transaction);
+    const { count, expiresAt } =
+      storedWindow && storedWindow.expiresAt > Date.now()
+        ? storedWindow
+        : { count: 0, expiresAt: Date.now() + windowMs };
+    if (count >= maxCount) {
+      throw createRefusal(
+        'resource-exhausted',
+        'rateLimited',
+        `more than ${maxCount} attempts in ${windowMs} ms`,
+      );
+    }
+    transaction.set(
+      firestore.doc(path),
+      encodeDocument({ count: count + 1, expiresAt }),
+    );
+  });
+}

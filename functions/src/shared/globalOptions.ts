@@ -1,0 +1,3 @@
+import { setGlobalOptions } from 'firebase-functions/options';
+
+setGlobalOptions({ maxInstances: 10 });
