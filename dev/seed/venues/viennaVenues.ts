@@ -5,7 +5,7 @@ export const VIENNA_VENUES = defineCityVenues(
   [
     {
       id: 'ringstrasse-roasters',
-      name: 'Ringstraße Roasters',
+      name: 'Ringstrasse Roasters',
       address: 'Schottenring 19, Innere Stadt',
       lat: 48.2161,
       lon: 16.3659,
