@@ -1,0 +1,9 @@
+import type { BrewSetup } from './types';
+
+/** Returns the `x` of the ratio 1:x, to one decimal. `doseG` must be positive. */
+export function computeBrewRatio({
+  doseG,
+  yieldG,
+}: Pick<BrewSetup, 'doseG' | 'yieldG'>): number {
+  return Math.round((yieldG / doseG) * 10) / 10;
+}

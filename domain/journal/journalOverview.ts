@@ -1,0 +1,93 @@
+import { meanBy, sortBy } from 'es-toolkit';
+import { groupByKey, type NonEmptyArray } from './groupByKey';
+import type { RatingSummary } from './insightTypes';
+import type { BrewEntry } from './types';
+
+/** One lucky cup does not make a bean, method or recipe the best. */
+const MIN_RANKED_BREW_COUNT = 2;
+const MAX_RANKING_LENGTH = 3;
+const MIN_TREND_MONTH_COUNT = 3;
+const MAX_TREND_POINT_COUNT = 12;
+
+export interface RankedGroup extends RatingSummary {
+  /** The group's first entry, which names its bean, method or recipe. */
+  entry: BrewEntry;
+}
+
+export interface RatingTrend {
+  unit: 'day' | 'month';
+  /** In ascending order. `entry` is a brew of that day or month. */
+  points: RankedGroup[];
+}
+
+export interface JournalOverview extends RatingSummary {
+  beanCount: number;
+  topBeans: RankedGroup[];
+  topMethods: RankedGroup[];
+  topRecipes: RankedGroup[];
+  ratingTrend: RatingTrend;
+}
+
+/** Returns the `YYYY-MM` of the entry's local date. */
+export function getEntryMonth(entry: Pick<BrewEntry, 'localDate'>): string {
+  return entry.localDate.slice(0, 7);
+}
+
+function summarizeRatings(entries: readonly BrewEntry[]): RatingSummary {
+  return {
+    brewCount: entries.length,
+    averageRating:
+      entries.length > 0 ? meanBy(entries, entry => entry.rating) : 0,
+  };
+}
+
+function summarizeGroup(entries: NonEmptyArray<BrewEntry>): RankedGroup {
+  return { entry: entries[0], ...summarizeRatings(entries) };
+}
+
+/** Entries whose key is null belong to no group. */
+function listGroups(
+  entries: readonly BrewEntry[],
+  getKey: (entry: BrewEntry) => string | null,
+) {
+  const groups = groupByKey(entries, getKey);
+  groups.delete(null);
+  return [...groups.values()];
+}
+
+function rankGroups(groups: NonEmptyArray<BrewEntry>[]): RankedGroup[] {
+  return groups
+    .filter(group => group.length >= MIN_RANKED_BREW_COUNT)
+    .map(summarizeGroup)
+    .sort(
+      (first, second) =>
+        second.averageRating - first.averageRating ||
+        second.brewCount - first.brewCount,
+    )
+    .slice(0, MAX_RANKING_LENGTH);
+}
+
+function computeRatingTrend(entries: readonly BrewEntry[]): RatingTrend {
+  const months = listGroups(entries, getEntryMonth);
+  const unit = months.length >= MIN_TREND_MONTH_COUNT ? 'month' : 'day';
+  const groups =
+    unit === 'month' ? months : listGroups(entries, entry => entry.localDate);
+  const points = sortBy(groups, [group => group[0].localDate])
+    .slice(-MAX_TREND_POINT_COUNT)
+    .map(summarizeGroup);
+  return { unit, points };
+}
+
+export function computeJournalOverview(
+  entries: readonly BrewEntry[],
+): JournalOverview {
+  const beanGroups = listGroups(entries, entry => entry.beanId);
+  return {
+    ...summarizeRatings(entries),
+    beanCount: beanGroups.length,
+    topBeans: rankGroups(beanGroups),
+    topMethods: rankGroups(listGroups(entries, entry => entry.method)),
+    topRecipes: rankGroups(listGroups(entries, entry => entry.recipeId)),
+    ratingTrend: computeRatingTrend(entries),
+  };
+}

@@ -1,0 +1,7 @@
+import { defineTrigger } from '../shared/defineTrigger';
+import { applyBrewEntryChange } from './applyBrewEntryChange';
+
+export const onBrewEntryWritten = defineTrigger(
+  'brewEntries',
+  applyBrewEntryChange,
+);
