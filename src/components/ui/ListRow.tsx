@@ -1,0 +1,72 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { listRowStyles } from './listRowStyles';
+import { Tag } from './Tag';
+import { TitleBlock } from './TitleBlock';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  /** An avatar, tile or thumbnail before the title. */
+  leading?: ReactNode;
+  value?: string;
+  /** A highlighted count; hidden when 0. */
+  badgeCount?: number;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  badgeCount = 0,
+  trailing,
+  onPress,
+  isDestructive,
+  hasChevron = onPress !== undefined && !isDestructive,
+  isDisabled,
+}: ListRowProps) {
+  const color = isDestructive ? 'error' : undefined;
+  const content = (
+    <>
+      {icon && <Icon icon={icon} color={color} />}
+      {leading}
+      <TitleBlock title={title} subtitle={subtitle} color={color} />
+      {!!value && (
+        <AppText isMuted align="right" style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {badgeCount > 0 && <Tag label={String(badgeCount)} tone="accent" />}
+      {trailing}
+      {hasChevron && <Icon icon={ChevronRight} size={18} />}
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={listRowStyles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[listRowStyles.row, isDisabled && listRowStyles.disabled]}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ value: { maxWidth: '45%' } });

@@ -1,0 +1,35 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { useAppTheme } from '../../theme/useAppTheme';
+import { useContentColor } from './contentColor';
+
+/** Emphasis inside an `AppText`. */
+export function BoldText({ children }: PropsWithChildren) {
+  const { fonts } = useAppTheme();
+  const color = useContentColor();
+
+  return <Text style={[fonts.semiBold, { color }]}>{children}</Text>;
+}
+
+/** A link inside an `AppText`. */
+export function LinkText({
+  onPress,
+  children,
+}: PropsWithChildren<{ onPress: () => void }>) {
+  const color = useContentColor('secondary');
+
+  return (
+    <Text
+      role="link"
+      onPress={() => onPress()}
+      style={[styles.link, { color }]}
+    >
+      {children}
+    </Text>
+  );
+}
+
+/** The `components` of an i18next `<Trans>` inside an `AppText`; renders `<b>…</b>`. */
+export const RICH_TEXT_COMPONENTS = { b: <BoldText /> };
+
+const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });

@@ -1,0 +1,100 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { SPACING, type SpacingToken } from '../../theme/metrics';
+import { AppText } from './AppText';
+import { Button, type ButtonAction } from './Button';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { Stack } from './Stack';
+
+// The handle and a strip of the backdrop stay visible below the status bar.
+const TOP_CLEARANCE = 40;
+
+export interface SheetContentProps {
+  title: string;
+  onClose: () => void;
+  /** A text button beside the title, such as Reset. */
+  action?: ButtonAction;
+  /** Pinned below the title, such as a `SearchField`. */
+  header?: ReactNode;
+  /** Pinned at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Full height whatever the content, for a long or searchable list. */
+  isTall?: boolean;
+  /** Set to false in a tall sheet whose child is a `FlashList`. */
+  isScrollable?: boolean;
+  gap?: SpacingToken;
+  children?: ReactNode;
+}
+
+export function SheetContent({
+  title,
+  onClose,
+  action,
+  header,
+  footer,
+  isTall,
+  isScrollable = true,
+  gap = 'md',
+  children,
+}: SheetContentProps) {
+  const { t } = useTranslation('common');
+  const safeArea = useSafeAreaInsets();
+  const maxHeight = useSafeAreaFrame().height - safeArea.top - TOP_CLEARANCE;
+  const keyboardHeight = useKeyboardState(state =>
+    state.isVisible ? state.height : 0,
+  );
+  const paddingBottom = Math.max(
+    keyboardHeight + SPACING.md,
+    safeArea.bottom + SPACING.xs,
+  );
+
+  return (
+    <Stack
+      onAccessibilityEscape={onClose}
+      style={[{ maxHeight, paddingBottom }, isTall && { height: maxHeight }]}
+    >
+      <Row hasGutter>
+        <AppText variant="headlineSmall" role="heading" style={styles.title}>
+          {title}
+        </AppText>
+        {action && <Button {...action} variant="text" size="small" />}
+        <IconButton icon={X} label={t('close')} size={36} onPress={onClose} />
+      </Row>
+      {!!header && <Stack hasGutter>{header}</Stack>}
+      {!!children && isScrollable && (
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+        >
+          <Stack gap={gap} hasGutter style={styles.scrollContent}>
+            {children}
+          </Stack>
+        </ScrollView>
+      )}
+      {!isScrollable && (
+        <Stack gap={gap} hasGutter isExpanded={isTall}>
+          {children}
+        </Stack>
+      )}
+      {!!footer && (
+        <Stack gap="sm" hasGutter>
+          {footer}
+        </Stack>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+  scrollContent: { paddingBottom: SPACING.md },
+});

@@ -1,0 +1,41 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Tone } from '../../theme/tones';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Row } from './Row';
+
+interface StatTileProps {
+  icon: LucideIcon;
+  value: string;
+  label: string;
+  /** Opposite the icon, such as a trend `Tag`. */
+  trailing?: ReactNode;
+  tone?: Tone;
+  onPress?: () => void;
+}
+
+/** Takes an equal share of a `Row`. */
+export function StatTile({
+  icon,
+  value,
+  label,
+  trailing,
+  tone,
+  onPress,
+}: StatTileProps) {
+  return (
+    <Card tone={tone} gap="xxs" onPress={onPress} style={styles.tile}>
+      <Row justify="space-between" isWrapping>
+        <Icon icon={icon} />
+        {trailing}
+      </Row>
+      <AppText variant="headlineSmall">{value}</AppText>
+      <AppText variant="bodySmall">{label}</AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { flex: 1, alignSelf: 'stretch' } });

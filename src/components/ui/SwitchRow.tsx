@@ -1,0 +1,35 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { Icon } from './Icon';
+import { Switch } from './Switch';
+import { TitleBlock } from './TitleBlock';
+
+interface SwitchRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({
+  title,
+  subtitle,
+  icon,
+  value,
+  onChange,
+  isDisabled,
+}: SwitchRowProps) {
+  return (
+    <Switch
+      label={title}
+      hint={subtitle}
+      value={value}
+      onChange={onChange}
+      isDisabled={isDisabled}
+    >
+      {icon && <Icon icon={icon} />}
+      <TitleBlock title={title} subtitle={subtitle} />
+    </Switch>
+  );
+}
