@@ -4,7 +4,7 @@ interface VenueContext {
 }
 
 /** `threadReply` goes to a post's author, `threadPost` to the venue's owners. */
-export interface ThreadNotificationContent extends VenueContext {
+interface ThreadNotificationContent extends VenueContext {
   kind: 'threadReply' | 'threadPost';
   postId: string;
   /** The author of the new post. */

@@ -1,4 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
+import { listPostNotificationRequests } from '../../../domain/notifications/buildNotification';
 import { createExcerpt } from '../../../domain/notifications/createExcerpt';
 import type { ThreadPost } from '../../../domain/threads/types';
 import type { Venue } from '../../../domain/venues/types';
@@ -19,59 +20,33 @@ async function findPublishedPost(
   return post?.status === 'visible' && !post.isDeleted ? post : undefined;
 }
 
-async function listRecipientIds(
-  post: ThreadPost,
-  venue: Venue,
-): Promise<string[]> {
-  if (post.parentId === null) {
-    return venue.ownerIds;
-  }
-  const parent = await findDocument<ThreadPost>(`threadPosts/${post.parentId}`);
-  return parent?.authorId && !parent.isDeleted ? [parent.authorId] : [];
-}
-
-async function notifyRecipient(
-  userId: string,
-  postId: string,
-  venue: Venue,
-): Promise<void> {
-  await firestore.runTransaction(async transaction => {
-    const post = await findPublishedPost(postId, transaction);
-    if (
-      !post?.authorId ||
-      !post.authorName ||
-      !(await findLiveUser(post.authorId, transaction))
-    ) {
-      return;
-    }
-    await createNotification(transaction, {
-      userId,
-      eventKey: postId,
-      content: {
-        kind: post.parentId === null ? 'threadPost' : 'threadReply',
-        venueId: venue.id,
-        venueName: venue.name,
-        postId,
-        authorId: post.authorId,
-        authorName: post.authorName,
-        isOwner: post.isOwner,
-        excerpt: createExcerpt(post.body),
-      },
-    });
-  });
-}
-
-/** Notifies the parent's author of a reply, or the venue's owners of a top-level post. */
 export async function notifyOfNewPost(
   post: ThreadPost,
   venue: Venue,
 ): Promise<void> {
-  const recipientIds = await listRecipientIds(post, venue);
-  await Promise.all(
-    recipientIds
-      .filter(userId => userId !== post.authorId)
-      .map(userId => notifyRecipient(userId, post.id, venue)),
-  );
+  const parent =
+    post.parentId === null
+      ? undefined
+      : await findDocument<ThreadPost>(`threadPosts/${post.parentId}`);
+  for (const { userId } of listPostNotificationRequests(post, parent, venue)) {
+    await firestore.runTransaction(async transaction => {
+      const currentPost = await findPublishedPost(post.id, transaction);
+      if (
+        !currentPost?.authorId ||
+        !(await findLiveUser(currentPost.authorId, transaction))
+      ) {
+        return;
+      }
+      const request = listPostNotificationRequests(
+        currentPost,
+        parent,
+        venue,
+      ).find(candidate => candidate.userId === userId);
+      if (request) {
+        await createNotification(transaction, request);
+      }
+    });
+  }
 }
 
 /** Keeps edited, deleted and hidden text out of the notifications that quote a post. */
