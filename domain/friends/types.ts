@@ -32,6 +32,15 @@ export interface FriendScan {
   expiresAt: number;
 }
 
+/** `friendCodes/{code}` */
+export interface StoredFriendCode {
+  userId: string;
+  isUsed: boolean;
+  expiresAt: number;
+  /** The TTL field. It is later than `expiresAt`, to distinguish an expired code from an unknown one. */
+  purgeAt: number;
+}
+
 export interface FriendCode {
   code: string;
   /** A duration, so the countdown does not depend on the phone's clock being correct. */

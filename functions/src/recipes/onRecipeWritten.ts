@@ -1,0 +1,59 @@
+import { isEqual } from 'es-toolkit';
+import { buildSearchTerms } from '../../../domain/recipes/searchTerms';
+import type { Recipe } from '../../../domain/recipes/types';
+import { awardMiles } from '../miles/awardMiles';
+import { firestore } from '../shared/admin';
+import { defineTrigger } from '../shared/defineTrigger';
+import { findDocument } from '../shared/documents';
+import { findLiveUser } from '../shared/findLiveUser';
+
+type IndexedRecipe = Recipe & { authorId: string; searchTerms?: string[] };
+
+function hasCurrentSearchTerms(recipe: IndexedRecipe): boolean {
+  return isEqual(recipe.searchTerms, buildSearchTerms(recipe));
+}
+
+/** Reads the recipe again, because the delivered version may be out of date. */
+async function updateSearchTerms(recipeId: string): Promise<void> {
+  const path = `recipes/${recipeId}`;
+  await firestore.runTransaction(async transaction => {
+    const recipe = await findDocument<IndexedRecipe>(path, transaction);
+    if (recipe && !hasCurrentSearchTerms(recipe)) {
+      transaction.update(firestore.doc(path), {
+        searchTerms: buildSearchTerms(recipe),
+      });
+    }
+  });
+}
+
+async function awardPublicationMiles(recipe: IndexedRecipe): Promise<void> {
+  await firestore.runTransaction(async transaction => {
+    const author = await findLiveUser(recipe.authorId, transaction);
+    if (author) {
+      await awardMiles(transaction, author, [
+        {
+          kind: 'recipe',
+          refId: recipe.id,
+          subjectName: recipe.title,
+          createdAt: Date.now(),
+        },
+      ]);
+    }
+  });
+}
+
+/** Maintains `searchTerms`, and awards Miles when a recipe first becomes public. */
+export const onRecipeWritten = defineTrigger<IndexedRecipe>(
+  'recipes',
+  async ({ before, after }) => {
+    if (!after) {
+      return;
+    }
+    if (after.visibility === 'public' && before?.visibility !== 'public') {
+      await awardPublicationMiles(after);
+    }
+    if (!hasCurrentSearchTerms(after)) {
+      await updateSearchTerms(after.id);
+    }
+  },
+);
