@@ -1,3 +1,6 @@
+import type { BadgeCode, MilesEvent } from '../miles/types';
+import type { Stamp } from '../passport/types';
+
 export const VISIT_HIGHLIGHTS = [
   'coffee',
   'service',
@@ -42,6 +45,8 @@ export interface VenueReview {
   comment: string | null;
   photoUrl: string | null;
   status: 'visible' | 'hidden';
+  /** True while the venue's aggregates include it: it is visible and its author is no owner. */
+  isInAverage: boolean;
   createdAt: number;
 }
 
@@ -52,4 +57,34 @@ export interface VenueSecret {
   /** Starts at 1 and rises by 1 with each replacement. */
   version: number;
   createdAt: number;
+}
+
+/** `visitedVenues/{userId}_{venueId}`: the state of the 24 h rule, and a row of the city page. */
+export interface VisitedVenue {
+  id: string;
+  userId: string;
+  venueId: string;
+  venueName: string;
+  citySlug: string;
+  /** Counted visits. */
+  visitCount: number;
+  lastCountedAt: number;
+  lastCountedVisitId: string;
+  lastVisitId: string;
+}
+
+/** The response of `checkIn` and `rateVisit`. */
+export interface CheckInResult {
+  visit: Visit;
+  /** False when the call only attached a rating to an earlier visit. */
+  isNewVisit: boolean;
+  /** The visit that a rating made now would attach to. */
+  visitToRate: Visit | null;
+  stamp: Stamp;
+  /** When a visit to this venue counts again. */
+  nextCountedAt: number;
+  milesEvents: MilesEvent[];
+  /** The user's total after `milesEvents`. */
+  miles: number;
+  newBadgeCodes: BadgeCode[];
 }

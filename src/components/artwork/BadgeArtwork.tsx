@@ -1,6 +1,7 @@
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import type { BadgeCode } from '../../../domain/miles/types';
 import { useAppTheme } from '../../theme/useAppTheme';
+import { ArtworkCanvas } from './ArtworkCanvas';
 import {
   drawCircle,
   drawRegularPolygon,
@@ -103,7 +104,7 @@ export function BadgeArtwork({ code, size, isEarned }: BadgeArtworkProps) {
   const shapeOpacity = isEarned ? 1 : 0.55;
 
   return (
-    <Svg width={size} height={size} viewBox="0 0 64 64">
+    <ArtworkCanvas width={size} viewBox="0 0 64 64">
       <Path
         d={design.outline}
         fill={palette.enamel}
@@ -129,6 +130,6 @@ export function BadgeArtwork({ code, size, isEarned }: BadgeArtworkProps) {
         strokeLinecap="round"
         strokeLinejoin="round"
       />
-    </Svg>
+    </ArtworkCanvas>
   );
 }

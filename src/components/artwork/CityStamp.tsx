@@ -1,9 +1,10 @@
 import { memo, useId } from 'react';
-import Svg, { Defs, G, Path, Text, TextPath } from 'react-native-svg';
+import { Defs, G, Path, Text, TextPath } from 'react-native-svg';
 import type { CityStampDesign } from '../../../domain/passport/types';
 import { hashText } from '../../../domain/shared/hashText';
 import type { LocalDate } from '../../../domain/shared/localDate';
 import { BUNDLED_FONTS } from '../../theme/typography';
+import { ArtworkCanvas } from './ArtworkCanvas';
 import { generateSkyline } from './stamps/generateSkyline';
 import { LANDMARK_SCENES } from './stamps/landmarkScenes';
 import { layOutStampLabel } from './stamps/layOutStampLabel';
@@ -55,7 +56,7 @@ export const CityStamp = memo(function CityStampArtwork({
   };
 
   return (
-    <Svg width={size} height={size} viewBox="0 0 120 120">
+    <ArtworkCanvas width={size} viewBox="0 0 120 120">
       <Path
         d={frame.outline}
         fill={paperColor}
@@ -133,6 +134,6 @@ export const CityStamp = memo(function CityStampArtwork({
           transform="translate(85 94.3) scale(-1 1)"
         />
       </G>
-    </Svg>
+    </ArtworkCanvas>
   );
 });

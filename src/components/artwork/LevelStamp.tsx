@@ -11,12 +11,13 @@ import Soup from 'lucide-react-native/icons/soup';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path, Text } from 'react-native-svg';
+import { Circle, Path, Text } from 'react-native-svg';
 import {
   getLevelRank,
   type LevelRank,
 } from '../../../domain/passport/levelRanks';
 import { BUNDLED_FONTS } from '../../theme/typography';
+import { ArtworkCanvas } from './ArtworkCanvas';
 import {
   drawCircle,
   drawScallops,
@@ -63,7 +64,7 @@ export function LevelStamp({ level, size }: { level: number; size: number }) {
 
   return (
     <View>
-      <Svg width={size} height={size} viewBox="0 0 120 120">
+      <ArtworkCanvas width={size} viewBox="0 0 120 120">
         <Path
           d={rim}
           fill={FOIL_COLORS.base}
@@ -95,7 +96,7 @@ export function LevelStamp({ level, size }: { level: number; size: number }) {
         >
           {level}
         </Text>
-      </Svg>
+      </ArtworkCanvas>
       <View style={[styles.emblem, { top: size * 0.235, width: size }]}>
         <Emblem size={size * 0.21} color={FOIL_COLORS.base} />
       </View>

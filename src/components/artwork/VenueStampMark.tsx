@@ -12,8 +12,9 @@ import Mountain from 'lucide-react-native/icons/mountain';
 import Star from 'lucide-react-native/icons/star';
 import Sun from 'lucide-react-native/icons/sun';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 import type { StampEmblem, StampMark } from '../../../domain/passport/types';
+import { ArtworkCanvas } from './ArtworkCanvas';
 import { drawScallops } from './stamps/pathShapes';
 import { STAMP_CENTER } from './stamps/stampFrames';
 import { useStampColors } from './stamps/stampInks';
@@ -47,7 +48,7 @@ export function VenueStampMark({
 
   return (
     <View style={{ width: size, height: size }}>
-      <Svg width={size} height={size} viewBox="0 0 120 120">
+      <ArtworkCanvas width={size} viewBox="0 0 120 120">
         <Path
           d={OUTLINE}
           fill="none"
@@ -56,7 +57,7 @@ export function VenueStampMark({
           strokeLinejoin="round"
         />
         <Circle cx={60} cy={60} r={42} fill={inkColor} fillOpacity={0.15} />
-      </Svg>
+      </ArtworkCanvas>
       <View style={[StyleSheet.absoluteFill, styles.emblem]}>
         <Emblem size={size * 0.42} color={inkColor} />
       </View>

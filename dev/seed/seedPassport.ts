@@ -1,0 +1,121 @@
+import { sumBy } from 'es-toolkit';
+import { listVisitAwards } from '../../domain/checkIn/planVisit';
+import type { VenueReview, Visit } from '../../domain/checkIn/types';
+import {
+  adjustRatingAggregates,
+  buildReview,
+  type RatingAggregates,
+} from '../../domain/checkIn/venueRatings';
+import type { User } from '../../domain/auth/types';
+import { listReachedBadges } from '../../domain/miles/badges';
+import { computeLevel } from '../../domain/miles/levels';
+import { POINTS_BY_KIND } from '../../domain/miles/points';
+import { decodeDocument } from '../../domain/shared/documentTimes';
+import { buildSeedVisits } from './checkIn/buildSeedVisits';
+import { getSeedSecret } from './checkIn/seedQrCodes';
+import {
+  buildCommunityVisitRows,
+  REGULAR_DRINKER_VISIT_ROWS,
+} from './checkIn/visitRows';
+import { COMMUNITY_MEMBERS } from './communityMembers';
+import type { SeedContext } from './seedContext';
+import { TEST_LOGINS } from './testLogins';
+import { getSeedVenue, SEED_VENUES } from './venues/seedVenueList';
+
+const USER_ID = 'regular-drinker';
+
+function buildReviews(visits: Visit[], authorName: string): VenueReview[] {
+  return visits.flatMap(visit => buildReview(visit, authorName) ?? []);
+}
+
+async function writeReviews(
+  { now, writeDocuments }: SeedContext,
+  ownVisits: Visit[],
+): Promise<void> {
+  const rowsByMemberId = buildCommunityVisitRows();
+  const reviews = [
+    ...buildReviews(ownVisits, TEST_LOGINS[USER_ID].displayName),
+    ...Object.entries(COMMUNITY_MEMBERS).flatMap(([id, name]) =>
+      buildReviews(
+        buildSeedVisits(id, rowsByMemberId[id] ?? [], now).visits,
+        name,
+      ),
+    ),
+  ];
+  const aggregatesByVenueId = new Map<string, RatingAggregates>();
+  for (const review of reviews) {
+    const aggregates =
+      aggregatesByVenueId.get(review.venueId) ?? getSeedVenue(review.venueId);
+    aggregatesByVenueId.set(
+      review.venueId,
+      adjustRatingAggregates(aggregates, review, 1),
+    );
+  }
+  await writeDocuments('venueReviews', reviews);
+  await writeDocuments(
+    'venues',
+    [...aggregatesByVenueId].map(([id, aggregates]) => ({ id, ...aggregates })),
+  );
+}
+
+/** Uses a transaction, because the triggers of earlier steps may still be awarding Miles. */
+async function writeTotals(
+  { firestore, now }: SeedContext,
+  counts: Pick<User, 'visitCount' | 'cityCount'>,
+): Promise<void> {
+  const userReference = firestore.doc(`users/${USER_ID}`);
+  await firestore.runTransaction(async transaction => {
+    const user = decodeDocument<User>(
+      USER_ID,
+      (await transaction.get(userReference)).data() ?? {},
+    );
+    const events = await transaction.get(
+      firestore.collection('milesEvents').where('userId', '==', USER_ID),
+    );
+    const miles = sumBy(events.docs, event => event.get('points'));
+    const badgeCodes = listReachedBadges({ ...user, ...counts });
+    transaction.update(userReference, {
+      ...counts,
+      miles,
+      level: computeLevel(miles),
+      badgeCodes,
+    });
+    for (const code of badgeCodes) {
+      transaction.set(firestore.doc(`badges/${USER_ID}_${code}`), {
+        code,
+        userId: USER_ID,
+        earnedAt: new Date(now),
+      });
+    }
+  });
+}
+
+export async function seedPassport(context: SeedContext): Promise<void> {
+  const { now, writeDocuments } = context;
+  const { visits, visitedVenues, stamps } = buildSeedVisits(
+    USER_ID,
+    REGULAR_DRINKER_VISIT_ROWS,
+    now,
+  );
+  await writeDocuments(
+    'venueSecrets',
+    SEED_VENUES.map(({ id }) => ({ id, ...getSeedSecret(id), createdAt: now })),
+  );
+  await writeDocuments('visits', visits);
+  await writeDocuments('visitedVenues', visitedVenues);
+  await writeDocuments('stamps', stamps);
+  await writeDocuments(
+    'milesEvents',
+    visits.flatMap(listVisitAwards).map(award => ({
+      ...award,
+      id: `${USER_ID}_${award.kind}_${award.refId}`,
+      userId: USER_ID,
+      points: POINTS_BY_KIND[award.kind],
+    })),
+  );
+  await writeTotals(context, {
+    visitCount: sumBy(stamps, stamp => stamp.visitCount),
+    cityCount: stamps.length,
+  });
+  await writeReviews(context, visits);
+}

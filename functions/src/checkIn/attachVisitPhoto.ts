@@ -1,0 +1,48 @@
+import { visitPhotoSchema } from '../../../domain/checkIn/schemas';
+import { parseMediaId } from '../../../domain/media/media';
+import { firestore } from '../shared/admin';
+import { createRefusal } from '../shared/createRefusal';
+import { defineCallable } from '../shared/defineCallable';
+import { findDocument } from '../shared/documents';
+import { requireOwnVisit } from './visitRecords';
+
+/**
+ * Adds an uploaded photo to a visit and its review. The photo cannot be replaced,
+ * so a review that a curator has seen does not change.
+ */
+export const attachVisitPhoto = defineCallable({
+  access: 'user',
+  schema: visitPhotoSchema,
+  handleCall: ({ visitId, photoUrl }, { user }) =>
+    firestore.runTransaction(async transaction => {
+      const [visit, review, media] = await Promise.all([
+        requireOwnVisit(transaction, user.id, visitId),
+        findDocument(`venueReviews/${visitId}`, transaction),
+        findDocument<{ userId: string }>(
+          `media/${parseMediaId(photoUrl)}`,
+          transaction,
+        ),
+      ]);
+      // A MediaStore may keep its files outside Firestore, so a missing document is accepted.
+      if (media && media.userId !== user.id) {
+        throw createRefusal(
+          'permission-denied',
+          'forbidden',
+          'photoUrl belongs to another user',
+        );
+      }
+      if (visit.photoUrl !== null && visit.photoUrl !== photoUrl) {
+        throw createRefusal(
+          'already-exists',
+          'photoExists',
+          `visit ${visitId} already has a photo`,
+        );
+      }
+      transaction.update(firestore.doc(`visits/${visitId}`), { photoUrl });
+      if (review) {
+        transaction.update(firestore.doc(`venueReviews/${visitId}`), {
+          photoUrl,
+        });
+      }
+    }),
+});
