@@ -1,7 +1,7 @@
 import { meanBy } from 'es-toolkit';
 import { getFlavorFamily, type FlavorFamily } from './flavorNotes';
+import { roundToIntensity } from './roundToIntensity';
 import {
-  INTENSITIES,
   type BeanProcess,
   type BeanTraits,
   type Intensity,
@@ -44,10 +44,6 @@ const ROAST_OFFSETS: Record<RoastLevel, AxisOffsets> = {
   medium: { acidity: -0.1, body: 0.1, sweetness: 0.2 },
   dark: { acidity: -1, body: 0.8, sweetness: -0.5 },
 };
-
-function roundToIntensity(value: number): Intensity {
-  return INTENSITIES.find(intensity => value < intensity + 0.5) ?? 5;
-}
 
 /** Proposes the three axes from what a bag's label states. */
 export function estimateTasteAttributes({

@@ -17,6 +17,8 @@ const GENERIC_NOTES = new Set<FlavorNote>([
   'caneSugar',
   'cream',
   'butter',
+  'custard',
+  'biscuit',
   'candy',
   'syrup',
   'nuts',
