@@ -47,3 +47,7 @@ export interface EventArea {
   id: string;
   events: EventSummary[];
 }
+
+export function getEventInterestId(userId: string, eventId: string): string {
+  return `${userId}_${eventId}`;
+}

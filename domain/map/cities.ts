@@ -1,0 +1,83 @@
+import { once, uniq } from 'es-toolkit';
+import { computeDistanceMeters, type Coordinates } from '../shared/coordinates';
+import { computeNameKey } from './nameKeys';
+import { sortByDistance } from './sortByDistance';
+import type { City } from './types';
+import { containsPoint, createViewport } from './viewport';
+
+/** A venue takes its time zone and its passport stamp from its city, so the city must be close. */
+const MAX_CITY_DISTANCE_METERS = 150000;
+
+interface IndexedCity extends City {
+  /** The key of each of the city's names, between spaces. */
+  nameKeys: string;
+}
+
+/** Parses the bundled list on first use, which keeps it out of start-up. Largest cities come first. */
+const loadCities = once((): IndexedCity[] => {
+  const {
+    timeZones,
+    rows,
+  }: typeof import('./cities.generated.json') = require('./cities.generated.json');
+  return rows.map(row => {
+    const [
+      slug = '',
+      name = '',
+      countryCode = '',
+      lat,
+      lon,
+      timeZoneIndex,
+      nameKeys,
+    ] = row.split('|');
+    return {
+      slug,
+      name,
+      countryCode,
+      lat: Number(lat),
+      lon: Number(lon),
+      timeZone: timeZones[Number(timeZoneIndex)] ?? '',
+      nameKeys: ` ${nameKeys} `,
+    };
+  });
+});
+
+export function findCity(citySlug: string): City | undefined {
+  return loadCities().find(city => city.slug === citySlug);
+}
+
+/** Returns the cities with a name that starts with `searchText`, then those that contain it. */
+export function searchCities(searchText: string, maxCount: number): City[] {
+  const searchKey = computeNameKey(searchText);
+  if (searchKey === '') {
+    return [];
+  }
+  const matches = loadCities().filter(city =>
+    city.nameKeys.includes(searchKey),
+  );
+  const prefixMatches = matches.filter(city =>
+    city.nameKeys.includes(` ${searchKey}`),
+  );
+  const exactMatches = prefixMatches.filter(city =>
+    city.nameKeys.startsWith(` ${searchKey} `),
+  );
+  return uniq([...exactMatches, ...prefixMatches, ...matches]).slice(
+    0,
+    maxCount,
+  );
+}
+
+/**
+ * Returns the cities that a venue at `position` may belong to, from the nearest.
+ * Far from every city, that is the nearest one alone.
+ */
+export function listEligibleCities(position: Coordinates): City[] {
+  const bounds = createViewport(position, 2 * MAX_CITY_DISTANCE_METERS);
+  const nearbyCities = loadCities().filter(
+    city =>
+      containsPoint(bounds, city) &&
+      computeDistanceMeters(position, city) <= MAX_CITY_DISTANCE_METERS,
+  );
+  return nearbyCities.length > 0
+    ? sortByDistance(nearbyCities, position)
+    : sortByDistance(loadCities(), position).slice(0, 1);
+}
