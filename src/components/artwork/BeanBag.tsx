@@ -23,7 +23,7 @@ function BeanBagView({ patternSeed, flavorFamilies, width }: BeanBagProps) {
       viewBox={`0 0 ${BAG_WIDTH} ${BAG_HEIGHT}`}
     >
       <BagDrawing
-        pattern={pickByHash(BAG_PATTERNS, patternSeed)}
+        pattern={pickByHash(BAG_PATTERNS, `${patternSeed}:artwork`)}
         {...getBagColors(flavorFamilies)}
       />
     </ArtworkCanvas>

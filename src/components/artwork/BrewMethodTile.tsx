@@ -1,10 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import type { Tone } from '../../theme/tones';
-import { useAppTheme } from '../../theme/useAppTheme';
+import { LIGHT_COLORS } from '../../theme/colors';
+import { createTones, type Tone } from '../../theme/tones';
 import {
   BrewMethodIllustration,
   type IllustratedGear,
 } from './BrewMethodIllustration';
+
+// The tile is part of the picture: the drawings need a light ground in dark mode too.
+const LIGHT_TONES = createTones(LIGHT_COLORS);
 
 const TILE_TONES: Record<IllustratedGear, Tone> = {
   espresso: 'secondary',
@@ -29,7 +32,7 @@ interface BrewMethodTileProps {
 
 /** A method's illustration on a tinted square, for list rows. */
 export function BrewMethodTile({ method, size = 52 }: BrewMethodTileProps) {
-  const { container } = useAppTheme().tones[TILE_TONES[method]];
+  const { container } = LIGHT_TONES[TILE_TONES[method]];
 
   return (
     <View

@@ -22,7 +22,7 @@ export const PAINT = {
   leaf: '#6E9B5F',
   mint: '#C5E0C0',
   blue: '#3A7199',
-  glass: '#BFDADF',
+  glass: '#AFD0D8',
   steel: '#B4BABB',
   darkSteel: '#868E91',
   charcoal: '#5F554F',

@@ -30,6 +30,7 @@ export function SkeletonGroup(stackProps: StackProps) {
     <Animated.View
       accessible
       role="progressbar"
+      aria-busy
       aria-label={t('loading')}
       style={pulseStyle}
     >

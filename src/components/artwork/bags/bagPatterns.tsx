@@ -125,8 +125,8 @@ function ChevronPattern({ first, second }: BagColors) {
 }
 
 export const BAG_PATTERNS = [
-  SunrisePattern,
   ArchPattern,
+  SunrisePattern,
   MountainPattern,
   WavePattern,
   BranchPattern,

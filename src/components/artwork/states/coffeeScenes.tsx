@@ -70,7 +70,7 @@ export function RecipesScene() {
     <>
       <G transform="rotate(8 132 96)">
         <Rect x={98} y={48} width={68} height={92} rx={7} fill={PAINT.cream} />
-        <Stroke d="M112 68h0.1M112 88h0.1" color={PAINT.forest} width={8} />
+
         <Stroke
           d="M124 68h30M124 88h24M124 108h28M124 124h16"
           color={PAINT.paper}

@@ -8,7 +8,7 @@ export function ThreadScene() {
     <>
       <Path
         d="M52 48h66q16 0 16 16V92q0 16-16 16H68L50 124V108q-14-2-14-16V64q0-16 16-16Z"
-        fill={PAINT.cream}
+        fill={PAINT.forest}
       />
       <Stroke d="M54 69h60M54 86h36" color={PAINT.paper} width={5} />
       <Path

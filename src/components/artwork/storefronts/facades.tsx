@@ -219,7 +219,7 @@ function TerraceFacade({ wall, trim, accent, interior }: FacadeProps) {
       <Circle cx={261} cy={74} r={20} fill={PAINT.cream} />
       <Path d="M249 67h21v7a10.5 10.5 0 0 1-21 0Z" fill={accent} />
       <Stroke d="M270 69a4 4 0 0 1 0 8" color={accent} width={2.5} />
-      <Rect x={88} y={106} width={214} height={110} fill={PAINT.wood} />
+      <Rect x={88} y={106} width={214} height={110} fill={PAINT.coffee} />
       <Stroke
         d={repeatShape('v106', 96, 108, 9, 23)}
         color={PAINT.espresso}
@@ -327,11 +327,11 @@ function WarehouseFacade({ wall, trim, accent, interior }: FacadeProps) {
 
 export const FACADES = {
   cafe: [
-    AwningFacade,
     GableFacade,
     BalconyFacade,
     MansardFacade,
     TerraceFacade,
+    AwningFacade,
   ],
   roaster: [SawtoothFacade, WarehouseFacade],
 };

@@ -8,8 +8,8 @@ export interface StorefrontPalette {
 }
 
 export const STOREFRONT_PALETTES: StorefrontPalette[] = [
-  { wall: '#2F6646', trim: '#1F4630', accent: '#B5372B', sky: '#F8DDB8' },
   { wall: '#2F5878', trim: '#1E3A52', accent: '#E29A2E', sky: '#F9E2C8' },
+  { wall: '#2F6646', trim: '#1F4630', accent: '#B5372B', sky: '#F8DDB8' },
   { wall: '#B5533A', trim: '#5E2A1E', accent: '#2F6646', sky: '#D5E6E4' },
   { wall: '#E0A63C', trim: '#2B4A5E', accent: '#3A7199', sky: '#DCE9E6' },
   { wall: '#7A3450', trim: '#4A1E32', accent: '#EE8B52', sky: '#FADFD6' },
