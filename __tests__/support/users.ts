@@ -1,4 +1,4 @@
-import { deleteApp } from 'firebase/app';
+import { deleteApp, getApps } from 'firebase/app';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { createEmulatorClient } from '../../dev/emulators/createEmulatorClient';
 import { TEST_SUITE } from '../../dev/emulators/emulatorSuites';
@@ -32,12 +32,21 @@ export async function createUser(
   return { ...user, ...credentials };
 }
 
+/** Drops the client's connections and unsent writes, as ending its process would. */
+export async function closeClient({
+  auth: { app },
+}: FirebaseClient): Promise<void> {
+  if (getApps().includes(app)) {
+    await deleteApp(app);
+  }
+}
+
 export function createGuestClient(): FirebaseClient {
   const client = createEmulatorClient({
     suite: TEST_SUITE,
     appName: createId('app'),
   });
-  registerTeardown(() => deleteApp(client.auth.app));
+  registerTeardown(() => closeClient(client));
   return client;
 }
 

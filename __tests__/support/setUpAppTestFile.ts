@@ -1,0 +1,12 @@
+import { configure } from '@testing-library/react-native';
+import { setLogLevel } from 'firebase/firestore';
+
+configure({ asyncUtilTimeout: 20000 });
+
+// The SDK logs each refused write, which some tests cause on purpose.
+setLogLevel('silent');
+
+// Replies from the emulators update the app at any time, also between a test's `act` scopes.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

@@ -1,0 +1,29 @@
+import type { SeedContext } from './seedContext';
+import { seedBarItems } from './seedBarItems';
+import { seedBeans } from './seedBeans';
+import { seedDialIns } from './seedDialIns';
+import { seedEvents } from './seedEvents';
+import { seedFriends } from './seedFriends';
+import { seedJournal } from './seedJournal';
+import { seedMatching } from './seedMatching';
+import { seedPassport } from './seedPassport';
+import { seedRecipes } from './seedRecipes';
+import { seedThreads } from './seedThreads';
+import { seedUsers } from './seedUsers';
+import { seedVenues } from './seedVenues';
+
+/** In dependency order: a step may read what an earlier step wrote. */
+export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
+  seedUsers,
+  seedVenues,
+  seedBeans,
+  seedBarItems,
+  seedMatching,
+  seedDialIns,
+  seedEvents,
+  seedFriends,
+  seedJournal,
+  seedRecipes,
+  seedThreads,
+  seedPassport,
+];

@@ -1,0 +1,26 @@
+import './shared/globalOptions';
+
+export { ensureUser } from './auth/ensureUser';
+export { attachVisitPhoto } from './checkIn/attachVisitPhoto';
+export { checkIn } from './checkIn/checkIn';
+export { onReviewModerated } from './checkIn/onReviewModerated';
+export { onVenueOwnersChanged } from './checkIn/onVenueOwnersChanged';
+export { rateVisit } from './checkIn/rateVisit';
+export { onEventInterestWritten } from './events/onEventInterestWritten';
+export { onEventWritten } from './events/onEventWritten';
+export { createFriendCode } from './friends/createFriendCode';
+export { getFriendQr } from './friends/getFriendQr';
+export { onBlockWritten } from './friends/onBlockWritten';
+export { redeemFriendCode } from './friends/redeemFriendCode';
+export { removeFriend } from './friends/removeFriend';
+export { scanFriendQr } from './friends/scanFriendQr';
+export { onBrewEntryWritten } from './journal/onBrewEntryWritten';
+export { onBeanRated } from './matching/onBeanRated';
+export { onRecipeWritten } from './recipes/onRecipeWritten';
+export { moderateContent } from './threads/moderateContent';
+export { onReportWritten } from './threads/onReportWritten';
+export { onThreadPostWritten } from './threads/onThreadPostWritten';
+export { setPostWaiting } from './threads/setPostWaiting';
+export { onBarItemWritten } from './venues/onBarItemWritten';
+export { onVenueWritten } from './venues/onVenueWritten';
+export { submitVenue } from './venues/submitVenue';

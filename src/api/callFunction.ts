@@ -1,0 +1,15 @@
+import { httpsCallable } from 'firebase/functions';
+import type { FirebaseClient } from './firebaseClient';
+
+const CALL_TIMEOUT_MS = 30000;
+
+export async function callFunction<Result = void>(
+  client: FirebaseClient,
+  name: string,
+  request: object = {},
+): Promise<Result> {
+  const callable = httpsCallable<object, Result>(client.functions, name, {
+    timeout: CALL_TIMEOUT_MS,
+  });
+  return (await callable(request)).data;
+}

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../hooks/auth/useSession';
+import { Avatar } from '../ui/Avatar';
+import { Touchable } from '../ui/Touchable';
+
+export function ProfileButton({ size }: { size?: number }) {
+  const { t } = useTranslation('settings');
+  const navigation = useNavigation();
+  const { userId, user } = useSession();
+
+  return (
+    <Touchable
+      role="button"
+      aria-label={t('profile.title')}
+      hitSlop={4}
+      onPress={() => navigation.navigate('Profile')}
+    >
+      <Avatar name={user?.displayName ?? null} userId={userId} size={size} />
+    </Touchable>
+  );
+}

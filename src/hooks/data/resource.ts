@@ -1,0 +1,14 @@
+/** Server data as a screen sees it. `ResourceView` renders its loading and error states. */
+export interface Resource<Value> {
+  /** The newest known value, possibly the stored one. Undefined while loading and when nothing could be read. */
+  data: Value | undefined;
+  /** Why the last read failed. `data` may still hold an earlier value. */
+  errorReason: string | undefined;
+  /** Reads again; resolves when that has succeeded or failed. */
+  refresh(): Promise<void>;
+}
+
+export interface TimedResource<Value> extends Resource<Value> {
+  /** The phone's time of the read that produced `data`. */
+  readAt: number;
+}

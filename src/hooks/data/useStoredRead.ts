@@ -1,0 +1,40 @@
+import { useCallback, useEffect, useMemo } from 'react';
+import type { StoredRead } from '../../store/reads/defineStoredRead';
+import { getErrorReason } from '../../utils/errors';
+import type { TimedResource } from './resource';
+
+interface StoredQuery<Value> {
+  currentData?: StoredRead<Value>;
+  error?: unknown;
+  isFetching: boolean;
+  isUninitialized: boolean;
+  refetch(): PromiseLike<unknown>;
+}
+
+/** Turns the query hook result of a `defineStoredRead` endpoint into a resource, and refreshes a stored answer. */
+export function useStoredRead<Value>(
+  query: StoredQuery<Value>,
+): TimedResource<Value> {
+  const { currentData, error, isFetching, isUninitialized, refetch } = query;
+  const errorReason = error && !isFetching ? getErrorReason(error) : undefined;
+
+  const refresh = useCallback(async () => {
+    if (!isUninitialized) {
+      await refetch();
+    }
+  }, [isUninitialized, refetch]);
+
+  useEffect(() => {
+    if (currentData?.isFromStorage) {
+      refresh();
+    }
+  }, [currentData, refresh]);
+
+  // A stored copy must not outlast the user's access to it.
+  const data = errorReason === 'forbidden' ? undefined : currentData?.value;
+  const readAt = currentData?.readAt ?? 0;
+  return useMemo(
+    () => ({ data, errorReason, refresh, readAt }),
+    [data, errorReason, refresh, readAt],
+  );
+}

@@ -1,0 +1,9 @@
+import 'i18next';
+import type { resources } from './locales/en/resources';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof resources;
+  }
+}

@@ -1,0 +1,3 @@
+import countries from './countries.json';
+
+export const resources = { countries };
