@@ -1,4 +1,11 @@
-import { compact, isNotNil, range, uniq } from 'es-toolkit';
+import {
+  compact,
+  isNotNil,
+  range,
+  takeRightWhile,
+  uniq,
+  uniqBy,
+} from 'es-toolkit';
 import type { Venue } from '../venues/types';
 import type { VenueArea, Viewport } from './types';
 import {
@@ -129,5 +136,30 @@ export async function fetchViewportAdditions(
   return {
     areasById,
     venuesByCell: await source.fetchCells(cells.map(cell => cell.geohash)),
+  };
+}
+
+export function listCachedVenues(cache: VenueCache): Venue[] {
+  return uniqBy(Object.values(cache.venuesByCell).flat(), venue => venue.id);
+}
+
+/** Keeps the most recently added areas and cells. */
+export function trimVenueCache(
+  cache: VenueCache,
+  limits: { maxAreaCount: number; maxVenueCount: number },
+): VenueCache {
+  let venueCount = 0;
+  const cellEntries = takeRightWhile(
+    Object.entries(cache.venuesByCell),
+    ([, venues]) => {
+      venueCount += venues.length;
+      return venueCount <= limits.maxVenueCount;
+    },
+  );
+  return {
+    areasById: Object.fromEntries(
+      Object.entries(cache.areasById).slice(-limits.maxAreaCount),
+    ),
+    venuesByCell: Object.fromEntries(cellEntries),
   };
 }

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import type { Venue } from '../../../domain/venues/types';
+import { useDistanceText } from '../../hooks/map/useDistanceText';
+import { joinDetails } from '../../utils/joinDetails';
+import { ListRow } from '../ui/ListRow';
+import { VenueThumbnail } from './VenueThumbnail';
+
+interface VenueListItemProps {
+  venue: Venue;
+  /** Precedes the distance. Defaults to the venue's kind and city. */
+  description?: string;
+  onPress: () => void;
+}
+
+export function VenueListItem({
+  venue,
+  description,
+  onPress,
+}: VenueListItemProps) {
+  const { t } = useTranslation('venues');
+  const distanceText = useDistanceText(venue);
+  return (
+    <ListRow
+      leading={<VenueThumbnail venue={venue} size={52} />}
+      title={venue.name}
+      subtitle={
+        description
+          ? joinDetails(description, distanceText ?? venue.city)
+          : joinDetails(t(`kinds.${venue.kind}`), venue.city, distanceText)
+      }
+      onPress={onPress}
+    />
+  );
+}
