@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { AppText } from '../components/ui/AppText';
 import { Icon } from '../components/ui/Icon';
+import { useBehindSheetProps } from '../components/ui/sheetStack';
 import { Touchable } from '../components/ui/Touchable';
 import { useIsScreenFocused } from '../components/ui/useIsScreenFocused';
 import { useSnackbarOffset } from '../context/SnackbarContext';
@@ -36,6 +37,7 @@ export function FloatingTabBar({
 }: BottomTabBarProps) {
   const { t } = useTranslation('common');
   const styles = useStyles();
+  const behindSheetProps = useBehindSheetProps();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const bottom = Math.max(insets.bottom + INSET_ADJUSTMENT, SPACING.md);
   const coveredHeight = bottom + BAR_HEIGHT;
@@ -58,7 +60,7 @@ export function FloatingTabBar({
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
+    <View {...behindSheetProps} role="tablist" style={[styles.bar, { bottom }]}>
       {TABS.map(({ name, icon }) => {
         const isSelected = state.routes[state.index]?.name === name;
         const color = isSelected ? 'onSecondaryContainer' : 'onSurfaceVariant';

@@ -5,7 +5,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import type { Tone } from '../../theme/tones';
 import { useAppTheme } from '../../theme/useAppTheme';
 
-const AVATAR_TONES = ['accent', 'primary', 'tertiary', 'secondary'] as const;
+const AVATAR_TONES = ['primary', 'secondary', 'tertiary', 'accent'] as const;
 
 interface AvatarProps {
   /** Null for a guest or a deleted user. */

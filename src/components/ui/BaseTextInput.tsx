@@ -59,8 +59,5 @@ const useStyles = createThemedStyles(({ colors, fonts, typography }) => ({
     paddingVertical: 14,
     fontSize: typography.bodyLarge.fontSize,
     color: colors.onSurface,
-    // The enclosing box draws the focus indicator.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

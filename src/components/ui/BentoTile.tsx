@@ -17,7 +17,7 @@ interface BentoTileProps {
   onPress: () => void;
 }
 
-/** Fills the height of its column: put each column in a `<Stack isExpanded>` of a stretched `Row`. */
+/** Fills the height of its `TileRow` column; a fragment puts two small tiles in one column. */
 export function BentoTile({
   icon,
   title,

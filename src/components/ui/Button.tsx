@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { useContext } from 'react';
 import {
   ActivityIndicator,
   StyleSheet,
@@ -15,6 +16,7 @@ import type { Tone } from '../../theme/tones';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { AppText } from './AppText';
 import { getButtonColors, type ButtonVariant } from './buttonColors';
+import { IsInButtonRowContext } from './ButtonRow';
 import { ContentColorContext } from './contentColor';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -40,7 +42,7 @@ interface ButtonProps extends ButtonAction {
   tone?: Tone;
   size?: 'large' | 'small';
   isDisabled?: boolean;
-  /** Takes the remaining width of a `Row`. */
+  /** Takes the remaining width of a `ButtonRow`. */
   isExpanded?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -60,6 +62,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const { content, surface } = getButtonColors(useAppTheme(), variant, tone);
+  const isInButtonRow = useContext(IsInButtonRowContext);
   const isLarge = size === 'large';
 
   return (
@@ -73,6 +76,7 @@ export function Button({
         styles[size],
         surface,
         variant === 'text' && styles.text,
+        isInButtonRow && styles.rowMember,
         isExpanded && styles.expanded,
         isDisabled && styles.disabled,
         style,
@@ -106,6 +110,7 @@ const styles = StyleSheet.create({
   large: { minHeight: 52, paddingHorizontal: SPACING.xl },
   small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg },
   text: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.md },
-  expanded: { flexGrow: 1 },
+  rowMember: { flexGrow: 1 },
+  expanded: { flexGrow: 8 },
   disabled: { opacity: DISABLED_OPACITY },
 });

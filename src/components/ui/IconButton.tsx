@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { useContext } from 'react';
 import {
   ActivityIndicator,
   type StyleProp,
@@ -9,6 +10,7 @@ import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from '../../theme/metrics';
 import type { Tone } from '../../theme/tones';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { getButtonColors, type ButtonVariant } from './buttonColors';
+import { IsOverHeroContext } from './heroContext';
 import { Touchable } from './Touchable';
 
 const MIN_ICON_SIZE = 18;
@@ -46,6 +48,7 @@ export function IconButton({
 }: IconButtonProps) {
   const styles = useStyles();
   const { content, surface } = getButtonColors(useAppTheme(), variant, tone);
+  const isOverHero = useContext(IsOverHeroContext);
   const iconSize = Math.max(MIN_ICON_SIZE, Math.round(size * ICON_SIZE_RATIO));
 
   return (
@@ -61,6 +64,7 @@ export function IconButton({
         surface,
         { width: size, height: size },
         isFloating && styles.floating,
+        (isFloating || isOverHero) && styles.raised,
         isDisabled && styles.disabled,
         style,
       ]}
@@ -80,9 +84,7 @@ const useStyles = createThemedStyles(({ colors, radius, shadows }) => ({
     justifyContent: 'center',
     borderRadius: radius.full,
   },
-  floating: {
-    backgroundColor: colors.surfaceContainerLowest,
-    boxShadow: shadows.control,
-  },
+  floating: { backgroundColor: colors.surfaceContainerLowest },
+  raised: { boxShadow: shadows.control },
   disabled: { opacity: DISABLED_OPACITY },
 }));

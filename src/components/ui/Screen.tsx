@@ -14,9 +14,10 @@ import { useSnackbarOffset } from '../../context/SnackbarContext';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import type { SpacingToken } from '../../theme/metrics';
 import { useAppTheme } from '../../theme/useAppTheme';
+import { IsOverHeroContext } from './heroContext';
 import { PullToRefresh } from './PullToRefresh';
 import { ScreenFooter, useFooterInset } from './ScreenFooter';
-import { IsOverHeroContext } from './ScreenHeader';
+import { useBehindSheetProps } from './sheetStack';
 import { Stack } from './Stack';
 import { useHeroTopInset } from './useHeroTopInset';
 import { useIsScreenFocused } from './useIsScreenFocused';
@@ -55,6 +56,7 @@ export function Screen({
   const { isDark, spacing } = useAppTheme();
   const safeArea = useSafeAreaInsets();
   const isFocused = useIsScreenFocused();
+  const behindSheetProps = useBehindSheetProps();
   const hasFooter = Boolean(footer);
   const hasHero = Boolean(hero);
   const contentInsets = useScreenContentInsets({ hasFooter });
@@ -75,7 +77,7 @@ export function Screen({
   }
 
   return (
-    <View style={styles.screen}>
+    <View {...behindSheetProps} style={styles.screen}>
       {isFocused && (
         <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       )}

@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useContext, type ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from './AppText';
+import { IsOverHeroContext } from './heroContext';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Stack } from './Stack';
-
-/** True while the header floats over the screen's hero. */
-export const IsOverHeroContext = createContext(false);
 
 interface ScreenHeaderProps {
   /** On a screen with a hero, appears once the hero has scrolled away. */

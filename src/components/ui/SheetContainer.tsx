@@ -1,33 +1,18 @@
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useEffect, useId, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { pushSheet, useTopSheetId } from './sheetStack';
 
-type TopmostListener = (isTopmost: boolean) => void;
-
-// One listener per mounted sheet, in stacking order.
-const listeners = new Set<TopmostListener>();
-
-function notifyListeners() {
-  [...listeners].forEach((listener, index) =>
-    listener(index === listeners.size - 1),
-  );
-}
-
-/** Confines screen readers to the topmost sheet. */
+/** Confines VoiceOver to the topmost sheet. */
 export function SheetContainer({ children }: PropsWithChildren) {
-  const [isTopmost, setIsTopmost] = useState(true);
+  const sheetId = useId();
+  const topSheetId = useTopSheetId();
 
-  useEffect(() => {
-    listeners.add(setIsTopmost);
-    notifyListeners();
-    return () => {
-      listeners.delete(setIsTopmost);
-      notifyListeners();
-    };
-  }, []);
+  useEffect(() => pushSheet(sheetId), [sheetId]);
 
   return (
     <View
-      accessibilityViewIsModal={isTopmost}
+      collapsable={false}
+      accessibilityViewIsModal={sheetId === topSheetId}
       style={[StyleSheet.absoluteFill, styles.container]}
     >
       {children}

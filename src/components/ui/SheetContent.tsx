@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
@@ -8,6 +8,7 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import { useSnackbarOffset } from '../../context/SnackbarContext';
 import { SPACING, type SpacingToken } from '../../theme/metrics';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
@@ -56,6 +57,8 @@ export function SheetContent({
     keyboardHeight + SPACING.md,
     safeArea.bottom + SPACING.xs,
   );
+  const [footerHeight, setFooterHeight] = useState(0);
+  useSnackbarOffset(footer ? footerHeight + safeArea.bottom + SPACING.sm : 0);
 
   return (
     <Stack
@@ -74,6 +77,7 @@ export function SheetContent({
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
+          style={!isTall && styles.contentSized}
         >
           <Stack gap={gap} hasGutter style={styles.scrollContent}>
             {children}
@@ -86,7 +90,11 @@ export function SheetContent({
         </Stack>
       )}
       {!!footer && (
-        <Stack gap="sm" hasGutter>
+        <Stack
+          gap="sm"
+          hasGutter
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+        >
           {footer}
         </Stack>
       )}
@@ -96,5 +104,7 @@ export function SheetContent({
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
+  // A scroll view grows by default, which makes Yoga stretch its parent to `maxHeight`.
+  contentSized: { flexGrow: 0 },
   scrollContent: { paddingBottom: SPACING.md },
 });

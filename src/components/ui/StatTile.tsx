@@ -17,7 +17,7 @@ interface StatTileProps {
   onPress?: () => void;
 }
 
-/** Takes an equal share of a `Row`. */
+/** A column of a `TileRow`. */
 export function StatTile({
   icon,
   value,
@@ -38,4 +38,4 @@ export function StatTile({
   );
 }
 
-const styles = StyleSheet.create({ tile: { flex: 1, alignSelf: 'stretch' } });
+const styles = StyleSheet.create({ tile: { flexGrow: 1 } });

@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { applyOpacity, type ColorRole } from '../../theme/colors';
 import { useAppTheme } from '../../theme/useAppTheme';
 
-const MUTED_OPACITY = 0.8;
+export const MUTED_OPACITY = 0.8;
 
 /** The default colour of text and icons inside a tonal container. */
 export const ContentColorContext = createContext<string | null>(null);
