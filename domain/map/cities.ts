@@ -7,6 +7,8 @@ import { containsPoint, createViewport } from './viewport';
 
 /** A venue takes its time zone and its passport stamp from its city, so the city must be close. */
 const MAX_CITY_DISTANCE_METERS = 150000;
+/** GeoNames lists some districts as cities, so within this radius size ranks before distance. */
+const METROPOLITAN_RADIUS_METERS = 15000;
 
 interface IndexedCity extends City {
   /** The key of each of the city's names, between spaces. */
@@ -46,7 +48,7 @@ export function findCity(citySlug: string): City | undefined {
 }
 
 /** Returns the cities with a name that starts with `searchText`, then those that contain it. */
-export function searchCities(searchText: string, maxCount: number): City[] {
+export function searchCities(searchText: string): City[] {
   const searchKey = computeNameKey(searchText);
   if (searchKey === '') {
     return [];
@@ -60,24 +62,31 @@ export function searchCities(searchText: string, maxCount: number): City[] {
   const exactMatches = prefixMatches.filter(city =>
     city.nameKeys.startsWith(` ${searchKey} `),
   );
-  return uniq([...exactMatches, ...prefixMatches, ...matches]).slice(
-    0,
-    maxCount,
+  return uniq([...exactMatches, ...prefixMatches, ...matches]);
+}
+
+function listCitiesWithin(position: Coordinates, radiusMeters: number): City[] {
+  const bounds = createViewport(position, 2 * radiusMeters);
+  return loadCities().filter(
+    city =>
+      containsPoint(bounds, city) &&
+      computeDistanceMeters(position, city) <= radiusMeters,
   );
 }
 
 /**
- * Returns the cities that a venue at `position` may belong to, from the nearest.
+ * Returns the cities that a venue at `position` may belong to, from the most likely.
  * Far from every city, that is the nearest one alone.
  */
 export function listEligibleCities(position: Coordinates): City[] {
-  const bounds = createViewport(position, 2 * MAX_CITY_DISTANCE_METERS);
-  const nearbyCities = loadCities().filter(
-    city =>
-      containsPoint(bounds, city) &&
-      computeDistanceMeters(position, city) <= MAX_CITY_DISTANCE_METERS,
-  );
-  return nearbyCities.length > 0
-    ? sortByDistance(nearbyCities, position)
+  const cities = uniq([
+    ...listCitiesWithin(position, METROPOLITAN_RADIUS_METERS),
+    ...sortByDistance(
+      listCitiesWithin(position, MAX_CITY_DISTANCE_METERS),
+      position,
+    ),
+  ]);
+  return cities.length > 0
+    ? cities
     : sortByDistance(loadCities(), position).slice(0, 1);
 }

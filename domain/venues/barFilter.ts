@@ -19,8 +19,8 @@ export function matchesBarFilter(
 }
 
 export function listFacetValues<Facet extends BarFacet>(
-  beans: readonly FacetValues[],
+  beans: readonly Bean[],
   facet: Facet,
-): FacetValues[Facet][] {
+): Bean[Facet][] {
   return uniq(beans.map(bean => bean[facet]));
 }

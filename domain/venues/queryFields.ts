@@ -10,18 +10,22 @@ function listPrefixes(nameKey: string): string[] {
   return characters.map((_, index) => characters.slice(0, index + 1).join(''));
 }
 
+/** Returns the name from each of its words on: `lanternroom` and `room`. A search matches the start of one. */
+export function listNameSearchKeys(name: string): string[] {
+  return splitNameWords(name).map((_, index, words) =>
+    words.slice(index).join(''),
+  );
+}
+
 /** Returns the element of `namePrefixes` that `searchText` selects; undefined when it has no letters. */
 export function getNameSearchPrefix(searchText: string): string | undefined {
   return listPrefixes(computeNameKey(searchText)).at(-1);
 }
 
 export function computeQueryFields(venue: Venue): VenueQueryFields {
-  const words = splitNameWords(venue.name);
   return {
     geohashPrefixes: listContainingCells(venue),
-    namePrefixes: uniq(
-      words.flatMap((_, index) => listPrefixes(words.slice(index).join(''))),
-    ),
+    namePrefixes: uniq(listNameSearchKeys(venue.name).flatMap(listPrefixes)),
     barBeanIds: uniq(venue.barSummary.map(item => item.beanId)),
   };
 }

@@ -26,33 +26,16 @@ export const VENUE_EDIT_FIELDS = [
 const MIN_POSITION_CHANGE_METERS = 3;
 
 export function getVenueEditValues(venue: Venue): VenueEditValues {
-  const {
-    name,
-    address,
-    attributes,
-    brewMethods,
-    openingHours,
-    website,
-    phone,
-    lat,
-    lon,
-  } = venue;
   return {
-    name,
-    address,
-    attributes,
-    brewMethods,
-    openingHours,
-    website,
-    phone,
-    position: { lat, lon },
+    ...venue,
+    position: { lat: venue.lat, lon: venue.lon },
     isClosed: venue.status === 'closed',
   };
 }
 
-export function pickVenueChange(
-  values: VenueEditValues,
-  field: VenueEditField,
+export function pickVenueChange<Field extends VenueEditField>(
+  values: Pick<VenueEditValues, Field>,
+  field: Field,
 ): VenueChange {
   // TypeScript does not correlate `field` with the type of `values[field]`.
   return { field, value: values[field] } as VenueChange;

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 
-const TICK_INTERVAL_MS = 30000;
+const DEFAULT_INTERVAL_MS = 30000;
 
-/** Returns the current epoch milliseconds, updated twice a minute. */
-export function useNow(): number {
+/** Returns the current epoch milliseconds, updated every `intervalMs`. */
+export function useNow(intervalMs = DEFAULT_INTERVAL_MS): number {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
-    const intervalId = setInterval(() => setNow(Date.now()), TICK_INTERVAL_MS);
+    const intervalId = setInterval(() => setNow(Date.now()), intervalMs);
     return () => clearInterval(intervalId);
-  }, []);
+  }, [intervalMs]);
   return now;
 }

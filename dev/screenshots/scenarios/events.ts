@@ -1,0 +1,16 @@
+import type { Scenario } from '../scenario';
+
+const login = 'regular-drinker';
+
+export const scenarios: Scenario[] = [
+  { name: 'events-list', path: 'events', login },
+  {
+    name: 'events-guest',
+    path: 'events',
+    steps: ({ pressText, t }) => pressText(t('events:interested')),
+  },
+  { name: 'events-error', path: 'events', connection: 'failing' },
+  { name: 'events-cupping', path: 'event/ethiopia-cupping', login },
+  { name: 'events-workshop', path: 'event/pour-over-basics', login },
+  { name: 'events-festival', path: 'event/berlin-bean-week' },
+];

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { CoffeeEvent } from '../../../domain/events/types';
+import { useDistanceText } from '../../hooks/map/useDistanceText';
+import { useExternalLinks } from '../../hooks/venues/useExternalLinks';
+import { useVenue } from '../../hooks/venues/useVenue';
+import { joinDetails } from '../../utils/joinDetails';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { VenueListItem } from '../venues/VenueListItem';
+
+export function EventLocationRow({ event }: { event: CoffeeEvent }) {
+  const navigation = useNavigation();
+  const { openDirections } = useExternalLinks();
+  const distanceText = useDistanceText(event);
+  const { data: venue } = useVenue(event.venueId);
+
+  if (venue) {
+    return (
+      <VenueListItem
+        venue={venue}
+        description={venue.address}
+        onPress={() => navigation.navigate('Venue', { venueId: venue.id })}
+      />
+    );
+  }
+  return (
+    <ListRow
+      leading={<IconTile icon={MapPin} tone="primary" size={52} />}
+      title={event.locationName}
+      subtitle={joinDetails(event.city, distanceText)}
+      onPress={() => openDirections(event)}
+    />
+  );
+}

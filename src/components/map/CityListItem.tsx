@@ -1,0 +1,44 @@
+import Building2 from 'lucide-react-native/icons/building-2';
+import { useTranslation } from 'react-i18next';
+import type { City, VenueCity } from '../../../domain/map/types';
+import { useDistanceText } from '../../hooks/map/useDistanceText';
+import { joinDetails } from '../../utils/joinDetails';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+
+interface CityListItemProps {
+  city: City | VenueCity;
+  venueCount?: number;
+  onPress: () => void;
+}
+
+export function CityListItem({
+  city,
+  venueCount = 0,
+  onPress,
+}: CityListItemProps) {
+  const { t } = useTranslation(['map', 'countries']);
+  const distanceText = useDistanceText(city);
+  const countryName =
+    'countryCode' in city &&
+    t(`countries:${city.countryCode}`, { defaultValue: city.countryCode });
+
+  return (
+    <ListRow
+      leading={
+        <IconTile
+          icon={Building2}
+          tone={venueCount > 0 ? 'secondary' : 'neutral'}
+          size={52}
+        />
+      }
+      title={city.name}
+      subtitle={joinDetails(
+        countryName,
+        venueCount > 0 && t('venueCount', { count: venueCount }),
+        distanceText,
+      )}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { MapEvents } from '../../../domain/events/selectEvents';
+import { EventListItem } from '../events/EventListItem';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Sheet } from '../ui/Sheet';
+
+/** Each row reads a document. */
+const MAX_ROW_COUNT = 20;
+
+interface MapEventsSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  mapEvents: MapEvents;
+}
+
+export function MapEventsSheet({
+  isOpen,
+  onClose,
+  mapEvents,
+}: MapEventsSheetProps) {
+  const { t } = useTranslation(['map', 'events']);
+  const navigation = useNavigation();
+
+  function openEvents(): void {
+    onClose();
+    navigation.navigate('Events');
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      gap="sm"
+      title={t(mapEvents.isInViewport ? 'eventsHere' : 'nearestEvents')}
+      footer={
+        <Button
+          variant="tonal"
+          label={t('events:allEvents')}
+          onPress={openEvents}
+        />
+      }
+    >
+      {mapEvents.events.slice(0, MAX_ROW_COUNT).map(summary => (
+        <EventListItem key={summary.id} summary={summary} />
+      ))}
+      {mapEvents.events.length === 0 && (
+        <EmptyState
+          isCompact
+          illustration="events"
+          title={t('events:empty.title')}
+          message={t('events:empty.message')}
+        />
+      )}
+    </Sheet>
+  );
+}

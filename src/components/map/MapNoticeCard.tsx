@@ -1,0 +1,50 @@
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { MapNotice } from '../../hooks/map/useMapNotice';
+import { SPACING } from '../../theme/metrics';
+import { StateIllustration } from '../artwork/StateIllustration';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Row } from '../ui/Row';
+import { Stack } from '../ui/Stack';
+
+export function MapNoticeCard({
+  notice,
+  style,
+}: {
+  notice: MapNotice;
+  style: StyleProp<ViewStyle>;
+}) {
+  return (
+    <Card padding="md" gap="sm" style={style}>
+      <Row gap="md" aria-live="polite">
+        <StateIllustration name={notice.illustration} size={64} />
+        <Stack gap="none" isExpanded>
+          <AppText variant="titleLarge" role="heading">
+            {notice.title}
+          </AppText>
+          {!!notice.message && <AppText isMuted>{notice.message}</AppText>}
+        </Stack>
+      </Row>
+      <Row isWrapping>
+        {notice.secondaryAction && (
+          <Button
+            {...notice.secondaryAction}
+            variant="tonal"
+            size="small"
+            isExpanded
+            style={styles.button}
+          />
+        )}
+        <Button
+          {...notice.action}
+          size="small"
+          isExpanded
+          style={styles.button}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: SPACING.md } });

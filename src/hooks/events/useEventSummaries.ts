@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+import type { EventSummary } from '../../../domain/events/types';
+import { useEventSummariesQuery } from '../../store/events/eventsApi';
+import type { Resource } from '../data/resource';
+import { useStoredRead } from '../data/useStoredRead';
+import { useNow } from '../useNow';
+
+/** Returns the summary of every event that has not ended, including cancelled ones. */
+export function useEventSummaries(): Resource<EventSummary[]> {
+  const resource = useStoredRead(useEventSummariesQuery());
+  const now = useNow();
+  return useMemo(
+    () => ({
+      ...resource,
+      data: resource.data?.filter(event => event.endsAt > now),
+    }),
+    [resource, now],
+  );
+}

@@ -1,0 +1,23 @@
+import { sortBy } from 'es-toolkit';
+import type { CoffeeEvent } from '../../../domain/events/types';
+import { useVenueEventsQuery } from '../../store/events/eventsApi';
+import type { Overlaid } from '../../store/writeQueue/overlay';
+import type { Resource } from '../data/resource';
+import { useOverlaidList } from '../data/useOverlay';
+import { useStoredRead } from '../data/useStoredRead';
+import { useNow } from '../useNow';
+
+/** Returns a venue's events that have not ended, including cancelled ones, by start time. */
+export function useVenueEvents(
+  venueId: string,
+): Resource<Overlaid<CoffeeEvent>[]> {
+  const resource = useOverlaidList(
+    useStoredRead(useVenueEventsQuery(venueId)),
+    'events',
+  );
+  const now = useNow();
+  const events = resource.data?.filter(
+    event => event.venueId === venueId && event.endsAt > now,
+  );
+  return { ...resource, data: events && sortBy(events, ['startsAt']) };
+}

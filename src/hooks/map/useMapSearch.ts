@@ -1,0 +1,75 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { partition, uniqBy } from 'es-toolkit';
+import { useEffect, useMemo, useState } from 'react';
+import { searchCities } from '../../../domain/map/cities';
+import { sortByDistance } from '../../../domain/map/sortByDistance';
+import type { VenueCity } from '../../../domain/map/types';
+import type { Coordinates } from '../../../domain/shared/coordinates';
+import {
+  getNameSearchPrefix,
+  listNameSearchKeys,
+} from '../../../domain/venues/queryFields';
+import { useVenuesByNameQuery } from '../../store/venues/venuesApi';
+import { useStoredRead } from '../data/useStoredRead';
+import { useVenueCaches } from './useVenueCaches';
+
+const MAX_CITY_COUNT = 5;
+const MAX_VENUE_COUNT = 20;
+const TYPING_PAUSE_MS = 250;
+
+function useDebouncedValue<Value>(value: Value): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timeoutId = setTimeout(
+      () => setDebouncedValue(value),
+      TYPING_PAUSE_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [value]);
+  return debouncedValue;
+}
+
+/** Cities and the venues on the phone answer at once; the server then adds venues from anywhere. */
+export function useMapSearch(
+  searchText: string,
+  origin: Coordinates,
+  listedCities: VenueCity[],
+) {
+  const namePrefix = getNameSearchPrefix(searchText);
+  const queriedPrefix = useDebouncedValue(namePrefix);
+  const serverVenues = useStoredRead(
+    useVenuesByNameQuery(
+      namePrefix && queriedPrefix === namePrefix ? namePrefix : skipToken,
+    ),
+  );
+  const { cachedVenues } = useVenueCaches();
+  const localIndex = useMemo(
+    () =>
+      cachedVenues.map(venue => ({
+        venue,
+        keys: listNameSearchKeys(venue.name),
+      })),
+    [cachedVenues],
+  );
+
+  const localVenues = localIndex
+    .filter(
+      ({ keys }) => namePrefix && keys.some(key => key.startsWith(namePrefix)),
+    )
+    .map(({ venue }) => venue);
+  const venues = uniqBy(
+    [...(serverVenues.data ?? []), ...localVenues],
+    venue => venue.id,
+  );
+  const listedSlugs = new Set(listedCities.map(city => city.slug));
+  const cities = partition(searchCities(searchText), city =>
+    listedSlugs.has(city.slug),
+  ).flat();
+
+  return {
+    hasQuery: namePrefix !== undefined,
+    cities: cities.slice(0, MAX_CITY_COUNT),
+    venues: sortByDistance(venues, origin).slice(0, MAX_VENUE_COUNT),
+    serverVenues,
+  };
+}

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { useTranslation } from 'react-i18next';
+import { CheckInButton } from '../../components/checkIn/CheckInButton';
+import { VenueEventsSection } from '../../components/events/VenueEventsSection';
+import { VenueRecipesSection } from '../../components/recipes/VenueRecipesSection';
+import { OfflineBanner } from '../../components/shell/OfflineBanner';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
+import { ButtonRow } from '../../components/ui/ButtonRow';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { RoasterSections } from '../../components/venues/RoasterSections';
+import { VenueBarSection } from '../../components/venues/VenueBarSection';
+import { VenueFactsSection } from '../../components/venues/VenueFactsSection';
+import { VenueHero } from '../../components/venues/VenueHero';
+import { VenueResourceView } from '../../components/venues/VenueResourceView';
+import { VenueSummary } from '../../components/venues/VenueSummary';
+import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
+import { useVenueEvents } from '../../hooks/events/useVenueEvents';
+import { useExternalLinks } from '../../hooks/venues/useExternalLinks';
+import { useVenue } from '../../hooks/venues/useVenue';
+import type { ScreenProps } from '../../navigation/types';
+
+export function VenueScreen({ route }: ScreenProps<'Venue'>) {
+  const { venueId } = route.params;
+  const { t } = useTranslation('venues');
+  const navigation = useNavigation();
+  const { openDirections } = useExternalLinks();
+  const resource = useVenue(venueId);
+  const venueEvents = useVenueEvents(venueId);
+  const refreshProps = usePullToRefresh(resource, venueEvents);
+  const loadedVenue = resource.data;
+
+  return (
+    <Screen
+      {...refreshProps}
+      gap="lg"
+      header={
+        <ScreenHeader
+          title={loadedVenue?.name}
+          actions={
+            loadedVenue && (
+              <IconButton
+                icon={Navigation}
+                label={t('directions')}
+                onPress={() => openDirections(loadedVenue)}
+              />
+            )
+          }
+        />
+      }
+      hero={loadedVenue && <VenueHero venue={loadedVenue} />}
+      footer={
+        loadedVenue?.status === 'vetted' && (
+          <ButtonRow>
+            <Button
+              variant="tonal"
+              label={t('edit.title')}
+              onPress={() => navigation.navigate('SuggestEdit', { venueId })}
+            />
+            <CheckInButton venue={loadedVenue} />
+          </ButtonRow>
+        )
+      }
+    >
+      <VenueResourceView resource={resource}>
+        {venue => (
+          <>
+            <OfflineBanner />
+            {venue.status !== 'vetted' && (
+              <Banner
+                tone="secondary"
+                icon={Info}
+                message={t(
+                  venue.status === 'closed' ? 'closedNotice' : 'unlistedNotice',
+                )}
+              />
+            )}
+            <VenueSummary venue={venue} />
+            {venue.status === 'vetted' && (
+              <>
+                <VenueBarSection venueId={venueId} />
+                {venue.kind === 'roaster' && (
+                  <RoasterSections roasterId={venueId} />
+                )}
+                <VenueEventsSection events={venueEvents.data ?? []} />
+                <VenueRecipesSection venueId={venueId} />
+              </>
+            )}
+            <VenueFactsSection venue={venue} />
+          </>
+        )}
+      </VenueResourceView>
+    </Screen>
+  );
+}
