@@ -13,5 +13,7 @@ export const shotSchema = brewDraftSchema
   .shape({
     timeS:
       createOptionalDurationSchema(MAX_SHOT_TIME_S).required(REQUIRED_MESSAGE),
-    taste: createEnumSchema(SHOT_TASTES),
+    taste: createEnumSchema(SHOT_TASTES).required({
+      code: 'dialIn:validation.tasteRequired',
+    }),
   });

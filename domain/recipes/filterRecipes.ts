@@ -75,15 +75,17 @@ function createGearPredicate(
       : methods.includes(recipe.method);
 }
 
+export function normalizeGrinderName(name: string): string {
+  return normalizeSearchText(name).replace(/[\s-]/g, '');
+}
+
 function createGrinderPredicate(
   grinder: string | null,
 ): (recipe: Recipe) => boolean {
   if (grinder === null) {
     return () => true;
   }
-  const normalizeName = memoize((name: string) =>
-    normalizeSearchText(name).replace(/[\s-]/g, ''),
-  );
+  const normalizeName = memoize(normalizeGrinderName);
   const expectedName = normalizeName(grinder);
   return recipe =>
     recipe.grinder === null || normalizeName(recipe.grinder) === expectedName;

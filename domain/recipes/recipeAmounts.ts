@@ -1,6 +1,9 @@
 import { round, sumBy } from 'es-toolkit';
+import { computeBrewRatio } from '../journal/brewRatio';
 import { DOSE_RANGE_G, WATER_RANGE_G } from '../shared/limits';
 import type { Recipe, RecipeContent, RecipeStep } from './types';
+
+type RecipeAmounts = Pick<RecipeContent, 'doseG' | 'waterG'>;
 
 /** Coffee scales resolve 0.1 g. */
 const WEIGHT_DECIMAL_COUNT = 1;
@@ -8,6 +11,10 @@ const WEIGHT_STEPS_PER_GRAM = 10 ** WEIGHT_DECIMAL_COUNT;
 
 export function roundWeight(weightG: number): number {
   return round(weightG, WEIGHT_DECIMAL_COUNT);
+}
+
+export function computeRecipeRatio({ doseG, waterG }: RecipeAmounts): number {
+  return computeBrewRatio({ doseG, yieldG: waterG });
 }
 
 export function isTimedStep(step: RecipeStep): boolean {
@@ -35,10 +42,7 @@ export function scaleRecipe(recipe: Recipe, doseG: number): Recipe {
 }
 
 /** Returns the doses at which the scaled water also stays within its limits. */
-export function getScalableDoseRange({
-  doseG,
-  waterG,
-}: Pick<RecipeContent, 'doseG' | 'waterG'>) {
+export function getScalableDoseRange({ doseG, waterG }: RecipeAmounts) {
   const computeDoseSteps = (limitG: number) =>
     (limitG * doseG * WEIGHT_STEPS_PER_GRAM) / waterG;
   return {

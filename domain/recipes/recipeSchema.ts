@@ -16,12 +16,12 @@ import {
 } from '../shared/limits';
 import {
   GRIND_SIZES,
+  MAX_STEP_COUNT,
   RECIPE_VISIBILITIES,
   TASTE_TAGS,
   type RecipeStep,
 } from './types';
 
-export const MAX_STEP_COUNT = 30;
 export const MAX_STEP_TEXT_LENGTH = 300;
 
 const stepSchema = object({
@@ -74,4 +74,5 @@ export const recipeContentSchema = brewDraftSchema
     tasteTags: array(createEnumSchema(TASTE_TAGS)).required(),
     visibility: createEnumSchema(RECIPE_VISIBILITIES),
   })
+  .noUnknown()
   .test('waterTargets', validateWaterTargets);

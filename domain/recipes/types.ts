@@ -37,6 +37,8 @@ export const TASTE_TAGS = [
 ] as const;
 export type TasteTag = (typeof TASTE_TAGS)[number];
 
+export const MAX_STEP_COUNT = 30;
+
 export interface RecipeStep {
   text: string;
   /** 0 for an untimed step, which lasts until the user ends it. */
@@ -76,4 +78,8 @@ export interface Recipe extends RecipeContent {
   authorType: AuthorType;
   venueId: string | null;
   createdAt: number;
+}
+
+export function isPublicRecipe(recipe: Recipe): boolean {
+  return recipe.visibility === 'public';
 }

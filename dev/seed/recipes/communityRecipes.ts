@@ -1,0 +1,107 @@
+import { TEST_LOGINS } from '../testLogins';
+import { defineRecipe, getMemberAuthor } from './defineRecipe';
+
+const REGULAR_DRINKER = {
+  authorId: 'regular-drinker',
+  authorName: TEST_LOGINS['regular-drinker'].displayName,
+  authorType: 'community',
+  venueId: null,
+} as const;
+
+export const COMMUNITY_RECIPES = [
+  defineRecipe(getMemberAuthor('tomas'), {
+    id: 'slow-sunday-press',
+    title: 'Slow Sunday press',
+    description: 'Start it, make breakfast, and come back to two mugs.',
+    method: 'frenchPress',
+    grindSize: 'coarse',
+    doseG: 36,
+    waterG: 600,
+    tasteTags: ['sweet', 'lightRoast'],
+    steps: [
+      ['Pour and stir once', 30, 600],
+      ['Let it steep under the lid', 450],
+      ['Press halfway and pour', 20],
+    ],
+  }),
+  defineRecipe(getMemberAuthor('ines'), {
+    id: 'filtered-moka',
+    title: 'Moka with a paper filter',
+    method: 'mokaPot',
+    grindSize: 'fine',
+    doseG: 16,
+    waterG: 160,
+    tasteTags: ['mellow', 'fullBodied', 'mediumRoast'],
+    steps: [
+      ['Fill the base to below the valve', 0, 160],
+      ['Stick a wet paper filter under the top half', 0],
+      ['Brew on low heat', 180],
+    ],
+  }),
+  defineRecipe(getMemberAuthor('jana'), {
+    id: 'office-aeropress',
+    title: 'Office AeroPress',
+    description: 'Survives the office kettle and a chatty colleague.',
+    visibility: 'friends',
+    method: 'aeropress',
+    doseG: 14,
+    waterG: 230,
+    tasteTags: ['balanced'],
+    steps: [
+      ['Pour and insert the plunger', 20, 230],
+      ['Let it steep', 220],
+      ['Swirl and press', 30],
+    ],
+  }),
+  defineRecipe(getMemberAuthor('piotr'), {
+    id: 'campsite-v60',
+    title: 'Campsite one-pour',
+    visibility: 'friends',
+    method: 'v60',
+    grinder: 'Timemore C2',
+    grindSetting: '17 clicks',
+    doseG: 18,
+    waterG: 300,
+    tasteTags: ['balanced', 'mediumRoast'],
+    steps: [
+      ['Bloom and stir', 45, 55],
+      ['One slow pour', 60, 300],
+      ['Let it drain', 60],
+    ],
+  }),
+  defineRecipe(REGULAR_DRINKER, {
+    id: 'marta-guji-v60',
+    title: 'My Guji V60',
+    description: 'The long bloom is what brings out the blueberry.',
+    visibility: 'friends',
+    method: 'v60',
+    gear: ['v60'],
+    grinder: 'Comandante C40',
+    grindSetting: '22 clicks',
+    grindSize: 'mediumFine',
+    doseG: 15,
+    waterG: 250,
+    tasteTags: ['bright'],
+    steps: [
+      ['Rinse the filter and add the coffee', 0],
+      ['Bloom and swirl', 60, 50],
+      ['Pour in slow circles', 40, 150],
+      ['Top up and let it drain', 75, 250],
+    ],
+  }),
+  defineRecipe(REGULAR_DRINKER, {
+    id: 'marta-cold-concentrate',
+    title: 'Concentrate for tonic',
+    visibility: 'private',
+    method: 'coldBrew',
+    grindSize: 'coarse',
+    doseG: 80,
+    waterG: 560,
+    waterTemperatureC: null,
+    steps: [
+      ['Add cold water and stir', 30, 560],
+      ['Steep in the fridge', 50400],
+      ['Strain twice', 0],
+    ],
+  }),
+];

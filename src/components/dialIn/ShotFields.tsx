@@ -1,0 +1,67 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { SHOT_TASTES } from '../../../domain/dialIn/types';
+import type { ShotForm } from '../../hooks/dialIn/useShotForm';
+import { useValidationMessage } from '../../hooks/forms/useValidationMessage';
+import { FormTextField } from '../forms/FormTextField';
+import { GramsField } from '../recipes/GramsField';
+import { Field } from '../ui/Field';
+import { Row } from '../ui/Row';
+import { SegmentedControl } from '../ui/SegmentedControl';
+
+export function ShotFields({ form: { control } }: { form: ShotForm }) {
+  const { t } = useTranslation(['dialIn', 'recipes']);
+  const getValidationMessage = useValidationMessage();
+  const taste = useController({ control, name: 'taste' });
+  const tasteLabel = t('tasteQuestion');
+
+  return (
+    <>
+      <Row gap="md" align="flex-start">
+        <GramsField
+          control={control}
+          name="doseG"
+          label={t('recipes:fields.dose')}
+        />
+        <GramsField
+          control={control}
+          name="yieldG"
+          label={t('recipes:fields.yield')}
+        />
+      </Row>
+      <Row gap="md" align="flex-start">
+        <FormTextField
+          control={control}
+          name="timeS"
+          label={t('recipes:fields.time')}
+          suffix={t('secondsUnit')}
+          keyboardType="decimal-pad"
+          isExpanded
+        />
+        <FormTextField
+          control={control}
+          name="grindSetting"
+          label={t('recipes:fields.grindSetting')}
+          keyboardType="numbers-and-punctuation"
+          autoCorrect={false}
+          selectTextOnFocus
+          isExpanded
+        />
+      </Row>
+      <Field
+        label={tasteLabel}
+        error={getValidationMessage(taste.fieldState.error, tasteLabel)}
+      >
+        <SegmentedControl
+          options={SHOT_TASTES.map(value => ({
+            value,
+            label: t(`tastes.${value}`),
+          }))}
+          value={taste.field.value}
+          onChange={taste.field.onChange}
+          accessibilityLabel={tasteLabel}
+        />
+      </Field>
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import {
+  usePendingFriends,
+  type PendingFriend,
+} from '../../hooks/friends/usePendingFriends';
+import { useRemoveFriend } from '../../hooks/friends/useRemoveFriend';
+import { Avatar } from '../ui/Avatar';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Row';
+import { TitleBlock } from '../ui/TitleBlock';
+
+function PendingFriendCard({ userId, displayName, direction }: PendingFriend) {
+  const { t } = useTranslation('friends');
+  const { removeAction } = useRemoveFriend();
+
+  return (
+    <Card
+      tone={direction === 'incoming' ? 'secondary' : undefined}
+      padding="md"
+    >
+      <Row gap="md">
+        <Avatar name={displayName} userId={userId} />
+        <TitleBlock title={displayName} subtitle={t(`waiting.${direction}`)} />
+        <IconButton
+          icon={X}
+          label={t('waiting.dismiss', { name: displayName })}
+          variant="text"
+          isBusy={removeAction.isRunning}
+          onPress={() => removeAction.run(userId)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+export function PendingFriendList() {
+  return usePendingFriends().map(pendingFriend => (
+    <PendingFriendCard key={pendingFriend.userId} {...pendingFriend} />
+  ));
+}

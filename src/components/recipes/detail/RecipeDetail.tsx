@@ -1,0 +1,64 @@
+import Play from 'lucide-react-native/icons/play';
+import { useTranslation } from 'react-i18next';
+import type { Recipe } from '../../../../domain/recipes/types';
+import { useOpenPlayer } from '../../../hooks/recipes/useOpenPlayer';
+import { useScaledRecipe } from '../../../hooks/recipes/useScaledRecipe';
+import type { Overlaid } from '../../../store/writeQueue/overlay';
+import { OfflineBanner } from '../../shell/OfflineBanner';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { PendingMark } from '../../ui/PendingMark';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { ActiveBrewCard } from '../ActiveBrewCard';
+import { RecipeAmountsCard } from './RecipeAmountsCard';
+import { RecipeHeaderActions } from './RecipeHeaderActions';
+import { RecipeHero } from './RecipeHero';
+import { RecipeSetupList } from './RecipeSetupList';
+import { RecipeStepList } from './RecipeStepList';
+
+interface RecipeDetailProps {
+  recipe: Overlaid<Recipe>;
+  isRefreshing: boolean;
+  onRefresh: () => void;
+}
+
+export function RecipeDetail({ recipe, ...refreshProps }: RecipeDetailProps) {
+  const { t } = useTranslation('recipes');
+  const scaling = useScaledRecipe(recipe);
+  const openPlayer = useOpenPlayer();
+
+  return (
+    <Screen
+      {...refreshProps}
+      header={
+        <ScreenHeader
+          title={recipe.title}
+          actions={<RecipeHeaderActions recipe={recipe} />}
+        />
+      }
+      hero={<RecipeHero recipe={recipe} />}
+      footer={
+        <Button
+          label={t('detail.start')}
+          icon={Play}
+          onPress={scaling.form.handleSubmit(() =>
+            openPlayer(scaling.scaledRecipe),
+          )}
+        />
+      }
+    >
+      <OfflineBanner />
+      {recipe.isPending && <PendingMark />}
+      <ActiveBrewCard />
+      {recipe.description !== '' && (
+        <AppText variant="bodyLarge">{recipe.description}</AppText>
+      )}
+      <RecipeAmountsCard scaling={scaling} />
+      <RecipeSetupList recipe={recipe} />
+      <SectionHeader title={t('fields.steps')} />
+      <RecipeStepList recipe={scaling.scaledRecipe} />
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { RecipeForm } from '../../../hooks/recipes/recipeFormValues';
+import { useLinkedAmounts } from '../../../hooks/recipes/useLinkedAmounts';
+import { useRecipeLabels } from '../../../hooks/recipes/useRecipeLabels';
+import { FormTextField } from '../../forms/FormTextField';
+import { Row } from '../../ui/Row';
+import { GramsField } from '../GramsField';
+
+export function AmountFields({ form }: { form: RecipeForm }) {
+  const { t } = useTranslation(['recipes', 'formats']);
+  const { getWaterLabel } = useRecipeLabels();
+  const { control } = form;
+  const method = useWatch({ control, name: 'method' });
+  const amounts = useLinkedAmounts(form);
+
+  return (
+    <>
+      <Row gap="md" align="flex-start">
+        <GramsField
+          control={control}
+          name="doseG"
+          label={t('fields.dose')}
+          onFocus={amounts.captureBaseline}
+          onChangeText={amounts.handleDoseChange}
+        />
+        <GramsField
+          control={control}
+          name="waterG"
+          label={getWaterLabel(method)}
+          onFocus={amounts.captureBaseline}
+          onChangeText={amounts.handleWaterChange}
+        />
+      </Row>
+      <Row gap="md" align="flex-start">
+        <FormTextField
+          control={control}
+          name="ratio"
+          label={t('editor.ratioLabel')}
+          keyboardType="decimal-pad"
+          selectTextOnFocus
+          isExpanded
+          onFocus={amounts.captureBaseline}
+          onChangeText={amounts.handleRatioChange}
+          onEndEditing={amounts.updateRatio}
+        />
+        <FormTextField
+          control={control}
+          name="waterTemperatureC"
+          label={t('fields.temperature')}
+          suffix={t('formats:celsiusUnit')}
+          keyboardType="decimal-pad"
+          isExpanded
+        />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { GRIND_SIZES } from '../../../../domain/recipes/types';
+import type { RecipeForm } from '../../../hooks/recipes/recipeFormValues';
+import { FormTextField } from '../../forms/FormTextField';
+import { Row } from '../../ui/Row';
+import { GrinderField } from '../GrinderField';
+import { OptionField } from './OptionField';
+
+export function GrindFields({ form: { control } }: { form: RecipeForm }) {
+  const { t } = useTranslation('recipes');
+  const grinder = useController({ control, name: 'grinder' }).field;
+  const grindSize = useController({ control, name: 'grindSize' }).field;
+
+  return (
+    <>
+      <GrinderField value={grinder.value} onChange={grinder.onChange} />
+      <Row gap="md" align="flex-start">
+        <OptionField
+          label={t('fields.grindSize')}
+          options={[
+            { value: null, label: t('editor.anyGrind') },
+            ...GRIND_SIZES.map(value => ({
+              value,
+              label: t(`grindSizes.${value}`),
+            })),
+          ]}
+          value={grindSize.value}
+          onChange={grindSize.onChange}
+          isExpanded
+        />
+        <FormTextField
+          control={control}
+          name="grindSetting"
+          label={t('fields.grindSetting')}
+          autoCorrect={false}
+          isExpanded
+        />
+      </Row>
+    </>
+  );
+}

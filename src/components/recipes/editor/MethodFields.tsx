@@ -1,0 +1,47 @@
+import { intersection, xor } from 'es-toolkit';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { BREWERS, type Brewer } from '../../../../domain/brewing/brewers';
+import type { BrewMethod } from '../../../../domain/brewing/brewMethods';
+import { listGearMethods } from '../../../../domain/recipes/filterRecipes';
+import type { RecipeForm } from '../../../hooks/recipes/recipeFormValues';
+import { MethodField } from '../../journal/editor/MethodField';
+import { Chip } from '../../ui/Chip';
+import { ChipRow } from '../../ui/ChipRow';
+import { Field } from '../../ui/Field';
+
+function listMethodBrewers(method: BrewMethod): Brewer[] {
+  return BREWERS.filter(brewer => listGearMethods([brewer]).includes(method));
+}
+
+export function MethodFields({ form: { control } }: { form: RecipeForm }) {
+  const { t } = useTranslation(['recipes', 'brewing']);
+  const method = useController({ control, name: 'method' }).field;
+  const gear = useController({ control, name: 'gear' }).field;
+  const brewers = listMethodBrewers(method.value);
+
+  function selectMethod(newMethod: BrewMethod): void {
+    method.onChange(newMethod);
+    gear.onChange(intersection(gear.value, listMethodBrewers(newMethod)));
+  }
+
+  return (
+    <>
+      <MethodField value={method.value} onSelect={selectMethod} />
+      {brewers.length > 1 && (
+        <Field label={t('fields.gear')} hint={t('editor.gearHint')}>
+          <ChipRow isWrapping>
+            {brewers.map(brewer => (
+              <Chip
+                key={brewer}
+                label={t(`brewing:brewers.${brewer}`)}
+                isSelected={gear.value.includes(brewer)}
+                onPress={() => gear.onChange(xor(gear.value, [brewer]))}
+              />
+            ))}
+          </ChipRow>
+        </Field>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import Square from 'lucide-react-native/icons/square';
+import { useTranslation } from 'react-i18next';
+import type {
+  BrewSession,
+  PlayerCommand,
+} from '../../../../domain/recipes/brewSession';
+import { useFormatters } from '../../../hooks/i18n/useFormatters';
+import { joinDetails } from '../../../utils/joinDetails';
+import { IconButton } from '../../ui/IconButton';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { Countdown } from './Countdown';
+import { PlayerControls } from './PlayerControls';
+import { StepAlertsBanner } from './StepAlertsBanner';
+import { StepInstructions } from './StepInstructions';
+
+interface ActivePlayerProps {
+  session: BrewSession;
+  onCommand: (command: PlayerCommand) => void;
+  onStop: () => void;
+}
+
+export function ActivePlayer({
+  session,
+  onCommand,
+  onStop,
+}: ActivePlayerProps) {
+  const { t } = useTranslation('recipes');
+  const { formatGrams, formatCelsius } = useFormatters();
+  const { title, doseG, waterG, waterTemperatureC } = session.recipe;
+  const isReady = session.status === 'ready';
+  useKeepAwake();
+
+  return (
+    <Screen
+      gap="xl"
+      header={
+        <ScreenHeader
+          title={title}
+          subtitle={joinDetails(
+            formatGrams(doseG),
+            formatGrams(waterG),
+            waterTemperatureC !== null && formatCelsius(waterTemperatureC),
+          )}
+          actions={
+            !isReady && (
+              <IconButton
+                icon={Square}
+                label={t('player.stop')}
+                onPress={onStop}
+              />
+            )
+          }
+        />
+      }
+      footer={<PlayerControls session={session} onCommand={onCommand} />}
+    >
+      {isReady && <StepAlertsBanner />}
+      {/* A new key reads the clock again, so no frame shows the time of the previous tick. */}
+      <Countdown key={session.stepStartedAt} session={session} />
+      <StepInstructions session={session} />
+    </Screen>
+  );
+}

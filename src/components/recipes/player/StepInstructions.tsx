@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import type { BrewSession } from '../../../../domain/recipes/brewSession';
+import { useRecipeLabels } from '../../../hooks/recipes/useRecipeLabels';
+import { AppText } from '../../ui/AppText';
+import { Card } from '../../ui/Card';
+import { Row } from '../../ui/Row';
+import { Stack } from '../../ui/Stack';
+
+const UPCOMING_STEP_COUNT = 2;
+
+/** The current step, and a preview of those that follow. */
+export function StepInstructions({
+  session: { recipe, stepIndex },
+}: {
+  session: BrewSession;
+}) {
+  const { t } = useTranslation('recipes');
+  const { formatWaterTarget, formatStepDuration } = useRecipeLabels();
+  const [currentStep, ...upcomingSteps] = recipe.steps.slice(
+    stepIndex,
+    stepIndex + 1 + UPCOMING_STEP_COUNT,
+  );
+  const waterTarget =
+    currentStep && formatWaterTarget(currentStep, recipe.method);
+
+  return (
+    <Stack gap="lg">
+      <Stack gap="xxs" aria-live="polite">
+        {waterTarget && (
+          <AppText variant="headlineLarge" align="center">
+            {waterTarget}
+          </AppText>
+        )}
+        <AppText
+          variant={waterTarget ? 'bodyLarge' : 'headlineSmall'}
+          isMuted={Boolean(waterTarget)}
+          align="center"
+        >
+          {currentStep?.text}
+        </AppText>
+      </Stack>
+      {upcomingSteps.length > 0 && (
+        <Card>
+          {upcomingSteps.map((step, index) => (
+            <Row key={index} accessible>
+              <AppText isMuted>
+                {t(index === 0 ? 'player.next' : 'player.then')}
+              </AppText>
+              <Stack isExpanded>
+                <AppText
+                  variant={index === 0 ? 'labelLarge' : 'bodyMedium'}
+                  isMuted={index > 0}
+                  numberOfLines={1}
+                >
+                  {formatWaterTarget(step, recipe.method) ?? step.text}
+                </AppText>
+              </Stack>
+              <AppText isMuted>{formatStepDuration(step)}</AppText>
+            </Row>
+          ))}
+        </Card>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,45 @@
+import { omit } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import type { DialInAttempt } from '../../../domain/dialIn/types';
+import { useSnackbar } from '../../context/SnackbarContext';
+import type { Overlaid } from '../../store/writeQueue/overlay';
+import { useEnqueueWrite } from '../data/useEnqueueWrite';
+import { useAction } from '../useAction';
+import { useShotLabels } from './useShotLabels';
+
+export function useAttemptWrites() {
+  const { t } = useTranslation(['dialIn', 'common']);
+  const { showSnackbar } = useSnackbar();
+  const { formatAmounts } = useShotLabels();
+  const enqueueWrite = useEnqueueWrite();
+
+  function buildWriteTarget(attempt: DialInAttempt) {
+    return {
+      collection: 'dialIns',
+      documentId: attempt.id,
+      summary: { title: t('title'), text: formatAmounts(attempt) },
+    };
+  }
+
+  function saveAttempt(attempt: Overlaid<DialInAttempt>): Promise<void> {
+    return enqueueWrite({
+      ...buildWriteTarget(attempt),
+      operation: 'set',
+      fields: omit(attempt, ['isPending']),
+    });
+  }
+
+  const restoreAction = useAction(saveAttempt);
+  const deleteAction = useAction(async (attempt: DialInAttempt) => {
+    await enqueueWrite({ ...buildWriteTarget(attempt), operation: 'delete' });
+    showSnackbar({
+      message: t('deleted'),
+      action: {
+        label: t('common:undo'),
+        onPress: () => restoreAction.run(attempt),
+      },
+    });
+  });
+
+  return { saveAttempt, deleteAttempt: deleteAction.run };
+}

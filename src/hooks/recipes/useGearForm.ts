@@ -1,0 +1,43 @@
+import { isEqual, xor } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { UserPreferences } from '../../../domain/auth/types';
+import type { Brewer } from '../../../domain/brewing/brewers';
+import { useSnackbar } from '../../context/SnackbarContext';
+import { useRequireSignIn } from '../auth/useRequireSignIn';
+import { useSession } from '../auth/useSession';
+import { useUpdatePreferences } from '../auth/useUpdatePreferences';
+import { useAction } from '../useAction';
+
+type GearFields = Pick<UserPreferences, 'gear' | 'grinder'>;
+
+export function useGearForm(onSaved?: () => void) {
+  const { t } = useTranslation('recipes');
+  const { user } = useSession();
+  const { showSnackbar } = useSnackbar();
+  const updatePreferences = useUpdatePreferences();
+  const [changes, setChanges] = useState<Partial<GearFields>>({});
+  const savedFields: GearFields = {
+    gear: user?.gear ?? [],
+    grinder: user?.grinder ?? null,
+  };
+  const fields = { ...savedFields, ...changes };
+
+  const saveAction = useAction(async () => {
+    await updatePreferences(changes);
+    setChanges({});
+    showSnackbar({ message: t('gear.saved') });
+    onSaved?.();
+  });
+
+  return {
+    ...fields,
+    hasChanges: !isEqual(fields, savedFields),
+    isSaving: saveAction.isRunning,
+    toggleBrewer: (brewer: Brewer) =>
+      setChanges({ ...changes, gear: xor(fields.gear, [brewer]) }),
+    selectGrinder: (grinder: string | null) =>
+      setChanges({ ...changes, grinder }),
+    saveGear: useRequireSignIn(() => saveAction.run()),
+  };
+}

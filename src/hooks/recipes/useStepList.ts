@@ -1,0 +1,32 @@
+import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSnackbar } from '../../context/SnackbarContext';
+import type { RecipeForm } from './recipeFormValues';
+
+export function useStepList(form: RecipeForm) {
+  const { t } = useTranslation(['recipes', 'common']);
+  const { showSnackbar } = useSnackbar();
+  const { fields, append, insert, move, remove } = useFieldArray({
+    control: form.control,
+    name: 'steps',
+  });
+
+  function removeStep(index: number): void {
+    const step = { ...form.getValues(`steps.${index}`) };
+    remove(index);
+    showSnackbar({
+      message: t('editor.stepRemoved'),
+      action: {
+        label: t('common:undo'),
+        onPress: () => insert(index, step, { shouldFocus: false }),
+      },
+    });
+  }
+
+  return {
+    stepKeys: fields.map(field => field.id),
+    addStep: () => append({ text: '', seconds: '', waterTargetG: '' }),
+    moveStep: move,
+    removeStep,
+  };
+}

@@ -1,0 +1,24 @@
+import type { FriendQr } from '../../../domain/friends/friendQr';
+import { FriendLinkScreen } from '../../screens/friends/FriendLinkScreen';
+import { FriendScannerScreen } from '../../screens/friends/FriendScannerScreen';
+import { PeopleScreen } from '../../screens/friends/PeopleScreen';
+import type { RouteTable } from '../types';
+
+export type FriendsParamList = {
+  People: undefined;
+  FriendScanner: undefined;
+  FriendLink: FriendQr;
+};
+
+export const friendsRoutes: RouteTable<FriendsParamList> = {
+  People: { getComponent: () => PeopleScreen, path: 'people' },
+  FriendScanner: {
+    getComponent: () => FriendScannerScreen,
+    path: 'people/scan',
+    options: { animation: 'slide_from_bottom' },
+  },
+  FriendLink: {
+    getComponent: () => FriendLinkScreen,
+    path: 'friend/:userId/:token',
+  },
+};
