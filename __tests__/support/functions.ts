@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type {
   CallableFunction,
@@ -19,6 +20,7 @@ export function runCallable<Result>(
   user: Pick<User, 'id' | 'role'> | null,
   data: unknown,
   claims: object = {},
+  callerAddress: string = randomUUID(),
 ): Promise<Result> {
   const token = {
     role: user?.role,
@@ -28,7 +30,7 @@ export function runCallable<Result>(
   const request = {
     data,
     auth: user ? { uid: user.id, token } : undefined,
-    rawRequest: { headers: {} },
+    rawRequest: { headers: {}, ip: callerAddress },
   };
   return callable.run(request as CallableRequest<unknown>);
 }

@@ -69,10 +69,11 @@ function listenWithBackoff<
 export function listenToQuery<Document>(
   query: Query,
   observer: LiveObserver<Document[]>,
+  decodeValue = decodeQuerySnapshot<Document>,
 ): Unsubscribe {
   return listenWithBackoff(
     (onNext, onError) => onSnapshot(query, LISTEN_OPTIONS, onNext, onError),
-    decodeQuerySnapshot<Document>,
+    decodeValue,
     observer,
   );
 }

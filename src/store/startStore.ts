@@ -5,6 +5,7 @@ import { collectionsChanged } from './actions';
 import { accountChanged, addSessionListeners } from './auth/sessionListeners';
 import { baseApi, createCollectionTags } from './baseApi';
 import { createLocks } from './createLocks';
+import { createMonotonicClock } from './createMonotonicClock';
 import { observeDevice } from './device/observeDevice';
 import { rootReducer } from './rootReducer';
 import {
@@ -20,7 +21,13 @@ export async function startStore(services: Services) {
     loadFeatureState(services.storage),
     loadQueuedWrites(services.storage),
   ]);
-  const dependencies = { ...services, runExclusive: createLocks() };
+  const dependencies = {
+    ...services,
+    runExclusive: createLocks(),
+    getMonotonicTime: createMonotonicClock(
+      Math.max(0, ...writeQueue.map(write => write.settledAt ?? 0)),
+    ),
+  };
   const listeners = createListenerMiddleware<
     RootState,
     AppDispatch,

@@ -14,6 +14,7 @@ export type RootState = ReturnType<typeof rootReducer>;
 /** The extra argument of thunks, listeners and endpoints. */
 export interface StoreDependencies extends Services {
   runExclusive: RunExclusive;
+  getMonotonicTime(): number;
 }
 
 export interface AppDispatch {

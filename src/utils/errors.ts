@@ -27,7 +27,8 @@ const REASON_BY_FIREBASE_CODE: Record<string, string> = {
   'auth/invalid-email': 'invalidEmail',
   'auth/email-already-in-use': 'emailInUse',
   'auth/user-disabled': 'accountDisabled',
-  'auth/user-mismatch': 'differentAccount',
+  'auth/credential-already-in-use': 'googleAccountInUse',
+  'auth/account-exists-with-different-credential': 'emailInUse',
 };
 
 /** Returns the reason of an `AppError`, a callable's refusal or a Firebase SDK error. */

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import { encodeDocument } from '../../../domain/shared/documentTimes';
 import { firestore } from './admin';
+import { computeSha256 } from './computeSha256';
 import { createRefusal } from './createRefusal';
 import { findDocument } from './documents';
 
@@ -22,7 +22,7 @@ export async function consumeRateLimit({
   maxCount,
   windowMs,
 }: RateLimit): Promise<void> {
-  const path = `rateLimits/${createHash('sha256').update(key).digest('hex')}`;
+  const path = `rateLimits/${computeSha256(key)}`;
   await firestore.runTransaction(async transaction => {
     const storedWindow = await findDocument<RateLimitWindow>(path, transaction);
     const { count, expiresAt } =

@@ -12,6 +12,8 @@ interface Session {
   /** The live `users` document with queued changes. Undefined for a guest and until it is read. */
   user: User | undefined;
   userResource: Resource<User>;
+  /** The server has deleted the account. */
+  isDeleted: boolean;
 }
 
 export function useSession(): Session {
@@ -19,5 +21,11 @@ export function useSession(): Session {
   const query = useWatchUserQuery(userId ?? skipToken);
   const resource = useOverlaidDocument(useLiveRead(query), 'users', userId);
   const user = (userId && resource.data) || undefined;
-  return { userId, user, userResource: { ...resource, data: user } };
+
+  return {
+    userId,
+    user,
+    userResource: { ...resource, data: user },
+    isDeleted: resource.data === null,
+  };
 }

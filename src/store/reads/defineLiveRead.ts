@@ -78,7 +78,7 @@ export function defineLiveRead<Value, Argument>(
       const { endpointName = '' } = api.getCacheEntry();
       const unsubscribe = listenToValue(dependencies.firebase, argument, {
         onValue(value) {
-          const copy = { value, readAt: Date.now() };
+          const copy = { value, readAt: dependencies.getMonotonicTime() };
           const userId = selectUserId(api.getState() as RootState);
           updateRead({ ...copy, interruptionReason: null });
           storeCopy(dependencies, { userId, endpointName, argument }, copy);

@@ -44,7 +44,7 @@ export function defineStoredRead<Value, Argument = void>(
         return { error: { reason: 'offline' } };
       }
       try {
-        const readAt = Date.now();
+        const readAt = dependencies.getMonotonicTime();
         const value = await fetchValue(dependencies.firebase, argument);
         if (selectUserId(getState()) === address.userId) {
           storeCopy(dependencies, address, { value, readAt });

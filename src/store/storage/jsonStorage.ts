@@ -61,3 +61,15 @@ export async function removeValues(
     await withErrorReason('storageWrite', () => storage.multiRemove(keys));
   }
 }
+
+export async function writeValues(
+  storage: KeyValueStorage,
+  valuesByKey: Record<string, unknown>,
+): Promise<void> {
+  const entries = Object.entries(valuesByKey).map(
+    ([key, value]): [string, string] => [key, JSON.stringify(value)],
+  );
+  if (entries.length > 0) {
+    await withErrorReason('storageWrite', () => storage.multiSet(entries));
+  }
+}

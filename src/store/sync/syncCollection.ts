@@ -12,6 +12,7 @@ import {
   readValue,
   readValues,
   writeValue,
+  writeValues,
 } from '../storage/jsonStorage';
 import { getCachePrefix } from '../storage/storageKeys';
 import type { AppThunk, StoreDependencies } from '../types';
@@ -87,9 +88,9 @@ async function pullChanges(run: SyncRun): Promise<void> {
     collection,
     userId,
     keyPrefix,
-    dependencies: { firebase, storage, runExclusive },
+    dependencies: { firebase, storage, runExclusive, getMonotonicTime },
   } = run;
-  const startedAt = Date.now();
+  const startedAt = getMonotonicTime();
   let hasMore = true;
   while (hasMore && !run.isCancelled()) {
     const { partitions, cursor, readAt } = run.getReplica();
@@ -113,9 +114,13 @@ async function pullChanges(run: SyncRun): Promise<void> {
       if (run.isCancelled()) {
         return;
       }
-      for (const [name, documents] of Object.entries(changedPartitions)) {
-        await writeValue(storage, `${keyPrefix}partitions/${name}`, documents);
-      }
+      await writeValues(
+        storage,
+        mapKeys(
+          changedPartitions,
+          (_documents, name) => `${keyPrefix}partitions/${name}`,
+        ),
+      );
       // Stored last, so an interrupted sync repeats the page instead of skipping it.
       await writeValue(storage, `${keyPrefix}checkpoint`, checkpoint);
     });

@@ -21,8 +21,8 @@ async function settleWrite(
   status: 'committed' | 'refused',
   api: ListenerApi,
 ): Promise<void> {
-  const { storage, crashReporter } = api.extra;
-  const settledWrite = { ...write, status, settledAt: Date.now() };
+  const { storage, crashReporter, getMonotonicTime } = api.extra;
+  const settledWrite = { ...write, status, settledAt: getMonotonicTime() };
   // If this fails, the write is sent again after a restart, which its writeId makes harmless.
   await storeQueuedWrite(storage, settledWrite).catch(
     crashReporter.reportError,

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { keyBy, sortBy } from 'es-toolkit';
 import type { KeyValueStorage } from '../../services/keyValueStorage';
 import {
   listKeys,
@@ -22,7 +22,18 @@ export async function loadQueuedWrites(
     storage,
     await listKeys(storage, WRITE_QUEUE_PREFIX),
   );
-  return sortBy(Object.values(writesByKey), ['sequence']);
+  const writes = sortBy(Object.values(writesByKey), ['sequence']);
+  const lastSettledWriteByUser = keyBy(
+    writes.filter(write => write.status !== 'pending'),
+    write => write.userId,
+  );
+  // A pending write before a settled one was sent, but its new status could not be stored.
+  // Sending it again would overwrite the later write.
+  return writes.filter(
+    write =>
+      write.status !== 'pending' ||
+      write.sequence > (lastSettledWriteByUser[write.userId]?.sequence ?? 0),
+  );
 }
 
 export function storeQueuedWrite(

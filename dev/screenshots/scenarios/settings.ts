@@ -1,0 +1,26 @@
+import type { Scenario } from '../scenario';
+
+const settings = { path: 'settings', login: 'regular-drinker' } as const;
+
+export const scenarios: Scenario[] = [
+  { name: 'settings-profile', path: 'profile', login: 'regular-drinker' },
+  { name: 'settings-profile-guest', path: 'profile' },
+  { name: 'settings-profile-owner', path: 'profile', login: 'venue-owner' },
+  { ...settings, name: 'settings-overview', height: 1180 },
+  {
+    ...settings,
+    name: 'settings-language',
+    steps: ({ pressText, t }) => pressText(t('settings:language')),
+  },
+  {
+    ...settings,
+    name: 'settings-sign-in-methods',
+    steps: ({ pressText, t }) => pressText(t('settings:methods.title')),
+  },
+  {
+    ...settings,
+    name: 'settings-deletion',
+    steps: ({ pressText, t }) => pressText(t('settings:deletion.title')),
+  },
+  { name: 'settings-about', path: 'about', height: 1180 },
+];

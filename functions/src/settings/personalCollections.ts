@@ -1,0 +1,33 @@
+/** The user's own documents, by the field that holds their id. They are exported and deleted. */
+export const OWNED_COLLECTIONS = {
+  tasteProfiles: 'userId',
+  beanRatings: 'userId',
+  personalBeans: 'userId',
+  wanted: 'userId',
+  brewEntries: 'userId',
+  dialIns: 'userId',
+  recipes: 'authorId',
+  visits: 'userId',
+  stamps: 'userId',
+  milesEvents: 'userId',
+  badges: 'userId',
+  eventInterests: 'userId',
+  venueEdits: 'userId',
+  notifications: 'userId',
+  blocks: 'userId',
+  reports: 'userId',
+};
+
+/** Other documents that hold the user's id, as `[collection, field]`. They are only deleted. */
+export const DEPENDENT_COLLECTIONS: [string, string][] = [
+  ['passkeys', 'userId'],
+  ['passkeyChallenges', 'userId'],
+  ['media', 'userId'],
+  ['brewDates', 'userId'],
+  ['milesCounters', 'userId'],
+  ['visitedVenues', 'userId'],
+  ['checkInReceipts', 'userId'],
+  ['postingPauses', 'userId'],
+  ['blocks', 'blockedUserId'],
+  ['notifications', 'authorId'],
+];

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import {
+  StateIllustration,
+  type StateIllustrationName,
+} from '../artwork/StateIllustration';
+import { AppText } from '../ui/AppText';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { Stack } from '../ui/Stack';
+import { StepProgress } from '../ui/StepProgress';
+import { BenefitList, type Benefit } from './BenefitList';
+
+const STEP_COUNT = 3;
+
+interface OnboardingStepProps {
+  stepIndex: number;
+  illustration: StateIllustrationName;
+  title: string;
+  benefits: readonly Benefit[];
+  /** The buttons. */
+  children: ReactNode;
+}
+
+export function OnboardingStep({
+  stepIndex,
+  illustration,
+  title,
+  benefits,
+  children,
+}: OnboardingStepProps) {
+  return (
+    <Screen
+      gap="xl"
+      header={
+        <ScreenHeader>
+          <StepProgress stepIndex={stepIndex} stepCount={STEP_COUNT} hasLabel />
+        </ScreenHeader>
+      }
+      footer={<Stack gap="xs">{children}</Stack>}
+    >
+      <Stack align="center" gap="lg">
+        <StateIllustration name={illustration} size={184} />
+        <AppText role="heading" variant="headlineLarge" align="center">
+          {title}
+        </AppText>
+      </Stack>
+      <BenefitList benefits={benefits} />
+    </Screen>
+  );
+}

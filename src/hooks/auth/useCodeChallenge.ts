@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import {
+  extractSignInCode,
+  SIGN_IN_CODE_LENGTH,
+  type CodeVerification,
+} from '../../../domain/auth/signInCodes';
+import { requestSignInCode } from '../../api/authMethods';
+import { sendAuthRequest } from '../../store/auth/signIn';
+import { useAppDispatch } from '../../store/hooks';
+import { AppError } from '../../utils/errors';
+import { useLanguage } from '../i18n/useLanguage';
+import { useAction } from '../useAction';
+
+const RESEND_DELAY_MS = 30000;
+
+export interface SentCode {
+  recipient: string;
+  requestId: string;
+  resendAt: number;
+}
+
+export type CodeChallenge = ReturnType<typeof useCodeChallenge>;
+
+/** Sends a sign-in code, and calls `verifyCode` as soon as all of its digits are entered. */
+export function useCodeChallenge(
+  verifyCode: (verification: CodeVerification) => Promise<void>,
+) {
+  const dispatch = useAppDispatch();
+  const language = useLanguage();
+  const [sentCode, setSentCode] = useState<SentCode | null>(null);
+  const [code, setCode] = useState('');
+
+  const sending = useAction(
+    async (recipient: string) => {
+      const { requestId } = await dispatch(
+        sendAuthRequest(client =>
+          requestSignInCode(client, { recipient, language }),
+        ),
+      );
+      setSentCode({
+        recipient,
+        requestId,
+        resendAt: Date.now() + RESEND_DELAY_MS,
+      });
+      setCode('');
+    },
+    { isErrorInline: true },
+  );
+
+  const verification = useAction(
+    async (enteredCode: string) => {
+      if (!sentCode || enteredCode.length < SIGN_IN_CODE_LENGTH) {
+        throw new AppError('incompleteSignInCode');
+      }
+      await verifyCode({
+        recipient: sentCode.recipient,
+        requestId: sentCode.requestId,
+        code: enteredCode,
+      });
+    },
+    { isErrorInline: true },
+  );
+
+  function enterCode(text: string): void {
+    const enteredCode = extractSignInCode(text);
+    setCode(enteredCode);
+    if (enteredCode.length === SIGN_IN_CODE_LENGTH && enteredCode !== code) {
+      verification.run(enteredCode);
+    }
+  }
+
+  return {
+    sentCode,
+    code,
+    enterCode,
+    sending,
+    verification,
+    discardCode: () => setSentCode(null),
+  };
+}

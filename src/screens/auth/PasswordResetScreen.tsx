@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AuthIntro } from '../../components/auth/AuthIntro';
+import { EMAIL_INPUT_PROPS } from '../../components/auth/inputProps';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { ErrorBanner } from '../../components/shell/ErrorBanner';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { usePasswordReset } from '../../hooks/auth/usePasswordReset';
+import type { ScreenProps } from '../../navigation/types';
+
+export function PasswordResetScreen({ route }: ScreenProps<'PasswordReset'>) {
+  const { t } = useTranslation('auth');
+  const navigation = useNavigation();
+  const { form, requestedEmail, submission } = usePasswordReset(
+    route.params.email,
+  );
+
+  if (requestedEmail) {
+    return (
+      <Screen header={<ScreenHeader />}>
+        <EmptyState
+          illustration="allDone"
+          title={t('reset.sentTitle')}
+          message={t('reset.sentMessage', { email: requestedEmail })}
+          action={{
+            label: t('reset.backToSignIn'),
+            onPress: navigation.goBack,
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      gap="lg"
+      header={<ScreenHeader />}
+      footer={
+        <Button
+          label={t('reset.action')}
+          isBusy={submission.isRunning}
+          onPress={submission.run}
+        />
+      }
+    >
+      <AuthIntro title={t('reset.title')} message={t('reset.message')} />
+      <ErrorBanner message={submission.errorMessage} onRetry={submission.run} />
+      <FormTextField
+        {...EMAIL_INPUT_PROPS}
+        control={form.control}
+        name="email"
+        label={t('email')}
+        enterKeyHint="send"
+        autoFocus
+        onSubmitEditing={submission.run}
+      />
+    </Screen>
+  );
+}

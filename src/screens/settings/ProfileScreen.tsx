@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { ProfileCard } from '../../components/settings/ProfileCard';
+import { ProfileMenu } from '../../components/settings/ProfileMenu';
+import { GuestState } from '../../components/shell/GuestState';
+import { OfflineBanner } from '../../components/shell/OfflineBanner';
+import { ResourceView } from '../../components/shell/ResourceView';
+import { Card } from '../../components/ui/Card';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { Skeleton } from '../../components/ui/Skeleton';
+import { SkeletonGroup } from '../../components/ui/SkeletonGroup';
+import { useAccountContact } from '../../hooks/auth/useAccountContact';
+import { useSession } from '../../hooks/auth/useSession';
+
+export function ProfileScreen() {
+  const { t } = useTranslation(['settings', 'auth']);
+  const { userId, userResource } = useSession();
+  const contact = useAccountContact();
+
+  return (
+    <Screen gap="lg" header={<ScreenHeader title={t('profile.title')} />}>
+      <OfflineBanner />
+      {userId ? (
+        <ResourceView
+          resource={userResource}
+          isCompact
+          skeleton={
+            <SkeletonGroup>
+              <Skeleton height={168} radius="extraLarge" />
+            </SkeletonGroup>
+          }
+        >
+          {user => <ProfileCard user={user} contact={contact} />}
+        </ResourceView>
+      ) : (
+        <Card isHero>
+          <GuestState
+            illustration="account"
+            title={t('auth:onboarding.accountTitle')}
+            message={t('auth:signIn.message')}
+            isCompact
+          />
+        </Card>
+      )}
+      <ProfileMenu isSignedIn={userId !== null} />
+    </Screen>
+  );
+}

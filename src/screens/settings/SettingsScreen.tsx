@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { AccountSettings } from '../../components/settings/AccountSettings';
+import { AppSettings } from '../../components/settings/AppSettings';
+import { DataSettings } from '../../components/settings/DataSettings';
+import { NotificationToggles } from '../../components/settings/NotificationToggles';
+import { OfflineBanner } from '../../components/shell/OfflineBanner';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { useSession } from '../../hooks/auth/useSession';
+
+export function SettingsScreen() {
+  const { t } = useTranslation('settings');
+  const { userId, user } = useSession();
+
+  return (
+    <Screen gap="xl" header={<ScreenHeader title={t('title')} />}>
+      <OfflineBanner />
+      {user && <AccountSettings user={user} />}
+      <AppSettings />
+      {user && <NotificationToggles user={user} />}
+      {userId !== null && <DataSettings />}
+    </Screen>
+  );
+}
