@@ -9,13 +9,7 @@ import {
 } from '../support/rules';
 import { buildTestVenue } from '../support/venueBuilders';
 
-const PRIVATE_COLLECTIONS = [
-  'visits',
-  'visitedVenues',
-  'stamps',
-  'milesEvents',
-  'badges',
-];
+const PRIVATE_COLLECTIONS = ['visits', 'stamps', 'milesEvents', 'badges'];
 
 async function seedOwnDocument(collection: string, fields: object = {}) {
   const { user, firestore } = await createActor();
@@ -63,6 +57,7 @@ it.each([
   ...PRIVATE_COLLECTIONS,
   'venueReviews',
   'cityStamps',
+  'visitedVenues',
   'checkInReceipts',
 ])('refuses every client write to %s', async collection => {
   const { firestore, document, path } = await seedOwnDocument(collection);

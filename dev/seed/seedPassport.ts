@@ -1,5 +1,4 @@
 import { sumBy } from 'es-toolkit';
-import { listVisitAwards } from '../../domain/checkIn/planVisit';
 import type { VenueReview, Visit } from '../../domain/checkIn/types';
 import {
   adjustRatingAggregates,
@@ -9,9 +8,8 @@ import {
 import type { User } from '../../domain/auth/types';
 import { listReachedBadges } from '../../domain/miles/badges';
 import { computeLevel } from '../../domain/miles/levels';
-import { POINTS_BY_KIND } from '../../domain/miles/points';
 import { decodeDocument } from '../../domain/shared/documentTimes';
-import { buildSeedVisits } from './checkIn/buildSeedVisits';
+import { buildMilesEvents, buildSeedVisits } from './checkIn/buildSeedVisits';
 import { getSeedSecret } from './checkIn/seedQrCodes';
 import {
   buildCommunityVisitRows,
@@ -101,18 +99,16 @@ export async function seedPassport(context: SeedContext): Promise<void> {
     'venueSecrets',
     SEED_VENUES.map(({ id }) => ({ id, ...getSeedSecret(id), createdAt: now })),
   );
-  await writeDocuments('visits', visits);
-  await writeDocuments('visitedVenues', visitedVenues);
-  await writeDocuments('stamps', stamps);
   await writeDocuments(
-    'milesEvents',
-    visits.flatMap(listVisitAwards).map(award => ({
-      ...award,
-      id: `${USER_ID}_${award.kind}_${award.refId}`,
-      userId: USER_ID,
-      points: POINTS_BY_KIND[award.kind],
-    })),
+    'visits',
+    visits.map(visit => ({ ...visit, updatedAt: now })),
   );
+  await writeDocuments('visitedVenues', visitedVenues);
+  await writeDocuments(
+    'stamps',
+    stamps.map(stamp => ({ ...stamp, updatedAt: now })),
+  );
+  await writeDocuments('milesEvents', visits.flatMap(buildMilesEvents));
   await writeTotals(context, {
     visitCount: sumBy(stamps, stamp => stamp.visitCount),
     cityCount: stamps.length,

@@ -34,6 +34,14 @@ export function canRateVisit(visit: Visit, now: number): boolean {
   return visit.rating === null && now - visit.createdAt <= RATING_WINDOW_MS;
 }
 
+export function canAddPhoto(visit: Visit, now: number): boolean {
+  return (
+    visit.ratedAt !== null &&
+    visit.photoUrl === null &&
+    now - visit.ratedAt <= RATING_WINDOW_MS
+  );
+}
+
 /** Returns the first of `visits` that a rating made on site at `now` attaches to. */
 export function findVisitToRate(
   visits: readonly Visit[],

@@ -47,12 +47,6 @@ export function planVisit({
 }: VisitPlanInput): VisitRecords {
   const isRepeat =
     visitedVenue !== undefined && now < getNextCountedAt(visitedVenue);
-  const references = {
-    userId,
-    venueId: venue.id,
-    venueName: venue.name,
-    citySlug: venue.citySlug,
-  };
   const cityStamp = stamp ?? {
     id: getStampId(userId, venue.citySlug),
     userId,
@@ -65,8 +59,11 @@ export function planVisit({
   };
   return {
     visit: {
-      ...references,
       id: visitId,
+      userId,
+      venueId: venue.id,
+      venueName: venue.name,
+      citySlug: venue.citySlug,
       method,
       rating: null,
       highlights: [],
@@ -83,9 +80,8 @@ export function planVisit({
     visitedVenue: isRepeat
       ? { ...visitedVenue, lastVisitId: visitId }
       : {
-          ...references,
           id: getVisitedVenueId(userId, venue.id),
-          visitCount: (visitedVenue?.visitCount ?? 0) + 1,
+          userId,
           lastCountedAt: now,
           lastCountedVisitId: visitId,
           lastVisitId: visitId,

@@ -1,5 +1,5 @@
 import type { BadgeCode, MilesEvent } from '../miles/types';
-import type { Stamp } from '../passport/types';
+import type { EarnedStamp } from '../passport/types';
 
 export const VISIT_HIGHLIGHTS = [
   'coffee',
@@ -59,28 +59,22 @@ export interface VenueSecret {
   createdAt: number;
 }
 
-/** `visitedVenues/{userId}_{venueId}`: the state of the 24 h rule, and a row of the city page. */
+/** `visitedVenues/{userId}_{venueId}`: the server's state of the 24 h rule. */
 export interface VisitedVenue {
   id: string;
   userId: string;
-  venueId: string;
-  venueName: string;
-  citySlug: string;
-  /** Counted visits. */
-  visitCount: number;
   lastCountedAt: number;
   lastCountedVisitId: string;
   lastVisitId: string;
 }
 
 /** The response of `checkIn` and `rateVisit`. */
-export interface CheckInResult {
+export interface CheckInResult extends EarnedStamp {
   visit: Visit;
   /** False when the call only attached a rating to an earlier visit. */
   isNewVisit: boolean;
   /** The visit that a rating made now would attach to. */
-  visitToRate: Visit | null;
-  stamp: Stamp;
+  visitIdToRate: string | null;
   /** When a visit to this venue counts again. */
   nextCountedAt: number;
   milesEvents: MilesEvent[];

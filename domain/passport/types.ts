@@ -111,3 +111,9 @@ export interface Stamp {
   visitCount: number;
   createdAt: number;
 }
+
+/** A user's stamp with everything needed to draw it. */
+export interface EarnedStamp {
+  stamp: Stamp;
+  curatedStamp: CuratedCityStamp | null;
+}

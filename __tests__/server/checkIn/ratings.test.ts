@@ -137,6 +137,7 @@ describe('a rating on site', () => {
       status: 'visible',
       isInAverage: true,
       createdAt: visit.ratedAt,
+      updatedAt: expect.any(Number),
     });
   });
 });

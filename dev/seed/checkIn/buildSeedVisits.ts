@@ -1,11 +1,17 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { applyRating, planVisit } from '../../../domain/checkIn/planVisit';
+import {
+  applyRating,
+  listVisitAwards,
+  planVisit,
+} from '../../../domain/checkIn/planVisit';
 import type { VisitRating } from '../../../domain/checkIn/schemas';
 import {
   VISIT_HIGHLIGHTS,
   type Visit,
   type VisitedVenue,
 } from '../../../domain/checkIn/types';
+import { POINTS_BY_KIND } from '../../../domain/miles/points';
+import type { MilesEvent } from '../../../domain/miles/types';
 import type { Stamp } from '../../../domain/passport/types';
 import { createSeededRandom } from '../../../scripts/bench/seededRandom';
 import { getSeedVenue } from '../venues/seedVenueList';
@@ -35,6 +41,15 @@ function buildRating(
     ),
     comment: comments[Math.floor(ageDays) % comments.length] ?? '',
   };
+}
+
+export function buildMilesEvents(visit: Visit): MilesEvent[] {
+  return listVisitAwards(visit).map(award => ({
+    ...award,
+    id: `${visit.userId}_${award.kind}_${award.refId}`,
+    userId: visit.userId,
+    points: POINTS_BY_KIND[award.kind],
+  }));
 }
 
 /** Replays `rows` through the check-in rules, oldest first. */

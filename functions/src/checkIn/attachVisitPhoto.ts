@@ -1,3 +1,5 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { canAddPhoto } from '../../../domain/checkIn/checkInRules';
 import { visitPhotoSchema } from '../../../domain/checkIn/schemas';
 import { parseMediaId } from '../../../domain/media/media';
 import { firestore } from '../shared/admin';
@@ -31,18 +33,17 @@ export const attachVisitPhoto = defineCallable({
           'photoUrl belongs to another user',
         );
       }
-      if (visit.photoUrl !== null && visit.photoUrl !== photoUrl) {
+      if (visit.photoUrl !== photoUrl && !canAddPhoto(visit, Date.now())) {
         throw createRefusal(
-          'already-exists',
-          'photoExists',
-          `visit ${visitId} already has a photo`,
+          'failed-precondition',
+          'photoClosed',
+          `visit ${visitId} has a photo or no recent rating`,
         );
       }
-      transaction.update(firestore.doc(`visits/${visitId}`), { photoUrl });
+      const changes = { photoUrl, updatedAt: FieldValue.serverTimestamp() };
+      transaction.update(firestore.doc(`visits/${visitId}`), changes);
       if (review) {
-        transaction.update(firestore.doc(`venueReviews/${visitId}`), {
-          photoUrl,
-        });
+        transaction.update(firestore.doc(`venueReviews/${visitId}`), changes);
       }
     }),
 });

@@ -120,7 +120,7 @@ async function recordVisit(
       { user, venue, isNewVisit: true },
       records,
     );
-    return { ...result, visitToRate: scannedVisit ?? records.visit };
+    return { ...result, visitIdToRate: (scannedVisit ?? records.visit).id };
   }
   return writeVisitRecords(
     transaction,

@@ -1,4 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import type { User } from '../../../domain/auth/types';
 import { getNextCountedAt } from '../../../domain/checkIn/checkInRules';
 import {
@@ -16,7 +16,7 @@ import {
   adjustRatingAggregates,
   buildReview,
 } from '../../../domain/checkIn/venueRatings';
-import type { Stamp } from '../../../domain/passport/types';
+import type { CuratedCityStamp, Stamp } from '../../../domain/passport/types';
 import { encodeDocument } from '../../../domain/shared/documentTimes';
 import type { Venue } from '../../../domain/venues/types';
 import { awardMiles } from '../miles/awardMiles';
@@ -57,11 +57,7 @@ export async function requireOwnVisit(
 
 export async function readVisitHistory(
   transaction: Transaction,
-  {
-    userId,
-    venueId,
-    citySlug,
-  }: Pick<VisitedVenue, 'userId' | 'venueId' | 'citySlug'>,
+  { userId, venueId, citySlug }: Pick<Visit, 'userId' | 'venueId' | 'citySlug'>,
 ) {
   const [visitedVenue, stamp] = await Promise.all([
     findDocument<VisitedVenue>(
@@ -86,6 +82,10 @@ export async function writeVisitRecords(
   }: { user: User; venue: Venue; isNewVisit: boolean },
   { visit, visitedVenue, stamp }: VisitRecords,
 ): Promise<CheckInResult> {
+  const curatedStamp = await findDocument<CuratedCityStamp>(
+    `cityStamps/${stamp.citySlug}`,
+    transaction,
+  );
   const { events, miles, newBadgeCodes } = await awardMiles(
     transaction,
     user,
@@ -95,10 +95,10 @@ export async function writeVisitRecords(
       : {},
   );
   const writeDocument = (collection: string, document: { id: string }) =>
-    transaction.set(
-      firestore.collection(collection).doc(document.id),
-      encodeDocument(document),
-    );
+    transaction.set(firestore.collection(collection).doc(document.id), {
+      ...encodeDocument(document),
+      updatedAt: FieldValue.serverTimestamp(),
+    });
 
   writeDocument('visits', visit);
   if (isNewVisit) {
@@ -118,8 +118,9 @@ export async function writeVisitRecords(
   return {
     visit,
     isNewVisit,
-    visitToRate: null,
+    visitIdToRate: null,
     stamp,
+    curatedStamp: curatedStamp ?? null,
     nextCountedAt: getNextCountedAt(visitedVenue),
     milesEvents: events,
     miles,

@@ -1,0 +1,37 @@
+import type { Scenario } from '../scenario';
+
+const PASSPORT = { path: 'passport', login: 'regular-drinker' } as const;
+const MILES = { path: 'miles', login: 'regular-drinker' } as const;
+
+export const scenarios: Scenario[] = [
+  { ...PASSPORT, name: 'passport' },
+  {
+    ...PASSPORT,
+    name: 'passport-offline',
+    height: 1300,
+    steps: ({ setConnection }) => setConnection('offline'),
+  },
+  { ...PASSPORT, name: 'passport-empty', login: 'new-drinker' },
+  { ...PASSPORT, name: 'passport-guest', login: 'guest' },
+  { ...PASSPORT, name: 'passport-loading', connection: 'stalled' },
+  { ...PASSPORT, name: 'passport-error', connection: 'failing' },
+  {
+    ...PASSPORT,
+    name: 'passport-badge',
+    steps: ({ pressText, t }) =>
+      pressText(t('passport:badges.names.fiftyVisits')),
+  },
+  {
+    ...PASSPORT,
+    name: 'passport-city',
+    path: 'passport/prague-cz',
+    height: 1500,
+  },
+  { ...MILES, name: 'passport-miles' },
+  { ...MILES, name: 'passport-miles-empty', login: 'new-drinker' },
+  {
+    ...MILES,
+    name: 'passport-miles-rules',
+    steps: ({ pressText, t }) => pressText(t('passport:history.howToEarn')),
+  },
+];

@@ -1,0 +1,40 @@
+import {
+  documentId,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  type Query,
+} from 'firebase/firestore';
+import { fetchDocuments } from './reads';
+
+/** `createdAt` must be stored in whole milliseconds, or the cursor would skip documents. */
+export interface PageItem {
+  id: string;
+  createdAt: number;
+}
+
+export interface Page<Item> {
+  items: Item[];
+  hasMore: boolean;
+}
+
+/** Fetches the newest `pageSize` documents of `baseQuery` that are older than `lastItem`. */
+export async function fetchPage<Item extends PageItem>(
+  baseQuery: Query,
+  pageSize: number,
+  lastItem?: PageItem,
+): Promise<Page<Item>> {
+  const items = await fetchDocuments<Item>(
+    query(
+      baseQuery,
+      orderBy('createdAt', 'desc'),
+      orderBy(documentId(), 'desc'),
+      ...(lastItem
+        ? [startAfter(new Date(lastItem.createdAt), lastItem.id)]
+        : []),
+      limit(pageSize + 1),
+    ),
+  );
+  return { items: items.slice(0, pageSize), hasMore: items.length > pageSize };
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { StateIllustration } from '../artwork/StateIllustration';
+import { AppText } from '../ui/AppText';
+import { SkeletonGroup } from '../ui/SkeletonGroup';
+import { Stack } from '../ui/Stack';
+
+export function CheckInProgress() {
+  const { t } = useTranslation('checkIn');
+
+  return (
+    <Stack gap="xl" align="center" justify="center" style={styles.progress}>
+      <SkeletonGroup>
+        <StateIllustration name="passport" />
+      </SkeletonGroup>
+      <Stack gap="sm" aria-live="polite">
+        <AppText variant="headlineSmall" role="heading" align="center">
+          {t('checkingIn')}
+        </AppText>
+        <AppText variant="bodyLarge" isMuted align="center">
+          {t('checkingPosition')}
+        </AppText>
+      </Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { flexGrow: 1, paddingBottom: 120 },
+});

@@ -1,0 +1,41 @@
+import Check from 'lucide-react-native/icons/check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUploadVisitPhoto } from '../../hooks/checkIn/useUploadVisitPhoto';
+import { useAction } from '../../hooks/useAction';
+import type { PickedImage } from '../../services/imagePicker';
+import { ErrorBanner } from '../shell/ErrorBanner';
+import { Banner } from '../ui/Banner';
+
+interface PhotoUploadStatusProps {
+  visitId: string;
+  photo: PickedImage;
+}
+
+/** Uploads `photo` once it is mounted. The visit is already saved, so a failure loses nothing. */
+export function PhotoUploadStatus({ visitId, photo }: PhotoUploadStatusProps) {
+  const { t } = useTranslation('checkIn');
+  const uploadPhoto = useUploadVisitPhoto();
+  const [isUploaded, setIsUploaded] = useState(false);
+  const { run: startUpload, errorReason } = useAction(
+    async () => {
+      await uploadPhoto(visitId, photo);
+      setIsUploaded(true);
+    },
+    { isErrorInline: true },
+  );
+
+  useEffect(() => {
+    startUpload();
+  }, [startUpload]);
+
+  if (errorReason) {
+    return <ErrorBanner message={t('photo.failed')} onRetry={startUpload} />;
+  }
+  return isUploaded ? (
+    <Banner tone="tertiary" icon={Check} message={t('photo.uploaded')} />
+  ) : (
+    <Banner icon={CloudUpload} message={t('photo.uploading')} />
+  );
+}

@@ -1,0 +1,79 @@
+import Eye from 'lucide-react-native/icons/eye';
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+import { MAX_BODY_LENGTH } from '../../../domain/shared/limits';
+import type { Venue } from '../../../domain/venues/types';
+import { useCheckInFailure } from '../../hooks/checkIn/useCheckInFailure';
+import { useRateVisitForm } from '../../hooks/checkIn/useRateVisitForm';
+import { useValidationMessage } from '../../hooks/forms/useValidationMessage';
+import { FormTextField } from '../forms/FormTextField';
+import { ErrorBanner } from '../shell/ErrorBanner';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { Sheet } from '../ui/Sheet';
+import { DrunkBeanField } from './DrunkBeanField';
+import { HighlightField } from './HighlightField';
+import { PhotoField } from './PhotoField';
+import { ScoreField } from './ScoreField';
+
+interface RateVisitFormProps {
+  venue: Venue;
+  visitId: string | undefined;
+}
+
+export function RateVisitForm({ venue, visitId }: RateVisitFormProps) {
+  const { t } = useTranslation('checkIn');
+  const form = useRateVisitForm(venue, visitId);
+  const describeFailure = useCheckInFailure(venue.id, form.submitRating);
+  const getValidationMessage = useValidationMessage();
+
+  return (
+    <Screen
+      gap="lg"
+      header={
+        <ScreenHeader
+          title={t('rateVisit')}
+          subtitle={venue.name}
+          navigationIcon="close"
+        />
+      }
+      footer={
+        <>
+          <ErrorBanner
+            message={getValidationMessage(form.scoreError, t('rate.score'))}
+          />
+          <Button
+            label={t(visitId ? 'rate.submit' : 'rate.submitOnSite')}
+            isBusy={form.isSubmitting}
+            onPress={form.submitRating}
+          />
+        </>
+      }
+    >
+      <ScoreField control={form.control} />
+      <HighlightField control={form.control} />
+      <DrunkBeanField {...form.drunkBean} />
+      <FormTextField
+        control={form.control}
+        name="comment"
+        label={t('rate.comment')}
+        placeholder={t('rate.commentPlaceholder')}
+        characterLimit={MAX_BODY_LENGTH}
+        multiline
+      />
+      <PhotoField photo={form.photo} onChange={form.setPhoto} />
+      <Banner
+        icon={form.audience === 'public' ? Eye : Lock}
+        message={t(`rate.audience.${form.audience}`)}
+      />
+      {form.failureReason !== undefined && (
+        <Sheet isOpen title={t('rate.notSaved')} onClose={form.dismissFailure}>
+          <EmptyState {...describeFailure(form.failureReason)} isCompact />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { v4 as createUuid } from 'uuid';
+import { predictRatingAudience } from '../../../domain/checkIn/predictRatingAudience';
+import {
+  visitRatingSchema,
+  type VisitRating,
+} from '../../../domain/checkIn/schemas';
+import type { Venue } from '../../../domain/venues/types';
+import { sendVisitRating } from '../../api/checkIn';
+import type { PickedImage } from '../../services/imagePicker';
+import { VISITS } from '../../store/passport/collections';
+import { useRequireSignIn } from '../auth/useRequireSignIn';
+import { useUserId } from '../auth/useUserId';
+import { useServerCall } from '../data/useServerCall';
+import { useSyncedCollection } from '../data/useSyncedCollection';
+import { useDiscardGuard } from '../forms/useDiscardGuard';
+import { useSchemaForm } from '../forms/useSchemaForm';
+import { useAction } from '../useAction';
+import { useDrunkBean } from './useDrunkBean';
+import { useReplaceScreen } from './useReplaceScreen';
+import { useSendCheckIn, VISIT_COLLECTIONS } from './useSendCheckIn';
+
+const EMPTY_RATING: VisitRating = { score: 0, highlights: [], comment: '' };
+
+/** Rates the visit `visitId` or, without one, checks in at `venue` with the rating. */
+export function useRateVisitForm(venue: Venue, visitId: string | undefined) {
+  const userId = useUserId();
+  const form = useSchemaForm(visitRatingSchema, EMPTY_RATING);
+  const drunkBean = useDrunkBean(
+    venue,
+    useWatch({ control: form.control, name: 'score' }),
+  );
+  const visits = useSyncedCollection(VISITS).data ?? [];
+  const [photo, setPhoto] = useState<PickedImage>();
+  const [requestId] = useState(() => createUuid());
+  const [isFailureDismissed, setIsFailureDismissed] = useState(false);
+  const { allowLeaving } = useDiscardGuard(
+    form.formState.isDirty || photo !== undefined,
+  );
+  const sendCheckIn = useSendCheckIn();
+  const rateVisit = useServerCall(sendVisitRating, VISIT_COLLECTIONS);
+  const replaceScreen = useReplaceScreen();
+
+  const submission = useAction(
+    form.handleSubmit(async rating => {
+      const result = visitId
+        ? await rateVisit({ requestId, visitId, rating })
+        : await sendCheckIn({ requestId, venueId: venue.id, rating });
+      await drunkBean.saveRating();
+      allowLeaving();
+      replaceScreen('StampResult', { result, photo });
+    }),
+    { isErrorInline: true },
+  );
+
+  const submitRating = useRequireSignIn(() => {
+    setIsFailureDismissed(false);
+    submission.run();
+  });
+
+  return {
+    control: form.control,
+    drunkBean,
+    photo,
+    setPhoto,
+    audience: predictRatingAudience({
+      visits: visits.filter(visit => visit.venueId === venue.id),
+      visitId,
+      isOwner: userId !== null && venue.ownerIds.includes(userId),
+      now: Date.now(),
+    }),
+    scoreError: form.formState.errors.score,
+    submitRating,
+    isSubmitting: submission.isRunning,
+    failureReason: isFailureDismissed ? undefined : submission.errorReason,
+    dismissFailure: () => setIsFailureDismissed(true),
+  };
+}

@@ -1,0 +1,24 @@
+import type { VenueReview } from '../../../domain/checkIn/types';
+import { fetchVenueReviews } from '../../api/checkIn';
+import { useVenueReviewsQuery } from '../../store/checkIn/checkInApi';
+import { usePagedRead, type PagedResource } from '../data/usePagedRead';
+import { useServerCall } from '../data/useServerCall';
+import { useStoredRead } from '../data/useStoredRead';
+import { useBlockedUsers } from '../threads/useBlockedUsers';
+
+/** Returns a venue's reviews, newest first, without those of blocked authors. */
+export function useVenueReviews(venueId: string): PagedResource<VenueReview> {
+  const { blockedUserIds } = useBlockedUsers();
+  const fetchReviews = useServerCall(fetchVenueReviews);
+  const reviews = usePagedRead(
+    useStoredRead(useVenueReviewsQuery(venueId)),
+    lastReview => fetchReviews(venueId, lastReview),
+  );
+
+  return {
+    ...reviews,
+    data: reviews.data?.filter(
+      ({ authorId }) => authorId === null || !blockedUserIds.has(authorId),
+    ),
+  };
+}

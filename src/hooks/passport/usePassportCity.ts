@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+import {
+  summarizeCity,
+  type CitySummary,
+} from '../../../domain/passport/summarizeCity';
+import type { EarnedStamp } from '../../../domain/passport/types';
+import { VISITS } from '../../store/passport/collections';
+import { useUserId } from '../auth/useUserId';
+import type { Resource } from '../data/resource';
+import { useSyncedCollection } from '../data/useSyncedCollection';
+import { usePassportStamps } from './usePassportStamps';
+
+export interface PassportCity extends CitySummary {
+  earnedStamp: EarnedStamp;
+}
+
+/** `data` is null for a guest and for a user without the city's stamp. */
+export function usePassportCity(
+  citySlug: string,
+): Resource<PassportCity | null> {
+  const isGuest = useUserId() === null;
+  const stamps = usePassportStamps();
+  const visits = useSyncedCollection(VISITS);
+
+  const city = useMemo(() => {
+    if (!stamps.data || !visits.data) {
+      return undefined;
+    }
+    const earnedStamp = stamps.data.find(
+      ({ stamp }) => stamp.citySlug === citySlug,
+    );
+    return earnedStamp
+      ? { earnedStamp, ...summarizeCity(visits.data, citySlug) }
+      : null;
+  }, [stamps.data, visits.data, citySlug]);
+
+  return {
+    data: isGuest ? null : city,
+    errorReason: stamps.errorReason ?? visits.errorReason,
+    async refresh() {
+      await Promise.all([stamps.refresh(), visits.refresh()]);
+    },
+  };
+}

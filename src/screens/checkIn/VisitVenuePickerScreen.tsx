@@ -1,0 +1,62 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ResourceView } from '../../components/shell/ResourceView';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ListSkeleton } from '../../components/ui/ListSkeleton';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { VenueListItem } from '../../components/venues/VenueListItem';
+import { useReplaceScreen } from '../../hooks/checkIn/useReplaceScreen';
+import { usePosition } from '../../hooks/device/usePosition';
+import { useNearbyVenues } from '../../hooks/venues/useNearbyVenues';
+
+const MAX_VENUE_COUNT = 8;
+
+/** Asks which venue to rate when the scanner was not opened from one. */
+export function VisitVenuePickerScreen() {
+  const { t } = useTranslation('checkIn');
+  const { requestPosition } = usePosition();
+  const nearbyVenues = useNearbyVenues();
+  const replaceScreen = useReplaceScreen();
+
+  useEffect(() => {
+    requestPosition();
+  }, [requestPosition]);
+
+  return (
+    <Screen
+      gap="sm"
+      header={
+        <ScreenHeader title={t('venuePicker.title')} navigationIcon="close" />
+      }
+    >
+      <ResourceView resource={nearbyVenues} skeleton={<ListSkeleton />}>
+        {venues =>
+          venues.length === 0 ? (
+            <EmptyState
+              illustration="map"
+              title={t('venuePicker.emptyTitle')}
+              message={t('venuePicker.emptyMessage')}
+              action={{
+                label: t('openMap'),
+                onPress: () => replaceScreen('Tabs', { screen: 'Map' }),
+              }}
+            />
+          ) : (
+            venues
+              .slice(0, MAX_VENUE_COUNT)
+              .map(venue => (
+                <VenueListItem
+                  key={venue.id}
+                  venue={venue}
+                  onPress={() =>
+                    replaceScreen('RateVisit', { venueId: venue.id })
+                  }
+                />
+              ))
+          )
+        }
+      </ResourceView>
+    </Screen>
+  );
+}

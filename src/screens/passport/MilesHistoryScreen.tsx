@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LevelCard } from '../../components/passport/LevelCard';
+import { LevelStampRow } from '../../components/passport/LevelStampRow';
+import { MilesEventRow } from '../../components/passport/MilesEventRow';
+import { MilesRulesSheet } from '../../components/passport/MilesRulesSheet';
+import { GuestState } from '../../components/shell/GuestState';
+import { OfflineBanner } from '../../components/shell/OfflineBanner';
+import { PagedListFooter } from '../../components/shell/PagedListFooter';
+import { ResourceView } from '../../components/shell/ResourceView';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ListSkeleton } from '../../components/ui/ListSkeleton';
+import { PullToRefresh } from '../../components/ui/PullToRefresh';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { SectionHeader } from '../../components/ui/SectionHeader';
+import { Stack } from '../../components/ui/Stack';
+import { useScreenContentInsets } from '../../components/ui/useScreenContentInsets';
+import { useSession } from '../../hooks/auth/useSession';
+import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
+import { useMilesHistory } from '../../hooks/passport/useMilesHistory';
+
+export function MilesHistoryScreen() {
+  const { t } = useTranslation(['passport', 'checkIn']);
+  const navigation = useNavigation();
+  const { userId, user } = useSession();
+  const history = useMilesHistory();
+  const { isRefreshing, onRefresh } = usePullToRefresh(history);
+  const contentInsets = useScreenContentInsets();
+  const [areRulesOpen, setAreRulesOpen] = useState(false);
+  const header = <ScreenHeader title={t('history.title')} />;
+
+  if (userId === null) {
+    return (
+      <Screen header={header}>
+        <GuestState
+          illustration="passport"
+          title={t('history.emptyTitle')}
+          message={t('invitation.guestMessage')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen layout="list" header={header}>
+      <FlashList
+        data={history.data}
+        keyExtractor={event => event.id}
+        renderItem={({ item }) => <MilesEventRow event={item} />}
+        ListHeaderComponent={
+          user && (
+            <Stack>
+              <OfflineBanner />
+              <LevelCard miles={user.miles} />
+              <SectionHeader title={t('history.levels')} />
+              <LevelStampRow currentLevel={user.level} />
+              <SectionHeader
+                title={t('history.events')}
+                action={{
+                  label: t('history.howToEarn'),
+                  onPress: () => setAreRulesOpen(true),
+                }}
+              />
+            </Stack>
+          )
+        }
+        ListEmptyComponent={
+          <ResourceView
+            resource={history}
+            skeleton={<ListSkeleton />}
+            isCompact
+          >
+            {() => (
+              <EmptyState
+                illustration="passport"
+                title={t('history.emptyTitle')}
+                message={t('history.emptyMessage')}
+                action={{
+                  label: t('checkIn:checkIn'),
+                  onPress: () => navigation.navigate('Scanner'),
+                }}
+                isCompact
+              />
+            )}
+          </ResourceView>
+        }
+        ListFooterComponent={<PagedListFooter resource={history} />}
+        onEndReached={history.loadMore.run}
+        refreshControl={
+          <PullToRefresh refreshing={isRefreshing} onRefresh={onRefresh} />
+        }
+        contentContainerStyle={contentInsets}
+      />
+      <MilesRulesSheet
+        isOpen={areRulesOpen}
+        onClose={() => setAreRulesOpen(false)}
+      />
+    </Screen>
+  );
+}

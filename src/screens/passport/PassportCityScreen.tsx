@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import Share from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+import { CityOverview } from '../../components/passport/CityOverview';
+import { StampShareCard } from '../../components/passport/StampShareCard';
+import { VisitCard } from '../../components/passport/VisitCard';
+import { ResourceView } from '../../components/shell/ResourceView';
+import { DetailSkeleton } from '../../components/ui/DetailSkeleton';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
+import { PullToRefresh } from '../../components/ui/PullToRefresh';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { useScreenContentInsets } from '../../components/ui/useScreenContentInsets';
+import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
+import { usePassportCity } from '../../hooks/passport/usePassportCity';
+import { useShareStamp } from '../../hooks/passport/useShareStamp';
+import type { ScreenProps } from '../../navigation/types';
+
+export function PassportCityScreen({ route }: ScreenProps<'PassportCity'>) {
+  const { t } = useTranslation(['passport', 'checkIn']);
+  const navigation = useNavigation();
+  const city = usePassportCity(route.params.citySlug);
+  const { cardRef, shareStamp, isSharing } = useShareStamp();
+  const { isRefreshing, onRefresh } = usePullToRefresh(city);
+  const contentInsets = useScreenContentInsets();
+  const earnedStamp = city.data?.earnedStamp;
+  const shareButton = earnedStamp && (
+    <IconButton
+      icon={Share}
+      label={t('share.action')}
+      isBusy={isSharing}
+      onPress={() => shareStamp(earnedStamp.stamp)}
+    />
+  );
+
+  return (
+    <Screen
+      layout="list"
+      header={
+        <ScreenHeader title={earnedStamp?.stamp.city} actions={shareButton} />
+      }
+    >
+      <FlashList
+        data={city.data?.visits}
+        keyExtractor={visit => visit.id}
+        renderItem={({ item }) => <VisitCard visit={item} />}
+        ListHeaderComponent={
+          <ResourceView resource={city} skeleton={<DetailSkeleton />}>
+            {content =>
+              content ? (
+                <CityOverview {...content} />
+              ) : (
+                <EmptyState
+                  illustration="passport"
+                  title={t('city.noStamp')}
+                  action={{
+                    label: t('checkIn:checkIn'),
+                    onPress: () => navigation.navigate('Scanner'),
+                  }}
+                />
+              )
+            }
+          </ResourceView>
+        }
+        refreshControl={
+          <PullToRefresh refreshing={isRefreshing} onRefresh={onRefresh} />
+        }
+        contentContainerStyle={contentInsets}
+      />
+      {earnedStamp && (
+        <StampShareCard ref={cardRef} earnedStamp={earnedStamp} />
+      )}
+    </Screen>
+  );
+}
