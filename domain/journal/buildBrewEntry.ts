@@ -1,18 +1,27 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import type { LocalDate } from '../shared/localDate';
 import { getBrewSetup } from './brewSetup';
 import type { BrewDraft, BrewEntry, BrewTime } from './types';
+
+export function getDeviceLocalDate(time: number | Date): LocalDate {
+  return format(time, 'yyyy-MM-dd');
+}
 
 /** Reads the wall clock of the instant `brewedAt` in the device's time zone. */
 function buildBrewTime(brewedAt: number): BrewTime {
   return {
     brewedAt,
-    localDate: format(brewedAt, 'yyyy-MM-dd'),
+    localDate: getDeviceLocalDate(brewedAt),
     localTime: format(brewedAt, 'HH:mm'),
   };
 }
 
 /** Returns the instant at which the device's clock shows the entry's wall clock; it differs from `brewedAt` after travel. */
-export function getWallClockTime({ localDate, localTime }: BrewTime): number {
+export function getWallClockTime({
+  localDate,
+  localTime,
+}: Omit<BrewTime, 'brewedAt'>): number {
   return parseISO(`${localDate}T${localTime}`).getTime();
 }
 

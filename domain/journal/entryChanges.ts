@@ -1,7 +1,7 @@
 import { computeBrewRatio } from './brewRatio';
 import type { BrewEntry } from './types';
 
-const COMPARED_FIELDS = [
+const BREW_FIELDS = [
   'method',
   'recipeTitle',
   'doseG',
@@ -13,7 +13,7 @@ const COMPARED_FIELDS = [
   'waterTemperatureC',
 ] as const;
 
-export type ComparedField = (typeof COMPARED_FIELDS)[number];
+export type BrewField = (typeof BREW_FIELDS)[number];
 
 /** Orders entries newest first. The local date comes first, so that travel never splits a day's entries. */
 export function compareEntries(first: BrewEntry, second: BrewEntry): number {
@@ -40,8 +40,8 @@ export function findPreviousBrew(
 export function listChangedFields(
   previousEntry: BrewEntry,
   entry: BrewEntry,
-): ComparedField[] {
-  return COMPARED_FIELDS.filter(field =>
+): BrewField[] {
+  return BREW_FIELDS.filter(field =>
     field === 'ratio'
       ? computeBrewRatio(previousEntry) !== computeBrewRatio(entry)
       : previousEntry[field] !== entry[field],

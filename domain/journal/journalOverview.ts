@@ -1,4 +1,5 @@
 import { meanBy, sortBy } from 'es-toolkit';
+import type { LocalDate } from '../shared/localDate';
 import { groupByKey, type NonEmptyArray } from './groupByKey';
 import type { RatingSummary } from './insightTypes';
 import type { BrewEntry } from './types';
@@ -20,17 +21,16 @@ export interface RatingTrend {
   points: RankedGroup[];
 }
 
-export interface JournalOverview extends RatingSummary {
-  beanCount: number;
+interface JournalOverview {
   topBeans: RankedGroup[];
   topMethods: RankedGroup[];
   topRecipes: RankedGroup[];
   ratingTrend: RatingTrend;
 }
 
-/** Returns the `YYYY-MM` of the entry's local date. */
-export function getEntryMonth(entry: Pick<BrewEntry, 'localDate'>): string {
-  return entry.localDate.slice(0, 7);
+/** Returns the `YYYY-MM` of `localDate`. */
+export function getLocalMonth(localDate: LocalDate): string {
+  return localDate.slice(0, 7);
 }
 
 function summarizeRatings(entries: readonly BrewEntry[]): RatingSummary {
@@ -68,7 +68,7 @@ function rankGroups(groups: NonEmptyArray<BrewEntry>[]): RankedGroup[] {
 }
 
 function computeRatingTrend(entries: readonly BrewEntry[]): RatingTrend {
-  const months = listGroups(entries, getEntryMonth);
+  const months = listGroups(entries, entry => getLocalMonth(entry.localDate));
   const unit = months.length >= MIN_TREND_MONTH_COUNT ? 'month' : 'day';
   const groups =
     unit === 'month' ? months : listGroups(entries, entry => entry.localDate);
@@ -78,14 +78,20 @@ function computeRatingTrend(entries: readonly BrewEntry[]): RatingTrend {
   return { unit, points };
 }
 
+export function computeJournalTotals(
+  entries: readonly BrewEntry[],
+): RatingSummary & { beanCount: number } {
+  return {
+    ...summarizeRatings(entries),
+    beanCount: listGroups(entries, entry => entry.beanId).length,
+  };
+}
+
 export function computeJournalOverview(
   entries: readonly BrewEntry[],
 ): JournalOverview {
-  const beanGroups = listGroups(entries, entry => entry.beanId);
   return {
-    ...summarizeRatings(entries),
-    beanCount: beanGroups.length,
-    topBeans: rankGroups(beanGroups),
+    topBeans: rankGroups(listGroups(entries, entry => entry.beanId)),
     topMethods: rankGroups(listGroups(entries, entry => entry.method)),
     topRecipes: rankGroups(listGroups(entries, entry => entry.recipeId)),
     ratingTrend: computeRatingTrend(entries),

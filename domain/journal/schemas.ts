@@ -46,13 +46,18 @@ export const brewDraftSchema = brewAmountsSchema.shape({
     .max(MAX_RATING, RATING_MESSAGE)
     .required(RATING_MESSAGE),
   notes: createOptionalTextSchema(MAX_BODY_LENGTH),
-  brewedAt: number()
-    .required(REQUIRED_MESSAGE)
-    .test({
-      name: 'notInFuture',
-      message: { code: 'journal:validation.futureDate' },
-      // After westward travel an existing entry's wall clock can be ahead of the device's.
-      test: (brewedAt, { options }) =>
-        brewedAt <= Date.now() || brewedAt === options.context?.initialBrewedAt,
-    }),
 });
+
+/** `initialBrewedAt` is always valid: after westward travel an entry's wall clock can be ahead of the device's. */
+export function createBrewFormSchema(initialBrewedAt: number) {
+  return brewDraftSchema.shape({
+    brewedAt: number()
+      .required(REQUIRED_MESSAGE)
+      .test({
+        name: 'notInFuture',
+        message: { code: 'journal:validation.futureDate' },
+        test: brewedAt =>
+          brewedAt <= Date.now() || brewedAt === initialBrewedAt,
+      }),
+  });
+}

@@ -6,17 +6,17 @@ import {
   applyEditDraft,
   buildEditDraft,
 } from '../../../domain/journal/buildBrewEntry';
-import { brewDraftSchema } from '../../../domain/journal/schemas';
+import { createBrewFormSchema } from '../../../domain/journal/schemas';
 import { buildSampleEntry } from '../../../scripts/bench/journal/buildSampleEntry';
 
 function validateDraft(overrides: object) {
-  return brewDraftSchema.validate({
+  return createBrewFormSchema(Date.now()).validate({
     ...buildEditDraft(buildSampleEntry()),
     ...overrides,
   });
 }
 
-describe('brewDraftSchema', () => {
+describe('createBrewFormSchema', () => {
   it.each([
     ['doseG', '18,5', 18.5],
     ['doseG', ' 18.5 g', 18.5],

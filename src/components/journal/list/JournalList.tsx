@@ -1,0 +1,97 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { addLocalDays } from '../../../../domain/shared/localDate';
+import { usePullToRefresh } from '../../../hooks/data/usePullToRefresh';
+import { useFormatters } from '../../../hooks/i18n/useFormatters';
+import type { Journal } from '../../../hooks/journal/useJournal';
+import {
+  useJournalFilters,
+  type InitialJournalFilters,
+  type JournalRow,
+} from '../../../hooks/journal/useJournalFilters';
+import { useToday } from '../../../hooks/journal/useToday';
+import { SPACING } from '../../../theme/metrics';
+import { OfflineBanner } from '../../shell/OfflineBanner';
+import { AppText } from '../../ui/AppText';
+import { EmptyState } from '../../ui/EmptyState';
+import { PullToRefresh } from '../../ui/PullToRefresh';
+import { useScreenContentInsets } from '../../ui/useScreenContentInsets';
+import { BrewEntryListItem } from './BrewEntryListItem';
+import { JournalFilterBar } from './JournalFilterBar';
+
+interface JournalListProps {
+  journal: Journal;
+  initialFilters?: InitialJournalFilters;
+}
+
+export function JournalList({
+  journal: { entries, resource },
+  initialFilters,
+}: JournalListProps) {
+  const { t } = useTranslation(['journal', 'common']);
+  const { formatLocalDate } = useFormatters();
+  const today = useToday();
+  const contentInsets = useScreenContentInsets({ hasFooter: true });
+  const { isRefreshing, onRefresh } = usePullToRefresh(resource);
+  const { filters, rows, updateFilters, clearFilters } = useJournalFilters(
+    entries,
+    initialFilters,
+  );
+  const relativeDayLabels = {
+    [today]: t('list.today'),
+    [addLocalDays(today, -1)]: t('list.yesterday'),
+  };
+
+  function renderRow({ item }: { item: JournalRow }) {
+    return typeof item === 'string' ? (
+      <AppText variant="overline" role="heading" style={styles.dayHeading}>
+        {relativeDayLabels[item] ?? formatLocalDate(item, { weekday: 'long' })}
+      </AppText>
+    ) : (
+      <View style={styles.entry}>
+        <BrewEntryListItem entry={item} />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <JournalFilterBar
+        entries={entries}
+        filters={filters}
+        onChange={updateFilters}
+      />
+      <FlashList
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={row => (typeof row === 'string' ? row : row.id)}
+        getItemType={row => typeof row}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={contentInsets}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        refreshControl={
+          <PullToRefresh refreshing={isRefreshing} onRefresh={onRefresh} />
+        }
+        ListHeaderComponent={OfflineBanner}
+        ListEmptyComponent={
+          <EmptyState
+            illustration="search"
+            title={t('common:noResults')}
+            message={t('list.noResults')}
+            secondaryAction={{
+              label: t('common:clearFilters'),
+              onPress: clearFilters,
+            }}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  dayHeading: { paddingVertical: SPACING.sm },
+  entry: { paddingBottom: SPACING.sm },
+});
