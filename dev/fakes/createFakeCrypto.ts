@@ -1,13 +1,10 @@
+import { hmac } from '@noble/hashes/hmac';
+import { sha256 } from '@noble/hashes/sha2';
+import { bytesToHex } from '@noble/hashes/utils';
 import type { CryptoService } from '../../src/services/crypto';
 
 export function createFakeCrypto(): CryptoService {
   return {
-    computeHmacHex: (key, message) => {
-      require('node-forge/lib/sha256');
-      const hmac = require('node-forge/lib/hmac').create();
-      hmac.start('sha256', key);
-      hmac.update(message);
-      return hmac.digest().toHex();
-    },
+    computeHmacHex: (key, message) => bytesToHex(hmac(sha256, key, message)),
   };
 }

@@ -18,7 +18,7 @@ export function createFakeScannerView() {
       () => (isActive ? codes.subscribe(onCodeScanned) : undefined),
       [isActive, onCodeScanned],
     );
-    useEffect(() => onError && errors.subscribe(onError), [onError]);
+    useEffect(() => errors.subscribe(onError), [onError]);
 
     return (
       <View

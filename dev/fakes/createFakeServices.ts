@@ -11,6 +11,7 @@ import { createFakePushService } from './createFakePushService';
 import { createFakeScannerView } from './createFakeScannerView';
 import { createFakeStorage } from './createFakeStorage';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeMapView } from './map/FakeMapView';
 import { createFakePasskeys } from './passkeys/createFakePasskeys';
 import {
   createFakeCrashReporter,
@@ -25,6 +26,7 @@ export function createFakeServices() {
   const permissions = createFakePermissions();
 
   return {
+    supportEmail: 'hello@peaberry.test',
     storage: createFakeStorage(),
     network: createFakeNetwork(),
     permissions,
@@ -43,7 +45,7 @@ export function createFakeServices() {
     passkeys: createFakePasskeys(),
     DateTimePicker: FakeDateTimePicker,
     ScannerView: createFakeScannerView(),
-    MapView: () => null,
+    MapView: FakeMapView,
   } satisfies Omit<Services, 'firebase'>;
 }
 

@@ -8,3 +8,7 @@ export const MEDIA_URL_PATTERN = /^[a-z]{1,16}:\/\/([0-9a-f-]{36})$/;
 export function parseMediaId(url: string): string | undefined {
   return MEDIA_URL_PATTERN.exec(url)?.[1];
 }
+
+export function formatMediaUrl(mediaId: string): string {
+  return `media://${mediaId}`;
+}

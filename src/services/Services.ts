@@ -21,6 +21,7 @@ import type { ViewCaptureService } from './viewCapture';
 
 /** Everything that needs a backend or a device. An entry point builds it and hands it to `App`. */
 export interface Services {
+  supportEmail: string;
   firebase: FirebaseClient;
   storage: KeyValueStorage;
   network: NetworkService;

@@ -6,7 +6,7 @@ export interface ScannerViewProps {
   /** Repeats for every frame that contains a QR code. */
   onCodeScanned: (code: string) => void;
   /** Called when the device has no usable camera or the camera fails. */
-  onError?: (error: Error) => void;
+  onError: (error: Error) => void;
 }
 
 /** Fills its parent. Mount it only with the camera permission. */

@@ -1,0 +1,63 @@
+import {
+  disableNetwork,
+  enableNetwork,
+  type Firestore,
+} from 'firebase/firestore';
+import { DEVELOPMENT_SUITE } from '../emulators/emulatorSuites';
+import type { FakeServices } from '../fakes/createFakeServices';
+import type { Connection } from './previewSettings';
+
+const FUNCTIONS_PORT = String(DEVELOPMENT_SUITE.emulators.functions.port);
+
+/** Wraps the global `fetch`, which the Firebase SDK uses for every request. */
+export function createConnectionControl(
+  firestore: Firestore,
+  network: FakeServices['network'],
+) {
+  const sendRequest = window.fetch;
+  const activity = {
+    connection: 'online' as Connection,
+    pendingCallCount: 0,
+    lastRequestAt: 0,
+  };
+
+  window.fetch = async (input: RequestInfo | URL, init?: RequestInit) => {
+    if (activity.connection === 'stalled') {
+      return new Promise<never>(() => undefined);
+    }
+    if (activity.connection !== 'online') {
+      throw new TypeError(
+        `Failed to fetch: connection is ${activity.connection}`,
+      );
+    }
+    const url = new URL(
+      input instanceof Request ? input.url : input,
+      location.href,
+    );
+    const callCount = url.port === FUNCTIONS_PORT ? 1 : 0;
+    activity.pendingCallCount += callCount;
+    activity.lastRequestAt = performance.now();
+    try {
+      return await sendRequest(input, init);
+    } finally {
+      activity.pendingCallCount -= callCount;
+      activity.lastRequestAt = performance.now();
+    }
+  };
+
+  async function setConnection(connection: Connection): Promise<void> {
+    // Closes Firestore's open streams, so that the next ones pass through the wrapper.
+    await disableNetwork(firestore);
+    activity.connection = connection;
+    if (connection !== 'offline') {
+      await enableNetwork(firestore);
+    }
+    network.setOnline(connection !== 'offline');
+  }
+
+  return { activity, setConnection };
+}
+
+export type NetworkActivity = ReturnType<
+  typeof createConnectionControl
+>['activity'];

@@ -1,0 +1,72 @@
+<!doctype html>
+<html>
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Peaberry</title>
+    <link rel="icon" href="data:," />
+    <style>
+      @font-face {
+        font-family: Literata-SemiBold;
+        src: url(/assets/assets/fonts/Literata-SemiBold.ttf);
+      }
+      @font-face {
+        font-family: Onest-Regular;
+        src: url(/assets/assets/fonts/Onest-Regular.ttf);
+      }
+      @font-face {
+        font-family: Onest-SemiBold;
+        src: url(/assets/assets/fonts/Onest-SemiBold.ttf);
+      }
+      :root {
+        color-scheme: light dark;
+      }
+      * {
+        scrollbar-width: none;
+      }
+      input,
+      textarea {
+        outline: none;
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* react-native-safe-area-context reads the insets from this element's padding. */
+      body > div[style*='safe-area-inset'] {
+        padding: 47px 0 34px !important;
+      }
+      #clock,
+      #home-indicator {
+        position: fixed;
+        z-index: 99999;
+        pointer-events: none;
+      }
+      #clock {
+        top: 16px;
+        left: 36px;
+        font: 16px Onest-SemiBold;
+      }
+      #home-indicator {
+        bottom: 8px;
+        left: calc(50% - 67px);
+        width: 134px;
+        height: 5px;
+        border-radius: 3px;
+        background: CanvasText;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <div id="clock" aria-hidden="true">9:41</div>
+    <div id="home-indicator"></div>
+    <script src="/dev/preview/phone.bundle?platform=web&dev=true"></script>
+  </body>
+</html>

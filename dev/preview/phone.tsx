@@ -1,0 +1,68 @@
+// Expo's runtime must be installed before any Expo module is evaluated.
+import 'expo';
+import { signInWithEmailAndPassword, signOut } from 'firebase/auth';
+import { AppRegistry } from 'react-native';
+import { App } from '../../App';
+import { name as appName } from '../../app.json';
+import { createEmulatorClient } from '../emulators/createEmulatorClient';
+import { DEVELOPMENT_SUITE } from '../emulators/emulatorSuites';
+import { createFakeServices } from '../fakes/createFakeServices';
+import { forwardServerNotifications } from '../fakes/forwardServerNotifications';
+import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
+import { storeSettings } from '../storeSettings';
+import { createConnectionControl } from './createConnectionControl';
+import { parsePhoneUrl, type PreviewSettings } from './previewSettings';
+import { waitUntilIdle } from './waitUntilIdle';
+
+async function startPhone(settings: PreviewSettings): Promise<void> {
+  const firebase = createEmulatorClient({ suite: DEVELOPMENT_SUITE });
+  const services = { ...createFakeServices(), firebase };
+  const { activity, setConnection } = createConnectionControl(
+    firebase.firestore,
+    services.network,
+  );
+
+  async function setLogin(login: PreviewSettings['login']): Promise<void> {
+    await signOut(firebase.auth);
+    if (login !== 'guest') {
+      await signInWithEmailAndPassword(
+        firebase.auth,
+        TEST_LOGINS[login].email,
+        TEST_PASSWORD,
+      );
+    }
+  }
+
+  function setPermissions(permissions: PreviewSettings['permissions']): void {
+    Object.assign(services.permissions.statuses, permissions);
+  }
+
+  services.crashReporter.reportError = console.error;
+  forwardServerNotifications(services.push, firebase);
+  services.location.setPosition(settings.position);
+  setPermissions(settings.permissions);
+  await storeSettings(services.storage, {
+    language: settings.language,
+    hasCompletedOnboarding: settings.isOnboarded,
+  });
+  await setLogin(settings.login);
+  await setConnection(settings.connection);
+
+  // In a browser, React Navigation reads the deep link from the page's path.
+  history.replaceState(null, '', `/${settings.path}`);
+  AppRegistry.registerComponent(appName, () => () => (
+    <App services={services} />
+  ));
+  AppRegistry.runApplication(appName, {
+    rootTag: document.getElementById('root'),
+  });
+  window.preview = {
+    services,
+    setLogin,
+    setPermissions,
+    setConnection,
+    waitUntilIdle: timeoutMs => waitUntilIdle(activity, timeoutMs),
+  };
+}
+
+window.whenPreviewStarted = startPhone(parsePhoneUrl(location.href));

@@ -1,0 +1,65 @@
+import type { Language } from '../../domain/shared/languages';
+import type {
+  PermissionKind,
+  PermissionStatus,
+} from '../../src/services/permissions';
+import {
+  DEFAULT_POSITION,
+  type FakePosition,
+} from '../fakes/createFakeLocation';
+import type { FakeServices } from '../fakes/createFakeServices';
+import { PHONE_PAGE_PATH } from '../metroAddress';
+import type { TestLoginId } from '../seed/testLogins';
+
+/** With `stalled` and `failing` the phone is online, but requests hang or fail. */
+export const CONNECTIONS = ['online', 'offline', 'stalled', 'failing'] as const;
+export type Connection = (typeof CONNECTIONS)[number];
+
+export interface PreviewSettings {
+  login: TestLoginId | 'guest';
+  isOnboarded: boolean;
+  language: Language;
+  /** A deep link without its scheme, such as `venue/lantern-room`. */
+  path: string;
+  /** With `null`, no position is available. */
+  position: FakePosition | null;
+  connection: Connection;
+  /** An omitted permission is granted. */
+  permissions: Partial<Record<PermissionKind, PermissionStatus>>;
+}
+
+export const DEFAULT_PREVIEW_SETTINGS: PreviewSettings = {
+  login: 'guest',
+  isOnboarded: true,
+  language: 'en',
+  path: '',
+  position: DEFAULT_POSITION,
+  connection: 'online',
+  permissions: {},
+};
+
+/** Lets the controls and the screenshot runner script the phone page from outside. */
+export interface PreviewHandle {
+  services: FakeServices;
+  setLogin(login: PreviewSettings['login']): Promise<void>;
+  setPermissions(permissions: PreviewSettings['permissions']): void;
+  setConnection(connection: Connection): Promise<void>;
+  /** Resolves to `false` when the page is still changing or loading after `timeoutMs`. */
+  waitUntilIdle(timeoutMs: number): Promise<boolean>;
+}
+
+declare global {
+  interface Window {
+    whenPreviewStarted: Promise<void>;
+    preview: PreviewHandle;
+  }
+}
+
+export function formatPhoneUrl(settings: Partial<PreviewSettings>): string {
+  return `${PHONE_PAGE_PATH}?${new URLSearchParams({ settings: JSON.stringify(settings) })}`;
+}
+
+export function parsePhoneUrl(url: string): PreviewSettings {
+  const settingsJson = new URL(url).searchParams.get('settings') ?? '{}';
+  return { ...DEFAULT_PREVIEW_SETTINGS, ...JSON.parse(settingsJson) };
+}

@@ -1,0 +1,86 @@
+import { createWriteStream } from 'node:fs';
+import { createConcurrently, KillOnSignal, type Command } from 'concurrently';
+
+export interface Server {
+  name: string;
+  command: string;
+  env?: Record<string, string>;
+  /** The output that says the server is ready. Without it, the task does not wait for the server. */
+  readyText?: string;
+  /** Receives the output instead of the terminal. */
+  logFile?: string;
+}
+
+function forwardOutput(command: Command, { logFile }: Server): void {
+  const output = logFile ? createWriteStream(logFile) : process.stdout;
+  command.stdout.subscribe(chunk => output.write(chunk));
+  command.stderr.subscribe(chunk => output.write(chunk));
+}
+
+function waitUntilReady(
+  command: Command,
+  { readyText }: Server,
+): Promise<void> {
+  if (!readyText) {
+    return Promise.resolve();
+  }
+  return new Promise(resolve =>
+    command.stdout.subscribe(chunk => chunk.includes(readyText) && resolve()),
+  );
+}
+
+/** Resolves when a signal has stopped the server, and rejects when it exits by itself. */
+function waitUntilStopped(
+  command: Command,
+  { name, logFile }: Server,
+): Promise<void> {
+  return new Promise((resolve, reject) =>
+    command.close.subscribe(({ killed, exitCode }) =>
+      killed
+        ? resolve()
+        : reject(
+            new Error(
+              `${name} exited with ${exitCode}. See ${logFile ?? 'the output above'}.`,
+            ),
+          ),
+    ),
+  );
+}
+
+function startServer(server: Server) {
+  const { commands, result } = createConcurrently([server], {
+    controllers: [new KillOnSignal({ process })],
+  });
+  const [command] = commands as [Command];
+  forwardOutput(command, server);
+  return {
+    command,
+    whenReady: waitUntilReady(command, server),
+    whenStopped: waitUntilStopped(command, server),
+    whenExited: Promise.allSettled([result]),
+  };
+}
+
+/** Runs `runTask` once `servers` are ready. Its end, a server's exit or Ctrl-C stops everything. */
+export async function runWithServers(
+  servers: Server[],
+  runTask: (signal: AbortSignal) => Promise<void>,
+): Promise<void> {
+  const runningServers = servers.map(startServer);
+  const abortController = new AbortController();
+  try {
+    await Promise.race([
+      Promise.all(runningServers.map(({ whenReady }) => whenReady)).then(() =>
+        runTask(abortController.signal),
+      ),
+      ...runningServers.map(({ whenStopped }) => whenStopped),
+    ]);
+  } finally {
+    abortController.abort();
+    // A second signal would make the Firebase CLI exit without stopping its emulators.
+    runningServers
+      .filter(({ command }) => !command.killed)
+      .forEach(({ command }) => command.kill('SIGINT'));
+    await Promise.all(runningServers.map(({ whenExited }) => whenExited));
+  }
+}

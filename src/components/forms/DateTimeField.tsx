@@ -1,0 +1,95 @@
+import { clamp } from 'es-toolkit';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../context/ServicesContext';
+import { useFormatters } from '../../hooks/i18n/useFormatters';
+import type { DateTimePickerProps } from '../../services/dateTimePicker';
+import { Field, type FieldProps } from '../ui/Field';
+import { Row } from '../ui/Row';
+import { SelectField } from '../ui/SelectField';
+
+type Part = DateTimePickerProps['mode'];
+
+const PART_ICONS = { date: CalendarDays, time: Clock };
+
+/** Times are epoch milliseconds. */
+interface DateTimeFieldProps extends FieldProps {
+  mode: Part | 'dateTime';
+  value: number;
+  /** Receives a value between `minimum` and `maximum`. */
+  onChange: (value: number) => void;
+  minimum?: number;
+  maximum?: number;
+  /** An IANA name. Defaults to the device's time zone. */
+  timeZone?: string;
+}
+
+function createOptionalDate(timeMs: number | undefined): Date | undefined {
+  return timeMs === undefined ? undefined : new Date(timeMs);
+}
+
+export function DateTimeField({
+  mode,
+  value,
+  onChange,
+  minimum,
+  maximum,
+  timeZone,
+  ...fieldProps
+}: DateTimeFieldProps) {
+  const { t } = useTranslation('dateTime');
+  const { DateTimePicker } = useServices();
+  const { formatDate, formatTime } = useFormatters();
+  const [openPart, setOpenPart] = useState<Part | null>(null);
+  const { label } = fieldProps;
+  const parts: Part[] = mode === 'dateTime' ? ['date', 'time'] : [mode];
+
+  function handleConfirm(date: Date) {
+    setOpenPart(null);
+    // Android's time dialog has no limits, and a new date keeps the previous time of day.
+    onChange(clamp(date.getTime(), minimum ?? -Infinity, maximum ?? Infinity));
+  }
+
+  return (
+    <Field {...fieldProps}>
+      <Row isWrapping>
+        {parts.map(part => (
+          <View key={part} style={styles[part]}>
+            <SelectField
+              isLabelHidden
+              label={mode === 'dateTime' ? t(part, { label }) : label}
+              icon={PART_ICONS[part]}
+              value={
+                part === 'date'
+                  ? formatDate(value, { weekday: 'short', timeZone })
+                  : formatTime(value, timeZone)
+              }
+              onPress={() => setOpenPart(part)}
+            />
+          </View>
+        ))}
+      </Row>
+      {openPart && (
+        <DateTimePicker
+          key={openPart}
+          mode={openPart}
+          title={label}
+          value={new Date(value)}
+          minimumDate={createOptionalDate(minimum)}
+          maximumDate={createOptionalDate(maximum)}
+          timeZone={timeZone}
+          onConfirm={handleConfirm}
+          onCancel={() => setOpenPart(null)}
+        />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  date: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  time: { flexGrow: 1, flexShrink: 1, flexBasis: 155 },
+});

@@ -1,0 +1,37 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
+import { uses24HourClock } from 'react-native-localize';
+import type { DateTimePickerProps } from '../dateTimePicker';
+
+/** Uses the imperative API, because the library's component resets its dialog on each render. */
+export function NativeDateTimePicker({
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  timeZone,
+  onConfirm,
+  onCancel,
+}: DateTimePickerProps) {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      minimumDate,
+      maximumDate,
+      timeZoneName: timeZone,
+      is24Hour: uses24HourClock(),
+      onValueChange: (_event, date) => onConfirm(date),
+      onDismiss: onCancel,
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => {
+      DateTimePickerAndroid.dismiss(mode);
+    };
+  }, [mode]);
+
+  return null;
+}
