@@ -1,14 +1,15 @@
 /**
  * Writes the `countries` namespace of every language from the Unicode CLDR
- * (Unicode License v3). Run it after changing `ORIGIN_COUNTRIES` or `LANGUAGES`:
+ * (Unicode License v3). Run it after changing `LANGUAGES`:
  * `npx tsx scripts/generateCountryNames.ts`.
  */
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { ORIGIN_COUNTRIES } from '../domain/beans/origins';
 import { LANGUAGES, type Language } from '../domain/shared/languages';
 
 const LOCALES_DIRECTORY = path.join(__dirname, '../src/i18n/locales');
+/** Excludes numeric regions and `-alt-` name variants. */
+const COUNTRY_CODE_PATTERN = /^[A-Z]{2}$/;
 
 interface TerritoriesFile {
   main: Record<
@@ -25,15 +26,9 @@ function readCountryNames(language: Language): Record<string, string> {
   const { territories } = file.main[language].localeDisplayNames;
 
   return Object.fromEntries(
-    ORIGIN_COUNTRIES.map(countryCode => {
-      const name = territories[countryCode];
-      if (!name) {
-        throw new Error(
-          `CLDR has no name for countryCode ${countryCode} in language ${language}`,
-        );
-      }
-      return [countryCode, name];
-    }),
+    Object.entries(territories).filter(([code]) =>
+      COUNTRY_CODE_PATTERN.test(code),
+    ),
   );
 }
 

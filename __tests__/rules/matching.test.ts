@@ -1,6 +1,5 @@
 import {
   collection,
-  deleteDoc,
   doc,
   getDoc,
   getDocs,
@@ -130,21 +129,15 @@ describe.each([
     expect(snapshot.size).toBe(1);
   });
 
-  it("deletes the user's own document", async () => {
-    const { user, firestore } = await createActor();
-    const { id } = await seedDocument(collectionName, buildDocument(user.id));
+  it("accepts a tombstone of the user's own document", async () => {
+    const actor = await createActor();
+    const { id, userId } = await seedDocument(
+      collectionName,
+      buildDocument(actor.user.id),
+    );
+    const tombstone = { id, userId, isTombstone: true };
 
-    await expect(
-      deleteDoc(doc(firestore, collectionName, id)),
-    ).resolves.toBeUndefined();
-  });
-
-  it('accepts the deletion of a missing document', async () => {
-    const { user, firestore } = await createActor();
-
-    await expect(
-      deleteDoc(doc(firestore, collectionName, buildDocument(user.id).id)),
-    ).resolves.toBeUndefined();
+    await expect(writeDocument(actor, tombstone)).resolves.toBeUndefined();
   });
 
   it.each<object>([
@@ -168,13 +161,14 @@ describe.each([
     ).rejects.toMatchObject(PERMISSION_DENIED);
   });
 
-  it("refuses to delete another user's document", async () => {
+  it("refuses a tombstone of another user's document", async () => {
     const { id } = await seedOtherUserDocument();
-    const { firestore } = await createActor();
+    const actor = await createActor();
+    const tombstone = { id, userId: actor.user.id, isTombstone: true };
 
-    await expect(
-      deleteDoc(doc(firestore, collectionName, id)),
-    ).rejects.toMatchObject(PERMISSION_DENIED);
+    await expect(writeDocument(actor, tombstone)).rejects.toMatchObject(
+      PERMISSION_DENIED,
+    );
   });
 
   it("does not reveal that another user's document is missing", async () => {

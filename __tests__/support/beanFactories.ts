@@ -22,6 +22,7 @@ export function createTasteProfile(
     ...buildTasteAnswers(overrides),
     id: userId,
     userId,
+    updatedAt: Date.now(),
   });
 }
 
@@ -32,5 +33,6 @@ export function createBeanRating(
     ...rating,
     id: getUserBeanDocumentId(rating.userId, rating.beanId),
     createdAt: Date.now(),
+    updatedAt: Date.now(),
   });
 }

@@ -58,7 +58,7 @@ export async function seedMatching({
   });
 
   await writeDocuments('tasteProfiles', [
-    { ...ANSWERS, id: USER_ID, userId: USER_ID },
+    { ...ANSWERS, id: USER_ID, userId: USER_ID, updatedAt: now },
   ]);
   await writeDocuments<BeanRating>(
     'beanRatings',

@@ -1,15 +1,14 @@
-import { array, number, object, type ObjectSchema } from 'yup';
+import { array, number, object } from 'yup';
 import { flavorNotesSchema } from '../beans/schemas';
 import { INTENSITIES, ROAST_LEVELS, type Intensity } from '../beans/types';
 import { BREW_METHODS } from '../brewing/brewMethods';
 import { createEnumSchema, REQUIRED_MESSAGE } from '../shared/fieldSchemas';
-import type { TasteAnswers } from './types';
 
 const intensitySchema = number<Intensity>()
   .oneOf(INTENSITIES)
   .required(REQUIRED_MESSAGE);
 
-export const tasteAnswersSchema: ObjectSchema<TasteAnswers> = object({
+export const tasteAnswersSchema = object({
   acidity: intensitySchema,
   body: intensitySchema,
   sweetness: intensitySchema,

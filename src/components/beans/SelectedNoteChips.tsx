@@ -1,0 +1,45 @@
+import { difference } from 'es-toolkit';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import {
+  getFamilyNotes,
+  type FlavorNote,
+} from '../../../domain/beans/flavorNotes';
+import { groupNoteSelection } from '../../../domain/beans/noteSelection';
+import { useBeanLabels } from '../../hooks/beans/useBeanLabels';
+import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
+
+interface SelectedNoteChipsProps {
+  value: FlavorNote[];
+  onChange: (notes: FlavorNote[]) => void;
+}
+
+/** One removable chip for each selected note or whole family. */
+export function SelectedNoteChips({ value, onChange }: SelectedNoteChipsProps) {
+  const { t } = useTranslation('beans');
+  const { getFamilyName, getNoteName } = useBeanLabels();
+  const { wholeFamilies, singleNotes } = groupNoteSelection(value);
+  const items = [
+    ...wholeFamilies.map(family => ({
+      name: t('notePicker.wholeFamilyOf', { family: getFamilyName(family) }),
+      notes: getFamilyNotes(family),
+    })),
+    ...singleNotes.map(note => ({ name: getNoteName(note), notes: [note] })),
+  ];
+
+  return (
+    <ChipRow>
+      {items.map(({ name, notes }) => (
+        <Chip
+          key={notes.join()}
+          label={name}
+          accessibilityLabel={t('notePicker.remove', { name })}
+          trailingIcon={X}
+          isSelected
+          onPress={() => onChange(difference(value, notes))}
+        />
+      ))}
+    </ChipRow>
+  );
+}

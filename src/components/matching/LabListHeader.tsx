@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Lab } from '../../hooks/matching/useLab';
+import { LAB_VIEWS } from '../../hooks/matching/useLabView';
+import { SPACING } from '../../theme/metrics';
+import { OfflineBanner } from '../shell/OfflineBanner';
+import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
+import { SearchField } from '../ui/SearchField';
+import { SectionHeader } from '../ui/SectionHeader';
+import { Stack } from '../ui/Stack';
+import { BeanFilterBar } from './BeanFilterBar';
+import { BestMatchCard } from './BestMatchCard';
+import { ProfileSwitchCard } from './ProfileSwitchCard';
+import { QuestionnaireInvitation } from './QuestionnaireInvitation';
+
+export function LabListHeader({ lab }: { lab: Lab }) {
+  const { t } = useTranslation(['matching', 'beans', 'common']);
+  const profileCard = lab.profile ? (
+    <ProfileSwitchCard profile={lab.profile} isOn={lab.isOn} />
+  ) : (
+    <QuestionnaireInvitation />
+  );
+
+  return (
+    <Stack style={styles.header}>
+      <OfflineBanner />
+      {/* Hidden during a search, so that the results stay above the keyboard. */}
+      {lab.query === '' && profileCard}
+      {lab.bestMatch && <BestMatchCard match={lab.bestMatch} />}
+      {lab.isSearchVisible && (
+        <SearchField
+          value={lab.query}
+          onChangeText={lab.setQuery}
+          placeholder={t('beans:searchBeans')}
+          autoFocus={lab.isOn}
+        />
+      )}
+      <ChipRow>
+        {LAB_VIEWS.map(view => (
+          <Chip
+            key={view}
+            label={t(`lab.views.${view}`)}
+            isSelected={view === lab.view}
+            onPress={() => lab.setView(view)}
+          />
+        ))}
+      </ChipRow>
+      {!lab.isOn && (
+        <BeanFilterBar
+          filters={lab.filters}
+          onChange={lab.setFilters}
+          resultCount={lab.resultCount}
+        />
+      )}
+      {lab.isSearchVisible && lab.resultCount > 0 && (
+        <SectionHeader
+          title={t('beans:beanCount', { count: lab.resultCount })}
+          action={
+            lab.isFiltered
+              ? { label: t('common:clearFilters'), onPress: lab.clearFilters }
+              : undefined
+          }
+        />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: SPACING.md } });

@@ -1,0 +1,47 @@
+import { useMemo } from 'react';
+import {
+  toScorableBean,
+  type ScorableBean,
+} from '../../../domain/beans/toScorableBean';
+import type { AnyBean } from '../../../domain/beans/types';
+import {
+  explainMatch,
+  type MatchExplanation,
+} from '../../../domain/matching/explainMatch';
+import type { TasteProfile } from '../../../domain/matching/types';
+import { useAppSelector } from '../../store/hooks';
+import {
+  selectScoresByBeanId,
+  selectTasteProfile,
+} from '../../store/matching/selectors';
+
+export interface BeanMatch {
+  bean: ScorableBean;
+  profile: TasteProfile;
+  score: number;
+  explanation: MatchExplanation;
+}
+
+/**
+ * Explains one rendered bean; null without a bean, a profile or a score.
+ * It only reads the store, so the screen must call `useTasteProfile`.
+ */
+export function useBeanMatch(anyBean: AnyBean | null): BeanMatch | null {
+  const profile = useAppSelector(selectTasteProfile);
+  const score = useAppSelector(state =>
+    anyBean ? selectScoresByBeanId(state).get(anyBean.id) : undefined,
+  );
+
+  return useMemo(() => {
+    const bean = anyBean && toScorableBean(anyBean);
+    if (!bean || !profile || score === undefined) {
+      return null;
+    }
+    return {
+      bean,
+      profile,
+      score,
+      explanation: explainMatch(bean, score, profile),
+    };
+  }, [anyBean, profile, score]);
+}

@@ -1,0 +1,67 @@
+import { compact, upperFirst } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import type { FlavorNote } from '../../../domain/beans/flavorNotes';
+import { SENSORY_AXES, type BeanTraits } from '../../../domain/beans/types';
+import type {
+  ComparedAttribute,
+  MatchExplanation,
+} from '../../../domain/matching/explainMatch';
+import { useFormatters } from '../i18n/useFormatters';
+
+type Taste = Pick<BeanTraits, ComparedAttribute>;
+
+/** Returns functions that put tastes and match explanations into words. */
+export function useMatchText() {
+  const { t } = useTranslation(['matching', 'flavors']);
+  const { formatList } = useFormatters();
+
+  /** `Juicy, light and sweet` */
+  function describeTaste(
+    taste: Taste,
+    attributes: readonly ComparedAttribute[] = SENSORY_AXES,
+  ): string {
+    const descriptors = attributes.map(attribute =>
+      attribute === 'roast'
+        ? t(`descriptors.roast.${taste.roast}`)
+        : t(`descriptors.${attribute}.${taste[attribute]}`),
+    );
+    return upperFirst(formatList(descriptors));
+  }
+
+  function formatNotes(notes: FlavorNote[]): string {
+    return formatList(notes.map(note => t(`flavors:notes.${note}`)));
+  }
+
+  /** `Your kind of acidity and sweetness.` */
+  function nameClosestAttributes({
+    fit,
+    closestAttributes,
+  }: MatchExplanation): string {
+    const attributes = formatList(
+      closestAttributes.map(attribute => t(`attributes.${attribute}`)),
+    );
+    return upperFirst(t(`why.${fit}`, { attributes }));
+  }
+
+  /** `Juicy and sweet, as you like it.` A weaker fit only names the attributes. */
+  function describeFit(bean: Taste, explanation: MatchExplanation): string {
+    const { fit, closestAttributes } = explanation;
+    return fit === 'exact' || fit === 'close'
+      ? t(`why.${fit}Descriptors`, {
+          descriptors: describeTaste(bean, closestAttributes),
+        })
+      : nameClosestAttributes(explanation);
+  }
+
+  /** The short form, for a list row. */
+  function summarizeMatch(explanation: MatchExplanation): string {
+    const { sharedNotes } = explanation;
+    return compact([
+      nameClosestAttributes(explanation),
+      sharedNotes.length > 0 &&
+        t('why.shares', { notes: formatNotes(sharedNotes) }),
+    ]).join(' ');
+  }
+
+  return { describeTaste, formatNotes, describeFit, summarizeMatch };
+}

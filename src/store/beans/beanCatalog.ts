@@ -1,0 +1,47 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { sortBy } from 'es-toolkit';
+import { isFlavorNote } from '../../../domain/beans/flavorNotes';
+import type { AnyBean, Bean, PersonalBean } from '../../../domain/beans/types';
+import { normalizeSearchText } from '../../../domain/shared/normalizeSearchText';
+import type { SyncedCollection } from '../sync/partitions';
+import { selectSyncedDocuments } from '../sync/selectSyncedDocuments';
+import type { RootState } from '../types';
+
+export const CATALOG_BEANS: SyncedCollection<Bean> = {
+  name: 'beans',
+  isPrivate: false,
+  getGroupName: () => 'all',
+};
+
+export const PERSONAL_BEANS: SyncedCollection<PersonalBean> = {
+  name: 'personalBeans',
+  isPrivate: true,
+  getGroupName: () => 'all',
+};
+
+/** A newer version of the app may have written notes that this one lacks. */
+function dropUnknownNotes(bean: AnyBean): AnyBean {
+  const notes = bean.notes.filter(isFlavorNote);
+  return notes.length === bean.notes.length ? bean : { ...bean, notes };
+}
+
+/** Selects the catalog and the user's personal beans, ordered by name. */
+export const selectBeans = createSelector(
+  (state: RootState) => selectSyncedDocuments(state, CATALOG_BEANS),
+  (state: RootState) => selectSyncedDocuments(state, PERSONAL_BEANS),
+  (catalogBeans, personalBeans): AnyBean[] => {
+    const entries = [...catalogBeans, ...personalBeans].map(bean => ({
+      bean,
+      sortKey: normalizeSearchText(bean.name),
+    }));
+    return sortBy(entries, ['sortKey']).map(({ bean }) =>
+      dropUnknownNotes(bean),
+    );
+  },
+);
+
+export const selectBeansById = createSelector(
+  selectBeans,
+  (beans): ReadonlyMap<string, AnyBean> =>
+    new Map(beans.map(bean => [bean.id, bean])),
+);
