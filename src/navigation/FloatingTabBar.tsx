@@ -10,6 +10,7 @@ import { useContext, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { AppText } from '../components/ui/AppText';
+import { BottomFade } from '../components/ui/BottomFade';
 import { Icon } from '../components/ui/Icon';
 import { useBehindSheetProps } from '../components/ui/sheetStack';
 import { Touchable } from '../components/ui/Touchable';
@@ -60,32 +61,41 @@ export function FloatingTabBar({
   }
 
   return (
-    <View {...behindSheetProps} role="tablist" style={[styles.bar, { bottom }]}>
-      {TABS.map(({ name, icon }) => {
-        const isSelected = state.routes[state.index]?.name === name;
-        const color = isSelected ? 'onSecondaryContainer' : 'onSurfaceVariant';
-        return (
-          <Touchable
-            key={name}
-            accessibilityRole="tab"
-            aria-selected={isSelected}
-            onPress={() => selectTab(name)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
-          >
-            <Icon icon={icon} size={22} color={color} />
-            <AppText
-              variant="labelMedium"
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+    <>
+      <BottomFade height={coveredHeight} />
+      <View
+        {...behindSheetProps}
+        role="tablist"
+        style={[styles.bar, { bottom }]}
+      >
+        {TABS.map(({ name, icon }) => {
+          const isSelected = state.routes[state.index]?.name === name;
+          const color = isSelected
+            ? 'onSecondaryContainer'
+            : 'onSurfaceVariant';
+          return (
+            <Touchable
+              key={name}
+              accessibilityRole="tab"
+              aria-selected={isSelected}
+              onPress={() => selectTab(name)}
+              style={[styles.tab, isSelected && styles.selectedTab]}
             >
-              {t(`tabs.${name}`)}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+              <Icon icon={icon} size={22} color={color} />
+              <AppText
+                variant="labelMedium"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              >
+                {t(`tabs.${name}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 

@@ -1,14 +1,19 @@
 import { Circle, Path } from 'react-native-svg';
 import { ArtworkCanvas } from './ArtworkCanvas';
 import { PAINT } from './artworkColors';
+import { LOGO_SHAPES } from './logoShapes';
 import { Stroke } from './Stroke';
 
 export function Logo({ size }: { size: number }) {
   return (
     <ArtworkCanvas width={size} viewBox="0 0 100 100">
-      <Path d="M52 27C54 12 66 4 84 6C83 22 70 31 52 27Z" fill={PAINT.forest} />
-      <Circle cx={48} cy={60} r={34} fill={PAINT.cherry} />
-      <Stroke d="M53 29C38 44 60 66 43 91" color={PAINT.cream} width={5} />
+      <Path d={LOGO_SHAPES.leafPath} fill={PAINT.forest} />
+      <Circle {...LOGO_SHAPES.cherry} fill={PAINT.cherry} />
+      <Stroke
+        d={LOGO_SHAPES.seamPath}
+        color={PAINT.cream}
+        width={LOGO_SHAPES.seamWidth}
+      />
     </ArtworkCanvas>
   );
 }

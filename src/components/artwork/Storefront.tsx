@@ -5,7 +5,8 @@ import { pickByHash } from '../../../domain/shared/hashText';
 import type { VenueAttributes, VenueKind } from '../../../domain/venues/types';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { ArtworkCanvas } from './ArtworkCanvas';
-import { FACADES } from './storefronts/facades';
+import { CAFE_FACADES } from './storefronts/cafeFacades';
+import { ROASTERY_FACADES } from './storefronts/roasteryFacades';
 import {
   CafeInterior,
   RoasteryInterior,
@@ -21,6 +22,7 @@ import {
   StreetBackdrop,
 } from './storefronts/streetDrawings';
 
+const FACADES = { cafe: CAFE_FACADES, roaster: ROASTERY_FACADES };
 const SCENE_WIDTH = 390;
 const SCENE_HEIGHT = 230;
 const BUILDING_CROP_WIDTH = 236;
