@@ -93,7 +93,10 @@ function listNameKeys(record: CityRecord): string[] {
   const keys = uniq(alternateNames.map(computeNameKey)).filter(
     key => !key.includes(primaryKey) || key.length <= primaryKey.length + 2,
   );
-  // A prefix search finds a key through any longer key that starts with it.
+  if (isCapitalOrLarger(record, MIN_MAJOR_POPULATION)) {
+    return uniq([primaryKey, ...keys]);
+  }
+  // A prefix search still finds a key through any longer key that starts with it.
   const longestKeys = keys.filter(
     key =>
       ![primaryKey, ...keys].some(

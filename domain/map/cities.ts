@@ -47,7 +47,7 @@ export function findCity(citySlug: string): City | undefined {
   return loadCities().find(city => city.slug === citySlug);
 }
 
-/** Returns the cities with a name that starts with `searchText`, then those that contain it. */
+/** Ranks a whole name first, then the start of the displayed name, the start of any name, and any part. */
 export function searchCities(searchText: string): City[] {
   const searchKey = computeNameKey(searchText);
   if (searchKey === '') {
@@ -56,13 +56,12 @@ export function searchCities(searchText: string): City[] {
   const matches = loadCities().filter(city =>
     city.nameKeys.includes(searchKey),
   );
-  const prefixMatches = matches.filter(city =>
-    city.nameKeys.includes(` ${searchKey}`),
-  );
-  const exactMatches = prefixMatches.filter(city =>
-    city.nameKeys.startsWith(` ${searchKey} `),
-  );
-  return uniq([...exactMatches, ...prefixMatches, ...matches]);
+  return uniq([
+    ...matches.filter(city => city.nameKeys.includes(` ${searchKey} `)),
+    ...matches.filter(city => city.nameKeys.startsWith(` ${searchKey}`)),
+    ...matches.filter(city => city.nameKeys.includes(` ${searchKey}`)),
+    ...matches,
+  ]);
 }
 
 function listCitiesWithin(position: Coordinates, radiusMeters: number): City[] {

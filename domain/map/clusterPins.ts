@@ -15,8 +15,14 @@ export const MAX_PIN_COUNT = 100;
 const TILE_SIZE = 256;
 const CLUSTER_RADIUS = 46;
 const RADIUS_GROWTH_FACTOR = 1.3;
-/** An event at a venue moves this many points east and north, so both pins can be pressed. */
+/** An event at a venue moves this many points along each axis, so both pins can be pressed. */
 const EVENT_PIN_OFFSET = 30;
+const CORNER_DIRECTIONS = [
+  { north: 1, east: 1 },
+  { north: 1, east: -1 },
+  { north: -1, east: 1 },
+  { north: -1, east: -1 },
+];
 
 interface Cluster<Item> extends Coordinates {
   items: Item[];
@@ -106,24 +112,28 @@ function offsetOverlappingPin(
 ): EventPin {
   const lonOffset = (viewport.lonDelta / width) * EVENT_PIN_OFFSET;
   const latOffset = lonOffset * Math.cos(degreesToRadians(pin.lat));
-  const pinBounds = {
-    lat: pin.lat,
-    lon: pin.lon,
-    latDelta: 2 * latOffset,
-    lonDelta: 2 * lonOffset,
-  };
-  const venuePin = venuePins.find(candidate =>
-    containsPoint(pinBounds, candidate),
+  const listOverlappingPins = ({ lat, lon }: Coordinates) =>
+    venuePins.filter(venuePin =>
+      containsPoint(
+        { lat, lon, latDelta: 2 * latOffset, lonDelta: 2 * lonOffset },
+        venuePin,
+      ),
+    );
+
+  const [anchor] = listOverlappingPins(pin);
+  if (!anchor) {
+    return pin;
+  }
+  const corners = CORNER_DIRECTIONS.map(({ north, east }) =>
+    normalizeCoordinates({
+      lat: anchor.lat + north * latOffset,
+      lon: anchor.lon + east * lonOffset,
+    }),
   );
-  return venuePin
-    ? {
-        ...pin,
-        ...normalizeCoordinates({
-          lat: venuePin.lat + latOffset,
-          lon: venuePin.lon + lonOffset,
-        }),
-      }
-    : pin;
+  const freeCorner = corners.find(corner =>
+    listOverlappingPins(corner).every(venuePin => venuePin === anchor),
+  );
+  return { ...pin, ...(freeCorner ?? corners[0]) };
 }
 
 /** Returns at most `MAX_PIN_COUNT` pins, which together stand for every venue and event in view. */

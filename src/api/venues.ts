@@ -28,7 +28,7 @@ import { fetchDocuments } from './reads';
 /** Firestore's limit for `array-contains-any`. */
 const MAX_DISJUNCTION_COUNT = 30;
 const MAX_SEARCH_RESULT_COUNT = 20;
-const MAX_BEAN_VENUE_COUNT = 100;
+export const MAX_BEAN_VENUE_COUNT = 100;
 const MAX_SUGGESTION_COUNT = 100;
 
 async function fetchVettedVenues(

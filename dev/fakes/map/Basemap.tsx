@@ -10,6 +10,8 @@ const REFERENCE_SCALE = 13950;
 const TILE_SIZE = 1000;
 /** The drawing returns to its original size after each zoom by this factor. */
 const ZOOM_PERIOD = 8;
+/** Below this zoom the view shows countries, and only the street grid is drawn, as a texture. */
+const MIN_CITY_ZOOM = 1 / 20;
 
 const STREET_OFFSETS = range(0, TILE_SIZE, 200).flatMap(start =>
   [0, 46, 104, 148].map(offset => start + offset),
@@ -71,7 +73,7 @@ export function Basemap({ size, anchor, scale }: BasemapProps) {
   return (
     <Svg {...size}>
       <Rect {...size} fill={colors.land} />
-      {layers.map(layer =>
+      {(zoom < MIN_CITY_ZOOM ? layers.slice(0, 1) : layers).map(layer =>
         transforms.map((transform, index) => (
           <Path
             key={index}

@@ -55,7 +55,7 @@ export const scenarios: Scenario[] = [
     ...MAP,
     async steps({ page, t }) {
       await page.getByTestId('map').hover({ position: { x: 20, y: 300 } });
-      await page.mouse.wheel(0, 2800);
+      await page.mouse.wheel(0, 5600);
       await page
         .getByText(t('map:listWithCount', { venueCount: 31 }))
         .waitFor();

@@ -13,8 +13,7 @@ import { Row } from '../ui/Row';
 import { MAP_EDGE_MARGIN } from './MapCarousel';
 
 interface MapControlsProps {
-  /** Undefined while the venues in view are not known one by one. */
-  venueCount: number | undefined;
+  venueCount: number;
   mapEvents: MapEvents;
   locateAction: Action<[]>;
   onShowList: () => void;
@@ -38,7 +37,7 @@ export function MapControls({
         variant="outlined"
         size="small"
         icon={List}
-        label={venueCount ? t('listWithCount', { venueCount }) : t('list')}
+        label={venueCount > 0 ? t('listWithCount', { venueCount }) : t('list')}
         onPress={onShowList}
         style={[styles.button, styles.listButton]}
       />

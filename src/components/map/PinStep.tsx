@@ -1,8 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import {
   STREET_SPAN_METERS,
   createViewport,
   normalizeCoordinates,
 } from '../../../domain/map/viewport';
+import { zoomViewport } from '../../../domain/map/zoomViewport';
 import type { Coordinates } from '../../../domain/shared/coordinates';
 import { useMapCamera } from '../../hooks/map/useMapCamera';
 import { ErrorBanner } from '../shell/ErrorBanner';
@@ -10,6 +12,9 @@ import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { PositionPicker } from './PositionPicker';
+
+/** About 7 km. On a taller map the pin is too imprecise to confirm. */
+const MAX_CONFIRMABLE_LAT_DELTA = 0.06;
 
 interface PinStepProps {
   title: string;
@@ -30,9 +35,11 @@ export function PinStep({
   errorMessage,
   onConfirm,
 }: PinStepProps) {
+  const { t } = useTranslation('map');
   const camera = useMapCamera(
     initialPosition && createViewport(initialPosition, STREET_SPAN_METERS),
   );
+  const { viewport } = camera;
 
   return (
     <Screen
@@ -41,11 +48,21 @@ export function PinStep({
       footer={
         <>
           <ErrorBanner message={errorMessage} />
-          <Button
-            label={confirmLabel}
-            isBusy={isBusy}
-            onPress={() => onConfirm(normalizeCoordinates(camera.viewport))}
-          />
+          {viewport.latDelta > MAX_CONFIRMABLE_LAT_DELTA ? (
+            <Button
+              variant="tonal"
+              label={t('dense.zoomIn')}
+              onPress={() =>
+                camera.showViewport(zoomViewport(viewport, viewport))
+              }
+            />
+          ) : (
+            <Button
+              label={confirmLabel}
+              isBusy={isBusy}
+              onPress={() => onConfirm(normalizeCoordinates(viewport))}
+            />
+          )}
         </>
       }
     >

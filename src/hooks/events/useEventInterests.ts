@@ -5,7 +5,7 @@ import {
   type CoffeeEvent,
   type EventInterest,
 } from '../../../domain/events/types';
-import { useEventInterestsQuery } from '../../store/events/eventsApi';
+import { useGetEventInterestsQuery } from '../../store/events/eventsApi';
 import type { Overlaid } from '../../store/writeQueue/overlay';
 import { useRequireSignIn } from '../auth/useRequireSignIn';
 import { useUserId } from '../auth/useUserId';
@@ -21,7 +21,7 @@ const COLLECTION = 'eventInterests';
 export function useEventInterests(): Resource<Overlaid<EventInterest>[]> {
   const userId = useUserId();
   return useOverlaidList(
-    useStoredRead(useEventInterestsQuery(userId ?? skipToken)),
+    useStoredRead(useGetEventInterestsQuery(userId ?? skipToken)),
     COLLECTION,
   );
 }

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import type { EventSummary } from '../../../domain/events/types';
-import { useEventSummariesQuery } from '../../store/events/eventsApi';
+import { useGetEventSummariesQuery } from '../../store/events/eventsApi';
 import type { Resource } from '../data/resource';
 import { useStoredRead } from '../data/useStoredRead';
 import { useNow } from '../useNow';
 
 /** Returns the summary of every event that has not ended, including cancelled ones. */
 export function useEventSummaries(): Resource<EventSummary[]> {
-  const resource = useStoredRead(useEventSummariesQuery());
+  const resource = useStoredRead(useGetEventSummariesQuery());
   const now = useNow();
   return useMemo(
     () => ({

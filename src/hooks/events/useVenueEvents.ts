@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import type { CoffeeEvent } from '../../../domain/events/types';
-import { useVenueEventsQuery } from '../../store/events/eventsApi';
+import { useGetVenueEventsQuery } from '../../store/events/eventsApi';
 import type { Overlaid } from '../../store/writeQueue/overlay';
 import type { Resource } from '../data/resource';
 import { useOverlaidList } from '../data/useOverlay';
@@ -12,7 +12,7 @@ export function useVenueEvents(
   venueId: string,
 ): Resource<Overlaid<CoffeeEvent>[]> {
   const resource = useOverlaidList(
-    useStoredRead(useVenueEventsQuery(venueId)),
+    useStoredRead(useGetVenueEventsQuery(venueId)),
     'events',
   );
   const now = useNow();

@@ -4,7 +4,7 @@ import { useIsOnline } from '../device/useIsOnline';
 export type TileProblem = 'offline' | 'failed';
 
 /** Switches to the list when tiles cannot load. The user can still return to the map. */
-export function useMapMode() {
+export function useMapMode(isFocused: boolean) {
   const isOnline = useIsOnline();
   const [hasTileError, setHasTileError] = useState(false);
   const onlineProblem = hasTileError ? 'failed' : undefined;
@@ -20,8 +20,8 @@ export function useMapMode() {
     isListVisible:
       isListChosen ||
       (tileProblem !== undefined && tileProblem !== ignoredProblem),
-    /** Undefined while offline, so the map's load timeout starts again on reconnection. */
-    onTileError: isOnline ? handleTileError : undefined,
+    /** Undefined while the map is offline or hidden, which suspends its load timeout. */
+    onTileError: isOnline && isFocused ? handleTileError : undefined,
     showList: () => setIsListChosen(true),
     showMap() {
       setIsListChosen(false);

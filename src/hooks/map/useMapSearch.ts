@@ -9,7 +9,7 @@ import {
   getNameSearchPrefix,
   listNameSearchKeys,
 } from '../../../domain/venues/queryFields';
-import { useVenuesByNameQuery } from '../../store/venues/venuesApi';
+import { useGetVenuesByNameQuery } from '../../store/venues/venuesApi';
 import { useStoredRead } from '../data/useStoredRead';
 import { useVenueCaches } from './useVenueCaches';
 
@@ -38,7 +38,7 @@ export function useMapSearch(
   const namePrefix = getNameSearchPrefix(searchText);
   const queriedPrefix = useDebouncedValue(namePrefix);
   const serverVenues = useStoredRead(
-    useVenuesByNameQuery(
+    useGetVenuesByNameQuery(
       namePrefix && queriedPrefix === namePrefix ? namePrefix : skipToken,
     ),
   );

@@ -3,12 +3,12 @@ import {
   listCachedVenues,
   mergeVenueCaches,
 } from '../../../domain/map/venueCache';
-import { useVenueCachesQuery } from '../../store/map/mapApi';
+import { useGetVenueCachesQuery } from '../../store/map/mapApi';
 
 const MAX_CACHE_AGE_S = 600;
 
 export function useVenueCaches() {
-  const { currentData: caches, refetch } = useVenueCachesQuery(undefined, {
+  const { currentData: caches, refetch } = useGetVenueCachesQuery(undefined, {
     refetchOnMountOrArgChange: MAX_CACHE_AGE_S,
   });
   const cachedVenues = useMemo(

@@ -1,7 +1,7 @@
 import { orderBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import type { BarItem } from '../../../domain/venues/types';
-import { useBarItemsQuery } from '../../store/venues/venuesApi';
+import { useWatchBarItemsQuery } from '../../store/venues/venuesApi';
 import type { Overlaid } from '../../store/writeQueue/overlay';
 import type { Resource } from '../data/resource';
 import { useLiveRead } from '../data/useLiveRead';
@@ -10,7 +10,7 @@ import { useOverlaidList } from '../data/useOverlay';
 /** Follows a venue's active bar items, newest first. */
 export function useBarItems(venueId: string): Resource<Overlaid<BarItem>[]> {
   const resource = useOverlaidList(
-    useLiveRead(useBarItemsQuery(venueId)),
+    useLiveRead(useWatchBarItemsQuery(venueId)),
     'barItems',
   );
   return useMemo(() => {

@@ -2,8 +2,8 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { orderBy } from 'es-toolkit';
 import type { Venue, VenueEdit } from '../../../domain/venues/types';
 import {
-  useSubmittedEditsQuery,
-  useSubmittedVenuesQuery,
+  useGetSubmittedEditsQuery,
+  useGetSubmittedVenuesQuery,
 } from '../../store/venues/venuesApi';
 import type { Overlaid } from '../../store/writeQueue/overlay';
 import { useUserId } from '../auth/useUserId';
@@ -16,9 +16,9 @@ export type Suggestion = Overlaid<Venue | VenueEdit>;
 /** Returns the venues and edits that the user has suggested, newest first. */
 export function useSuggestions(): Resource<Suggestion[]> {
   const userId = useUserId() ?? skipToken;
-  const venues = useStoredRead(useSubmittedVenuesQuery(userId));
+  const venues = useStoredRead(useGetSubmittedVenuesQuery(userId));
   const edits = useOverlaidList(
-    useStoredRead(useSubmittedEditsQuery(userId)),
+    useStoredRead(useGetSubmittedEditsQuery(userId)),
     'venueEdits',
   );
   const errorReason = venues.errorReason ?? edits.errorReason;

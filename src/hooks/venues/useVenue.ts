@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 import type { Venue } from '../../../domain/venues/types';
-import { useVenueQuery } from '../../store/venues/venuesApi';
+import { useWatchVenueQuery } from '../../store/venues/venuesApi';
 import type { Resource } from '../data/resource';
 import { useLiveRead } from '../data/useLiveRead';
 import { useOverlaidDocument } from '../data/useOverlay';
@@ -10,7 +10,7 @@ import { useVenueCaches } from '../map/useVenueCaches';
 /** Follows a venue. `data` is null when it does not exist or the user may not see it. */
 export function useVenue(venueId: string | null): Resource<Venue | null> {
   const resource = useOverlaidDocument(
-    useLiveRead(useVenueQuery(venueId ?? skipToken)),
+    useLiveRead(useWatchVenueQuery(venueId ?? skipToken)),
     'venues',
     venueId,
   );

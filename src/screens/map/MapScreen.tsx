@@ -49,7 +49,7 @@ export function MapScreen() {
 
   const camera = useMapCamera();
   const { viewport } = camera;
-  const mode = useMapMode();
+  const mode = useMapMode(isFocused);
   const venues = useMapVenues(
     viewport,
     filter,

@@ -3,9 +3,11 @@ import Info from 'lucide-react-native/icons/info';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import { CheckInButton } from '../../components/checkIn/CheckInButton';
+import { VenueReviewsSection } from '../../components/checkIn/VenueReviewsSection';
 import { VenueEventsSection } from '../../components/events/VenueEventsSection';
 import { VenueRecipesSection } from '../../components/recipes/VenueRecipesSection';
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
+import { VenueThreadPreview } from '../../components/threads/VenueThreadPreview';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
@@ -86,7 +88,9 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>) {
                 {venue.kind === 'roaster' && (
                   <RoasterSections roasterId={venueId} />
                 )}
+                <VenueThreadPreview venueId={venueId} />
                 <VenueEventsSection events={venueEvents.data ?? []} />
+                <VenueReviewsSection venue={venue} />
                 <VenueRecipesSection venueId={venueId} />
               </>
             )}

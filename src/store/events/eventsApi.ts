@@ -1,3 +1,4 @@
+import type { EventSummary } from '../../../domain/events/types';
 import {
   fetchEvent,
   fetchEventInterests,
@@ -10,20 +11,20 @@ import { defineLiveRead } from '../reads/defineLiveRead';
 import { defineStoredRead } from '../reads/defineStoredRead';
 
 export const {
-  useEventSummariesQuery,
-  useEventQuery,
-  useLiveEventQuery,
-  useVenueEventsQuery,
-  useEventInterestsQuery,
+  useGetEventSummariesQuery,
+  useGetEventQuery,
+  useWatchEventQuery,
+  useGetVenueEventsQuery,
+  useGetEventInterestsQuery,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
-    eventSummaries: build.query(
-      defineStoredRead(fetchEventSummaries, ['events']),
+    getEventSummaries: build.query(
+      defineStoredRead<EventSummary[]>(fetchEventSummaries, ['events']),
     ),
-    event: build.query(defineStoredRead(fetchEvent, ['events'])),
-    liveEvent: build.query(defineLiveRead(listenToEvent)),
-    venueEvents: build.query(defineStoredRead(fetchVenueEvents, ['events'])),
-    eventInterests: build.query(
+    getEvent: build.query(defineStoredRead(fetchEvent, ['events'])),
+    watchEvent: build.query(defineLiveRead(listenToEvent)),
+    getVenueEvents: build.query(defineStoredRead(fetchVenueEvents, ['events'])),
+    getEventInterests: build.query(
       defineStoredRead(fetchEventInterests, ['eventInterests']),
     ),
   }),

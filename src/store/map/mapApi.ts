@@ -18,7 +18,7 @@ const STORAGE_LIMITS = { maxAreaCount: 18, maxVenueCount: 400 };
 /** Vetted venues are public, so all accounts share the guest's copy. */
 const COPY_ADDRESS = {
   userId: null,
-  endpointName: 'venueCaches',
+  endpointName: 'getVenueCaches',
   argument: null,
 };
 
@@ -31,8 +31,8 @@ interface VenueCaches {
 
 const mapApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    venueCities: build.query(defineStoredRead(fetchVenueCities, ['venues'])),
-    venueCaches: build.query<VenueCaches, void>({
+    getVenueCities: build.query(defineStoredRead(fetchVenueCities, ['venues'])),
+    getVenueCaches: build.query<VenueCaches, void>({
       providesTags: createCollectionTags(['venues']),
       structuralSharing: false,
       async queryFn(_argument, api) {
@@ -51,9 +51,9 @@ const mapApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useVenueCitiesQuery, useVenueCachesQuery } = mapApi;
+export const { useGetVenueCitiesQuery, useGetVenueCachesQuery } = mapApi;
 
-const selectVenueCaches = mapApi.endpoints.venueCaches.select();
+const selectVenueCaches = mapApi.endpoints.getVenueCaches.select();
 
 /** Adds what `viewport` needs to the current cache, unless `signal` aborts before the load's turn. */
 export function loadViewport(
@@ -76,7 +76,7 @@ export function loadViewport(
         MEMORY_LIMITS,
       );
       dispatch(
-        mapApi.util.updateQueryData('venueCaches', undefined, caches => {
+        mapApi.util.updateQueryData('getVenueCaches', undefined, caches => {
           caches.currentCache = currentCache;
         }),
       );

@@ -11,24 +11,26 @@ import { defineLiveRead } from '../reads/defineLiveRead';
 import { defineStoredRead } from '../reads/defineStoredRead';
 
 export const {
-  useVenueQuery,
-  useBarItemsQuery,
-  useBeanVenuesQuery,
-  useVenuesByNameQuery,
-  useSubmittedVenuesQuery,
-  useSubmittedEditsQuery,
+  useWatchVenueQuery,
+  useWatchBarItemsQuery,
+  useGetBeanVenuesQuery,
+  useGetVenuesByNameQuery,
+  useGetSubmittedVenuesQuery,
+  useGetSubmittedEditsQuery,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
-    venue: build.query(defineLiveRead(listenToVenue)),
-    barItems: build.query(defineLiveRead(listenToBarItems)),
-    beanVenues: build.query(
+    watchVenue: build.query(defineLiveRead(listenToVenue)),
+    watchBarItems: build.query(defineLiveRead(listenToBarItems)),
+    getBeanVenues: build.query(
       defineStoredRead(fetchBeanVenues, ['venues', 'barItems']),
     ),
-    venuesByName: build.query(defineStoredRead(fetchVenuesByName, ['venues'])),
-    submittedVenues: build.query(
+    getVenuesByName: build.query(
+      defineStoredRead(fetchVenuesByName, ['venues']),
+    ),
+    getSubmittedVenues: build.query(
       defineStoredRead(fetchSubmittedVenues, ['venues']),
     ),
-    submittedEdits: build.query(
+    getSubmittedEdits: build.query(
       defineStoredRead(fetchSubmittedEdits, ['venueEdits']),
     ),
   }),

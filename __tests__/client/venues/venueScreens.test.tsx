@@ -1,0 +1,210 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
+import { listEligibleCities } from '../../../domain/map/cities';
+import { createBean } from '../../support/beanFactories';
+import { createDeviceAt } from '../../support/createDeviceAt';
+import { listMatchingDocuments } from '../../support/database';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../support/interactions';
+import { launchApp } from '../../support/launchApp';
+import { createMapEvent, createMapVenue } from '../../support/mapFactories';
+import { completeSignIn } from '../../support/signIn';
+import { createUser } from '../../support/users';
+import { pickRandomCoordinates } from '../../support/venueBuilders';
+import {
+  createBarItem,
+  createEvent,
+  createVenue,
+} from '../../support/venueFactories';
+import { waitUntil } from '../../support/waitUntil';
+
+describe('Venue', () => {
+  it('removes a bean from the open bar list when the owner takes it off', async () => {
+    const venue = await createVenue();
+    const bean = await createBean();
+    const barItem = await createBarItem({ venueId: venue.id, beanId: bean.id });
+    await launchApp({ path: `venue/${venue.id}` });
+    await screen.findByText(bean.name);
+
+    await createBarItem({ ...barItem, active: false });
+
+    expect(await screen.findByText('No beans listed yet')).toBeOnTheScreen();
+  });
+
+  it('shows a bean that is new to the catalog as soon as it is on bar', async () => {
+    const venue = await createVenue();
+    await launchApp({ path: `venue/${venue.id}` });
+    await screen.findByText('No beans listed yet');
+
+    const bean = await createBean();
+    await createBarItem({ venueId: venue.id, beanId: bean.id });
+
+    expect(await screen.findByText(bean.name)).toBeOnTheScreen();
+  });
+
+  it('filters the bar list by process', async () => {
+    const venue = await createVenue();
+    for (const process of ['washed', 'natural']) {
+      const bean = await createBean({ name: `Lot ${process}`, process });
+      await createBarItem({ venueId: venue.id, beanId: bean.id });
+    }
+    await launchApp({ path: `venue/${venue.id}` });
+
+    await pressButton('Filter');
+    await pressButton('Natural');
+    await pressButton('Show 1 coffee');
+
+    expect(await screen.findByText('Lot natural')).toBeOnTheScreen();
+    expect(screen.queryByText('Lot washed')).not.toBeOnTheScreen();
+  });
+
+  it("shows where a roaster's beans are on bar", async () => {
+    const roaster = await createVenue({ kind: 'roaster' });
+    const bean = await createBean({ roasterId: roaster.id });
+    const cafe = await createVenue({
+      barSummary: [{ beanId: bean.id, method: 'v60', sinceAt: 0 }],
+    });
+
+    await launchApp({ path: `venue/${roaster.id}` });
+
+    expect(await screen.findByText(cafe.name)).toBeOnTheScreen();
+  });
+
+  it('says that a submitted venue is not listed', async () => {
+    const venue = await createVenue({ status: 'submitted' });
+
+    await launchApp({ path: `venue/${venue.id}` });
+
+    expect(
+      await screen.findByText('This place is not listed'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('suggestions', () => {
+  function waitForEdits(venue, expectedEdits) {
+    return waitUntil(async () =>
+      expect(
+        await listMatchingDocuments('venueEdits', { venueId: venue.id }),
+      ).toMatchObject(expectedEdits),
+    );
+  }
+
+  it("sends a guest's edit after they sign in", async () => {
+    const [venue, user] = await Promise.all([createVenue(), createUser()]);
+    await launchApp({ path: `venue/${venue.id}/suggest-edit` });
+    await pressButton(/Website/);
+    await fillField('Website', ' corner.example ');
+    await pressButton('Send suggestion');
+
+    await completeSignIn(user);
+
+    await waitForEdits(venue, [
+      { userId: user.id, field: 'website', value: 'https://corner.example' },
+    ]);
+    expect(
+      await screen.findByRole('heading', { name: venue.name }),
+    ).toBeOnTheScreen();
+  });
+
+  it('sends the hours entered in the editor', async () => {
+    const [venue, user] = await Promise.all([createVenue(), createUser()]);
+    await launchApp({ user, path: `venue/${venue.id}/suggest-edit` });
+
+    await pressButton(/Opening hours/);
+    await pressControl('switch', 'Friday');
+    await pressButton(/Friday: closing time/);
+    await fillField('Date and time picker', '02:00');
+    await pressButton('Send suggestion');
+
+    await waitForEdits(venue, [
+      { value: [{ weekday: 5, opensAt: '08:00', closesAt: '02:00' }] },
+    ]);
+  });
+
+  it('explains that an unchanged value is not an edit', async () => {
+    const venue = await createVenue();
+    await launchApp({ path: `venue/${venue.id}/suggest-edit` });
+
+    await pressButton(/Pin on the map/);
+    await pressButton('Send suggestion');
+
+    expect(
+      await screen.findByText(/This is what is listed now/),
+    ).toBeOnTheScreen();
+  });
+
+  it('warns of a duplicate, and lists the café as waiting when it is sent anyway', async () => {
+    const [venue, user] = await Promise.all([
+      createMapVenue({ name: 'Paper Crane' }),
+      createUser(),
+    ]);
+    const position = { lat: venue.lat + 0.001, lon: venue.lon };
+    await launchApp({
+      user,
+      path: 'suggest-venue',
+      device: createDeviceAt(position),
+    });
+    await screen.findByRole('button', { name: 'Show my location' });
+    await pressButton('The pin is right');
+    await fillField('Name', 'Crane Coffee');
+    await fillField('Address', '2 Market Street');
+    await pressButton('City');
+    fireEvent.press(
+      (await screen.findAllByText(listEligibleCities(position)[0].name))[0],
+    );
+
+    await pressButton('Send suggestion');
+    await screen.findByText('Paper Crane is listed close to your pin.');
+    await pressButton('Send anyway');
+
+    expect(await screen.findByText('Waiting for a curator')).toBeOnTheScreen();
+    expect(screen.getByText('Crane Coffee')).toBeOnTheScreen();
+  });
+});
+
+describe('events', () => {
+  it('lists a running event, but not a cancelled one', async () => {
+    const position = pickRandomCoordinates();
+    const runningEvent = await createMapEvent({
+      ...position,
+      startsAt: Date.now() - millisecondsInHour,
+    });
+    const cancelledEvent = await createMapEvent({
+      ...position,
+      startsAt: runningEvent.startsAt - 1,
+      status: 'cancelled',
+    });
+
+    await launchApp({ path: 'events', device: createDeviceAt(position) });
+
+    expect(await screen.findByText(runningEvent.title)).toBeOnTheScreen();
+    expect(screen.queryByText(cancelledEvent.title)).not.toBeOnTheScreen();
+  });
+
+  it("shows times in the event's time zone", async () => {
+    const event = await createEvent({
+      startsAt: Date.parse('2099-05-01T10:00+09:00'),
+      timeZone: 'Asia/Tokyo',
+    });
+
+    await launchApp({ path: `event/${event.id}` });
+
+    expect(await screen.findByText(/^10:00.* – 12:00/)).toBeOnTheScreen();
+  });
+
+  it('counts a user who marks their interest', async () => {
+    const [event, user] = await Promise.all([createEvent(), createUser()]);
+    await launchApp({ user, path: `event/${event.id}` });
+
+    await pressButton('I’m interested');
+
+    expect(await screen.findByText('1 person is interested')).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'You’re interested' }),
+    ).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,341 @@
+import { randomUUID } from 'node:crypto';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+import { BREW_METHODS } from '../../domain/brewing/brewMethods';
+import { STAMP_EMBLEMS, STAMP_INKS } from '../../domain/passport/types';
+import { WEEKDAYS } from '../../domain/venues/openingHours';
+import {
+  VENUE_EDIT_FIELDS,
+  getVenueEditValues,
+  pickVenueChange,
+} from '../../domain/venues/venueEdits';
+import { buildBean } from '../support/beanBuilders';
+import {
+  PERMISSION_DENIED,
+  buildWriteFields,
+  createActor,
+  getGuestFirestore,
+  seedDocument,
+} from '../support/rules';
+import { buildBarItem, buildTestVenue } from '../support/venueBuilders';
+import { NON_OWNERS, createVenueOwner } from '../support/venueRules';
+
+const FULL_WEEK = WEEKDAYS.flatMap(weekday => [
+  { weekday, opensAt: '08:00', closesAt: '12:00' },
+  { weekday, opensAt: '14:00', closesAt: '02:00' },
+]);
+
+const INVALID_DETAILS = [
+  ['name', ' '],
+  ['name', 'x'.repeat(101)],
+  ['address', 5],
+  ['attributes', { work: true, dog: 'yes', outdoor: false }],
+  ['brewMethods', ['instant']],
+  ['openingHours', [{ weekday: 8, opensAt: '08:00', closesAt: '12:00' }]],
+  [
+    'openingHours',
+    [...FULL_WEEK.slice(1), { weekday: 1, opensAt: '8 am', closesAt: '12:00' }],
+  ],
+  ['openingHours', [...FULL_WEEK, FULL_WEEK[0]]],
+  ['website', 'peaberry://map'],
+  ['phone', 'call us'],
+  ['status', 'closed'],
+];
+
+function updateVenue(firestore, venue, fields) {
+  return updateDoc(
+    doc(firestore, 'venues', venue.id),
+    buildWriteFields(fields),
+  );
+}
+
+describe('venues', () => {
+  it('lets a guest list vetted venues', async () => {
+    const venue = await seedDocument('venues', buildTestVenue());
+
+    const { docs } = await getDocs(
+      query(
+        collection(getGuestFirestore(), 'venues'),
+        where('status', '==', 'vetted'),
+      ),
+    );
+
+    expect(docs.map(({ id }) => id)).toContain(venue.id);
+  });
+
+  it('rejects a list without the status filter', async () => {
+    const { firestore } = await createActor();
+
+    await expect(
+      getDocs(collection(firestore, 'venues')),
+    ).rejects.toMatchObject(PERMISSION_DENIED);
+  });
+
+  it.each(NON_OWNERS)(
+    'hides a submitted venue from %s',
+    async (_, createFirestore) => {
+      const venue = await seedDocument(
+        'venues',
+        buildTestVenue({ status: 'submitted' }),
+      );
+
+      await expect(
+        getDoc(doc(await createFirestore(), 'venues', venue.id)),
+      ).rejects.toMatchObject(PERMISSION_DENIED);
+    },
+  );
+
+  it.each([
+    ['its submitter', 'user', userId => ({ userId })],
+    ['its owner', 'owner', userId => ({ ownerIds: [userId] })],
+    ['a curator', 'curator', () => ({})],
+  ])('shows a submitted venue to %s', async (_, role, getFields) => {
+    const { user, firestore } = await createActor({ role });
+    const venue = await seedDocument(
+      'venues',
+      buildTestVenue({ status: 'submitted', ...getFields(user.id) }),
+    );
+
+    expect((await getDoc(doc(firestore, 'venues', venue.id))).get('name')).toBe(
+      venue.name,
+    );
+  });
+
+  it('lets an owner update every descriptive field at its largest', async () => {
+    const { firestore, venue } = await createVenueOwner();
+
+    const result = updateVenue(firestore, venue, {
+      name: 'x'.repeat(100),
+      address: 'x'.repeat(200),
+      attributes: { work: true, dog: true, outdoor: true },
+      brewMethods: BREW_METHODS,
+      openingHours: FULL_WEEK,
+      website: 'https://www.kavárna.example:8443/menu?day=1',
+      phone: '+49 (0) 30 / 123-456',
+      stampMark: { ink: 'cherry', emblem: 'cup' },
+    });
+
+    await expect(result).resolves.toBeUndefined();
+  });
+
+  it('accepts every stamp ink and emblem', async () => {
+    const { firestore, venue } = await createVenueOwner();
+
+    for (const [index, emblem] of STAMP_EMBLEMS.entries()) {
+      const stampMark = { emblem, ink: STAMP_INKS[index % STAMP_INKS.length] };
+      await expect(
+        updateVenue(firestore, venue, { stampMark }),
+      ).resolves.toBeUndefined();
+    }
+  });
+
+  it.each([
+    ...INVALID_DETAILS,
+    ['ownerIds', []],
+    ['lat', 0],
+    ['ratingAvg', 5],
+    ['barBeanIds', ['guji']],
+    ['stampMark', { ink: 'gold', emblem: 'cup' }],
+  ])("rejects an owner's invalid write %# to %s", async (field, value) => {
+    const { firestore, venue } = await createVenueOwner();
+
+    await expect(
+      updateVenue(firestore, venue, { [field]: value }),
+    ).rejects.toMatchObject(PERMISSION_DENIED);
+  });
+
+  it.each(NON_OWNERS)('rejects an update by %s', async (_, createFirestore) => {
+    const { venue } = await createVenueOwner();
+
+    await expect(
+      updateVenue(await createFirestore(), venue, { name: 'Renamed' }),
+    ).rejects.toMatchObject(PERMISSION_DENIED);
+  });
+
+  it('rejects a deletion by the owner', async () => {
+    const { firestore, venue } = await createVenueOwner();
+
+    await expect(
+      deleteDoc(doc(firestore, 'venues', venue.id)),
+    ).rejects.toMatchObject(PERMISSION_DENIED);
+  });
+
+  it.each([
+    'venues',
+    'venueAreas',
+    'venueCities',
+    'talliedVenues',
+    'eventAreas',
+  ])('rejects a new document in %s, even from a curator', async name => {
+    const { firestore } = await createActor({ role: 'curator' });
+
+    await expect(
+      setDoc(doc(firestore, name, 'new'), buildWriteFields(buildTestVenue())),
+    ).rejects.toMatchObject(PERMISSION_DENIED);
+  });
+});
+
+describe('barItems', () => {
+  async function setBarItem(firestore, venue, overrides = {}) {
+    const bean = await seedDocument('beans', buildBean());
+    const barItem = buildBarItem({
+      venueId: venue.id,
+      beanId: bean.id,
+      sinceAt: serverTimestamp(),
+      ...overrides,
+    });
+    return setDoc(
+      doc(firestore, 'barItems', barItem.id),
+      buildWriteFields(barItem),
+    );
+  }
+
+  it('lets an owner put a bean on bar', async () => {
+    const { firestore, venue } = await createVenueOwner();
+
+    await expect(setBarItem(firestore, venue)).resolves.toBeUndefined();
+  });
+
+  it('lets an owner take a deleted bean off bar', async () => {
+    const { firestore, venue } = await createVenueOwner();
+    const barItem = await seedDocument(
+      'barItems',
+      buildBarItem({ venueId: venue.id, beanId: 'deleted', sinceAt: 0 }),
+    );
+
+    await expect(
+      updateDoc(
+        doc(firestore, 'barItems', barItem.id),
+        buildWriteFields({ active: false }),
+      ),
+    ).resolves.toBeUndefined();
+  });
+
+  it.each([
+    { beanId: 'missing' },
+    { method: 'instant' },
+    { id: 'other-id' },
+    { active: 'yes' },
+    { sinceAt: Date.UTC(2100, 0) },
+    { price: 4 },
+  ])('rejects %j', async overrides => {
+    const { firestore, venue } = await createVenueOwner();
+
+    await expect(setBarItem(firestore, venue, overrides)).rejects.toMatchObject(
+      PERMISSION_DENIED,
+    );
+  });
+
+  it.each(NON_OWNERS)(
+    'rejects a bar item from %s',
+    async (_, createFirestore) => {
+      const { venue } = await createVenueOwner();
+
+      await expect(
+        setBarItem(await createFirestore(), venue),
+      ).rejects.toMatchObject(PERMISSION_DENIED);
+    },
+  );
+
+  it.each(NON_OWNERS)(
+    'rejects a deletion by %s',
+    async (_, createFirestore) => {
+      const { venue } = await createVenueOwner();
+      const barItem = await seedDocument(
+        'barItems',
+        buildBarItem({ venueId: venue.id, beanId: 'guji' }),
+      );
+
+      await expect(
+        deleteDoc(doc(await createFirestore(), 'barItems', barItem.id)),
+      ).rejects.toMatchObject(PERMISSION_DENIED);
+    },
+  );
+});
+
+describe('venueEdits', () => {
+  async function suggestEdit(overrides = {}, venueOverrides = {}) {
+    const { user, firestore } = await createActor();
+    const venue = await seedDocument('venues', buildTestVenue(venueOverrides));
+    const reference = doc(firestore, 'venueEdits', randomUUID());
+    const edit = {
+      venueId: venue.id,
+      venueName: venue.name,
+      userId: user.id,
+      field: 'name',
+      value: 'Renamed',
+      status: 'pending',
+      rejectionReason: null,
+      createdAt: serverTimestamp(),
+    };
+    await setDoc(reference, buildWriteFields({ ...edit, ...overrides }));
+    return reference;
+  }
+
+  it.each(VENUE_EDIT_FIELDS)('accepts a change of %s', async field => {
+    const values = getVenueEditValues(
+      buildTestVenue({ openingHours: FULL_WEEK, status: 'closed' }),
+    );
+
+    await expect(
+      suggestEdit(pickVenueChange(values, field)),
+    ).resolves.toBeDefined();
+  });
+
+  it.each([...INVALID_DETAILS, ['position', { lat: 91, lon: 0 }]])(
+    'rejects the invalid value %# of %s',
+    async (field, value) => {
+      await expect(suggestEdit({ field, value })).rejects.toMatchObject(
+        PERMISSION_DENIED,
+      );
+    },
+  );
+
+  it.each([{ status: 'accepted' }, { userId: 'other-user' }, { createdAt: 0 }])(
+    'rejects %j',
+    async overrides => {
+      await expect(suggestEdit(overrides)).rejects.toMatchObject(
+        PERMISSION_DENIED,
+      );
+    },
+  );
+
+  it('rejects an edit of an unvetted venue', async () => {
+    await expect(
+      suggestEdit({}, { status: 'submitted' }),
+    ).rejects.toMatchObject(PERMISSION_DENIED);
+  });
+
+  it('rejects the author accepting their own edit', async () => {
+    const reference = await suggestEdit();
+
+    await expect(
+      updateDoc(reference, buildWriteFields({ status: 'accepted' })),
+    ).rejects.toMatchObject(PERMISSION_DENIED);
+  });
+
+  it.each(NON_OWNERS)('hides an edit from %s', async (_, createFirestore) => {
+    const { path } = await suggestEdit();
+
+    await expect(
+      getDoc(doc(await createFirestore(), path)),
+    ).rejects.toMatchObject(PERMISSION_DENIED);
+  });
+
+  it('shows an edit to a curator', async () => {
+    const { path } = await suggestEdit();
+    const { firestore } = await createActor({ role: 'curator' });
+
+    expect((await getDoc(doc(firestore, path))).get('value')).toBe('Renamed');
+  });
+});
