@@ -63,13 +63,11 @@ function seedPause({ user }: Actor, overrides: Partial<PostingPause> = {}) {
 }
 
 function sendPost(actor: Actor, post: ThreadPost, rawFields: object = {}) {
-  return actor.firestore
-    .doc(`threadPosts/${post.id}`)
-    .set({
-      ...buildWriteFields(post),
-      createdAt: serverTimestamp(),
-      ...rawFields,
-    });
+  return actor.firestore.doc(`threadPosts/${post.id}`).set({
+    ...buildWriteFields(post),
+    createdAt: serverTimestamp(),
+    ...rawFields,
+  });
 }
 
 function sendUpdate(

@@ -75,13 +75,11 @@ describe('reports', () => {
       contentId: 'content',
       ...overrides,
     });
-    return firestore
-      .doc(`reports/${report.id}`)
-      .set({
-        ...buildWriteFields(report),
-        createdAt: serverTimestamp(),
-        ...rawFields,
-      });
+    return firestore.doc(`reports/${report.id}`).set({
+      ...buildWriteFields(report),
+      createdAt: serverTimestamp(),
+      ...rawFields,
+    });
   }
 
   it.each<[string, Partial<Report>]>([

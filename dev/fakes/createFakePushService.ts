@@ -3,7 +3,7 @@ import type { UserNotification } from '../../domain/notifications/types';
 import type { PushService } from '../../src/services/pushService';
 import { createEmitter } from '../../src/utils/createEmitter';
 
-interface FakePushService extends PushService {
+export interface FakePushService extends PushService {
   /** One token per call of `register`. */
   tokens: string[];
   isRegistered: boolean;

@@ -1,4 +1,6 @@
 import { AggregateField } from 'firebase-admin/firestore';
+import { getBlockId } from '../../domain/threads/documentIds';
+import { COMMUNITY_MEMBERS } from './communityMembers';
 import type { SeedContext } from './seedContext';
 import { buildSeedNotifications } from './threads/buildSeedNotifications';
 import { buildSeedPosts } from './threads/buildSeedPosts';
@@ -19,6 +21,15 @@ export async function seedThreads({
     posts.flatMap(post => buildSeedCase(post) ?? []),
   );
   await writeDocuments('reports', posts.flatMap(buildSeedReports));
+  await writeDocuments('blocks', [
+    {
+      id: getBlockId('curator', 'sam'),
+      userId: 'curator',
+      blockedUserId: 'sam',
+      blockedName: COMMUNITY_MEMBERS.sam,
+      createdAt: now,
+    },
+  ]);
 
   for (const venueId of Object.keys(THREAD_SCRIPTS)) {
     const totals = await firestore

@@ -51,3 +51,5 @@ export interface ModerationCase extends ContentReference {
   /** Reports up to this time are settled. */
   decidedAt: number | null;
 }
+
+export type ReportQueueTab = Exclude<ModerationCase['status'], 'dismissed'>;

@@ -167,7 +167,7 @@ describe('Miles', () => {
   it('stops at 5 posts a day under concurrent posts', async () => {
     const { owner, venue } = await createOwnedVenue();
     const createdAt = Date.now();
-    for (const _index of range(4)) {
+    for (let postCount = 0; postCount < 4; postCount++) {
       await createPost(venue, owner, { createdAt });
     }
 

@@ -38,6 +38,6 @@ export async function createNotification(
   ) {
     return false;
   }
-  transaction.create(firestore.doc(path), encodeDocument(notification));
+  transaction.set(firestore.doc(path), encodeDocument(notification));
   return true;
 }

@@ -56,11 +56,19 @@ export async function updatePostNotifications(postId: string): Promise<void> {
     const { docs } = await transaction.get(
       firestore.collection('notifications').where('postId', '==', postId),
     );
-    for (const { ref } of docs) {
+    for (const notification of docs) {
       if (post) {
-        transaction.update(ref, { excerpt: createExcerpt(post.body) });
+        transaction.update(notification.ref, {
+          excerpt: createExcerpt(post.body),
+        });
       } else {
-        transaction.delete(ref);
+        // A tombstone matches no query, and a queued write that marks it read still succeeds.
+        const { userId, expiresAt } = notification.data();
+        transaction.set(notification.ref, {
+          userId,
+          expiresAt,
+          isTombstone: true,
+        });
       }
     }
   });

@@ -1,0 +1,156 @@
+import {
+  collection,
+  documentId,
+  getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  waitForPendingWrites,
+  where,
+  type Query,
+  type QueryConstraint,
+} from 'firebase/firestore';
+import type {
+  PostCursor,
+  PostPage,
+  ThreadFilter,
+} from '../../domain/threads/loadedThread';
+import type { ThreadPost } from '../../domain/threads/types';
+import { getErrorReason } from '../utils/errors';
+import type { FirebaseClient } from './firebaseClient';
+import { decodeQuerySnapshot, fetchDocument } from './reads';
+
+export const THREAD_PAGE_SIZE = 15;
+const REPLY_PAGE_SIZE = 20;
+/** Older owner replies expand with the others, which bounds a page at 45 reads. */
+const PRELOADED_OWNER_REPLY_COUNT = 2;
+
+export interface ThreadRequest {
+  venueId: string;
+  filter: ThreadFilter;
+  /** The number of top-level posts per page. */
+  pageSize: number;
+}
+
+export function queryVisiblePosts(
+  client: FirebaseClient,
+  ...constraints: QueryConstraint[]
+): Query {
+  return query(
+    collection(client.firestore, 'threadPosts'),
+    where('status', '==', 'visible'),
+    ...constraints,
+  );
+}
+
+function queryReplies(client: FirebaseClient, postId: string): Query {
+  return queryVisiblePosts(
+    client,
+    where('parentId', '==', postId),
+    where('isDeleted', '==', false),
+  );
+}
+
+async function fetchPage(
+  postsQuery: Query,
+  pageSize: number,
+  cursor?: PostCursor,
+): Promise<PostPage> {
+  const snapshot = await getDocsFromServer(
+    query(
+      postsQuery,
+      orderBy('createdAt', 'desc'),
+      orderBy(documentId(), 'desc'),
+      ...(cursor ? [startAfter(new Date(cursor.createdAt), cursor.id)] : []),
+      limit(pageSize),
+    ),
+  );
+  // The SDK overlays an unacknowledged write, which has the phone's time and may yet be refused.
+  if (snapshot.metadata.hasPendingWrites) {
+    await waitForPendingWrites(postsQuery.firestore);
+    return fetchPage(postsQuery, pageSize, cursor);
+  }
+  const posts = decodeQuerySnapshot<ThreadPost>(snapshot);
+  const lastPost = posts[pageSize - 1];
+  return {
+    posts,
+    olderCursor: lastPost
+      ? { createdAt: lastPost.createdAt, id: lastPost.id }
+      : null,
+  };
+}
+
+async function addOwnerReplies(
+  client: FirebaseClient,
+  posts: ThreadPost[],
+): Promise<ThreadPost[]> {
+  const replyPages = await Promise.all(
+    posts
+      .filter(post => post.ownerReplyCount > 0)
+      .map(post =>
+        fetchPage(
+          query(queryReplies(client, post.id), where('isOwner', '==', true)),
+          PRELOADED_OWNER_REPLY_COUNT,
+        ),
+      ),
+  );
+  return [...posts, ...replyPages.flatMap(page => page.posts)];
+}
+
+/** Fetches the top-level posts before `cursor`, or the newest ones, with their owner replies. */
+export async function fetchThreadPage(
+  client: FirebaseClient,
+  { venueId, filter, pageSize }: ThreadRequest,
+  cursor?: PostCursor,
+): Promise<PostPage> {
+  const constraints =
+    filter === 'answered'
+      ? [where('answerStatus', '==', 'answered')]
+      : [where('parentId', '==', null), where('isListed', '==', true)];
+  const page = await fetchPage(
+    queryVisiblePosts(client, where('venueId', '==', venueId), ...constraints),
+    pageSize,
+    cursor,
+  );
+  return { ...page, posts: await addOwnerReplies(client, page.posts) };
+}
+
+export function fetchReplyPage(
+  client: FirebaseClient,
+  postId: string,
+  cursor?: PostCursor,
+): Promise<PostPage> {
+  return fetchPage(queryReplies(client, postId), REPLY_PAGE_SIZE, cursor);
+}
+
+async function fetchReadablePost(
+  client: FirebaseClient,
+  postId: string,
+): Promise<ThreadPost | null> {
+  try {
+    return await fetchDocument<ThreadPost>(client, `threadPosts/${postId}`);
+  } catch (error) {
+    if (getErrorReason(error) === 'forbidden') {
+      return null;
+    }
+    throw error;
+  }
+}
+
+/** Fetches a post with its parent and the owner replies. Returns none when the post is hidden or deleted. */
+export async function fetchLinkedPosts(
+  client: FirebaseClient,
+  venueId: string,
+  postId: string,
+): Promise<ThreadPost[]> {
+  const post = await fetchReadablePost(client, postId);
+  if (post?.venueId !== venueId || post.isDeleted) {
+    return [];
+  }
+  if (post.parentId === null) {
+    return addOwnerReplies(client, [post]);
+  }
+  const parent = await fetchReadablePost(client, post.parentId);
+  return parent ? addOwnerReplies(client, [parent, post]) : [];
+}

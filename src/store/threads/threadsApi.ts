@@ -1,0 +1,33 @@
+import { listenToOwnedVenues } from '../../api/ownedVenues';
+import { listenToThread } from '../../api/threadListener';
+import {
+  listenToOwnHiddenPosts,
+  listenToPostingPause,
+  listenToWaitingPosts,
+} from '../../api/threads';
+import {
+  listenToBlocks,
+  listenToModerationCases,
+} from '../../api/threadSafety';
+import { baseApi } from '../baseApi';
+import { defineLiveRead } from '../reads/defineLiveRead';
+
+export const {
+  useWatchThreadQuery,
+  useWatchOwnHiddenPostsQuery,
+  useWatchPostingPauseQuery,
+  useWatchOwnedVenuesQuery,
+  useWatchWaitingPostsQuery,
+  useWatchBlocksQuery,
+  useWatchModerationCasesQuery,
+} = baseApi.injectEndpoints({
+  endpoints: build => ({
+    watchThread: build.query(defineLiveRead(listenToThread)),
+    watchOwnHiddenPosts: build.query(defineLiveRead(listenToOwnHiddenPosts)),
+    watchPostingPause: build.query(defineLiveRead(listenToPostingPause)),
+    watchOwnedVenues: build.query(defineLiveRead(listenToOwnedVenues)),
+    watchWaitingPosts: build.query(defineLiveRead(listenToWaitingPosts)),
+    watchBlocks: build.query(defineLiveRead(listenToBlocks)),
+    watchModerationCases: build.query(defineLiveRead(listenToModerationCases)),
+  }),
+});
