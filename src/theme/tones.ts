@@ -3,7 +3,7 @@ import type { ThemeColors } from './colors';
 export type Tone =
   'primary' | 'secondary' | 'tertiary' | 'accent' | 'neutral' | 'error';
 
-export interface ToneColors {
+interface ToneColors {
   /** Soft fill. */
   container: string;
   /** Text and icons on `container`. */

@@ -2,7 +2,7 @@ import type { TextStyle } from 'react-native';
 
 type FontFace = Pick<TextStyle, 'fontFamily' | 'fontWeight'>;
 
-export type ThemeFonts = Record<'heading' | 'regular' | 'semiBold', FontFace>;
+type ThemeFonts = Record<'heading' | 'regular' | 'semiBold', FontFace>;
 
 // iOS resolves a family by PostScript name and Android by file name, so the two are equal.
 // A `fontWeight` would make Android look for another file.
@@ -40,5 +40,5 @@ export function createTypography({ heading, regular, semiBold }: ThemeFonts) {
   } satisfies Record<string, TextStyle>;
 }
 
-export type Typography = ReturnType<typeof createTypography>;
+type Typography = ReturnType<typeof createTypography>;
 export type TextVariant = keyof Typography;

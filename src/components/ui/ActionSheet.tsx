@@ -3,7 +3,7 @@ import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
-export interface SheetAction {
+interface SheetAction {
   label: string;
   subtitle?: string;
   icon: LucideIcon;

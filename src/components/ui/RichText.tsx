@@ -4,7 +4,7 @@ import { useAppTheme } from '../../theme/useAppTheme';
 import { useContentColor } from './contentColor';
 
 /** Emphasis inside an `AppText`. */
-export function BoldText({ children }: PropsWithChildren) {
+function BoldText({ children }: PropsWithChildren) {
   const { fonts } = useAppTheme();
   const color = useContentColor();
 

@@ -3,7 +3,7 @@ import { PAINT } from '../artworkColors';
 import { Stroke } from '../Stroke';
 
 // Each interior fills the shop window at x 104–222, y 128–194.
-export interface InteriorProps {
+interface InteriorProps {
   accent: string;
 }
 
