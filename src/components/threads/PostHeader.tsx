@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { ThreadPost } from '../../../domain/threads/types';
 import { useUserId } from '../../hooks/auth/useUserId';
 import { useFormatters } from '../../hooks/i18n/useFormatters';
+import { useNow } from '../../hooks/useNow';
 import { SPACING } from '../../theme/metrics';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../ui/AppText';
@@ -21,6 +22,8 @@ export function PostHeader({ post, onOpenMenu }: PostHeaderProps) {
   const { t } = useTranslation(['threads', 'common']);
   const { formatRelativeTime } = useFormatters();
   const userId = useUserId();
+  // Keeps the relative time current while the thread stays open.
+  useNow();
 
   function getAuthorLabel(): string {
     if (post.authorId === null || post.authorName === null) {
