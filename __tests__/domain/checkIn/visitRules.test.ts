@@ -5,10 +5,12 @@ import {
   planVisit,
   type VisitRecords,
 } from '../../../domain/checkIn/planVisit';
+import { predictRatingAudience } from '../../../domain/checkIn/predictRatingAudience';
 import {
   adjustRatingAggregates,
   listTopHighlights,
 } from '../../../domain/checkIn/venueRatings';
+import { summarizeCity } from '../../../domain/passport/summarizeCity';
 import { offsetPosition } from '../../support/checkIn/offsetPosition';
 import { buildTestVenue } from '../../support/venueBuilders';
 
@@ -117,4 +119,52 @@ describe('ratings', () => {
       ),
     ).toEqual(['space', 'coffee']);
   });
+});
+
+describe('predictRatingAudience', () => {
+  const records = planVisitAfter(0);
+  const scannedVisit = records.visit;
+  const ratedVisit = { ...scannedVisit, rating: 5 };
+  const repeatVisit = planVisitAfter(1, records).visit;
+
+  it.each([
+    ['a first visit', {}, 'public'],
+    ['an owner', { isOwner: true }, 'owner'],
+    ['a recent unrated scan', { visits: [scannedVisit] }, 'public'],
+    ['a second rating within 24 h', { visits: [ratedVisit] }, 'repeat'],
+    [
+      'a rating on the next day',
+      { visits: [ratedVisit], now: START_TIME + millisecondsInDay },
+      'public',
+    ],
+    [
+      'an uncounted visit',
+      { visits: [repeatVisit], visitId: repeatVisit.id },
+      'repeat',
+    ],
+    ['a visit that has not synced', { visitId: 'unknown' }, 'public'],
+  ])('predicts the audience of %s', (_, overrides, expected) => {
+    const context = {
+      visits: [],
+      visitId: undefined,
+      isOwner: false,
+      now: START_TIME + millisecondsInHour,
+      ...overrides,
+    };
+
+    expect(predictRatingAudience(context)).toBe(expected);
+  });
+});
+
+it('counts only counted visits per venue in a city summary', () => {
+  const records = planVisitAfter(0);
+
+  const summary = summarizeCity(
+    [records.visit, planVisitAfter(1, records).visit],
+    venue.citySlug,
+  );
+
+  expect(summary.venues).toEqual([
+    { venueId: venue.id, venueName: venue.name, visitCount: 1 },
+  ]);
 });

@@ -1,5 +1,17 @@
+import cityData from '../../../domain/map/cities.generated.json';
 import { getLevelRank } from '../../../domain/passport/levelRanks';
 import { getDefaultStampDesign } from '../../../domain/passport/stampDesigns';
+import { STAMP_LANDMARKS } from '../../../domain/passport/types';
+
+it('assigns each landmark to exactly one bundled city', () => {
+  const citySlugs = cityData.rows.map(row => row.split('|')[0]);
+
+  const landmarks = citySlugs.flatMap(
+    slug => getDefaultStampDesign(slug, slug).landmark ?? [],
+  );
+
+  expect(landmarks.sort()).toEqual([...STAMP_LANDMARKS].sort());
+});
 
 it('letters a landmark stamp with the local name of its city', () => {
   expect(getDefaultStampDesign('prague-cz', 'Prague')).toMatchObject({

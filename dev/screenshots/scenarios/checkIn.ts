@@ -55,8 +55,10 @@ function createResultScenario(
     name,
     position,
     async steps({ page, emitCode }) {
-      await page.route('**/checkIn', route =>
-        route.fulfill({ json: { result } }),
+      await page.route(
+        '**/checkIn',
+        route => route.fulfill({ json: { result } }),
+        { times: 1 },
       );
       await emitCode(getQrPayload());
       await page.waitForTimeout(1500);

@@ -42,9 +42,9 @@ export const REGULAR_DRINKER_VISIT_ROWS: VisitRow[] = [
 
 const UNRATED_VENUE_IDS = ['depot-seven', 'stiegenhaus'];
 const SCORE_POOLS = [
-  [5, 5, 5, 5, 5, 4],
-  [5, 5, 5, 4, 4],
-  [5, 5, 5, 4, 4, 4, 3],
+  [5, 5, 4, 5, 5],
+  [5, 4, 5],
+  [5, 4, 5, 3, 5, 4],
 ] as const;
 
 /** Returns rated visits for almost every vetted venue, by the id of their author. */
@@ -66,7 +66,7 @@ export function buildCommunityVisitRows(): Record<string, VisitRow[]> {
         const row: VisitRow = [
           venue.id,
           firstAgeDays + index * 5,
-          random.drawItem(scores),
+          scores[index % scores.length],
         ];
         return {
           memberId: String(memberIds[(venueIndex + index) % memberIds.length]),

@@ -21,6 +21,7 @@ export function CheckInButton({ venue }: { venue: Venue }) {
       <Button
         label={t('checkIn')}
         icon={ScanLine}
+        isExpanded
         onPress={() => setIsOpen(true)}
       />
       <ActionSheet

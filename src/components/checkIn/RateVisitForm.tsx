@@ -8,12 +8,15 @@ import { useRateVisitForm } from '../../hooks/checkIn/useRateVisitForm';
 import { useValidationMessage } from '../../hooks/forms/useValidationMessage';
 import { FormTextField } from '../forms/FormTextField';
 import { ErrorBanner } from '../shell/ErrorBanner';
-import { Banner } from '../ui/Banner';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Row';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Sheet } from '../ui/Sheet';
+import { Stack } from '../ui/Stack';
 import { DrunkBeanField } from './DrunkBeanField';
 import { HighlightField } from './HighlightField';
 import { PhotoField } from './PhotoField';
@@ -53,7 +56,19 @@ export function RateVisitForm({ venue, visitId }: RateVisitFormProps) {
         </>
       }
     >
-      <ScoreField control={form.control} />
+      <Stack gap="sm">
+        <ScoreField control={form.control} />
+        <Row>
+          <Icon
+            icon={form.audience === 'public' ? Eye : Lock}
+            size={16}
+            isMuted
+          />
+          <AppText variant="bodySmall" isMuted>
+            {t(`rate.audience.${form.audience}`)}
+          </AppText>
+        </Row>
+      </Stack>
       <HighlightField control={form.control} />
       <DrunkBeanField {...form.drunkBean} />
       <FormTextField
@@ -65,10 +80,6 @@ export function RateVisitForm({ venue, visitId }: RateVisitFormProps) {
         multiline
       />
       <PhotoField photo={form.photo} onChange={form.setPhoto} />
-      <Banner
-        icon={form.audience === 'public' ? Eye : Lock}
-        message={t(`rate.audience.${form.audience}`)}
-      />
       {form.failureReason !== undefined && (
         <Sheet isOpen title={t('rate.notSaved')} onClose={form.dismissFailure}>
           <EmptyState {...describeFailure(form.failureReason)} isCompact />

@@ -14,6 +14,8 @@ import { StarRating } from '../ui/StarRating';
 import { Tag } from '../ui/Tag';
 import { HIGHLIGHT_ICONS } from './highlightIcons';
 
+const MAX_HIGHLIGHT_COUNT = 3;
+
 export function RatingSummary({
   aggregates,
 }: {
@@ -25,7 +27,10 @@ export function RatingSummary({
   const rows = ratingDistribution
     .map((count, index) => ({ count, score: index + 1 }))
     .reverse();
-  const topHighlights = listTopHighlights(aggregates);
+  const topHighlights = listTopHighlights(aggregates).slice(
+    0,
+    MAX_HIGHLIGHT_COUNT,
+  );
 
   return (
     <Card>

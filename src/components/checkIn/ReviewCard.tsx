@@ -23,10 +23,11 @@ export function ReviewCard({
   maxCommentLineCount,
   onReport,
 }: ReviewCardProps) {
-  const { t } = useTranslation('checkIn');
+  const { t } = useTranslation(['common', 'threads']);
   const { formatRelativeTime } = useFormatters();
   const userId = useUserId();
   const { authorId, authorName } = review;
+  const isOwnReview = userId !== null && authorId === userId;
 
   return (
     <Card gap="sm">
@@ -34,7 +35,7 @@ export function ReviewCard({
         <Avatar name={authorName} userId={authorId} size={40} />
         <Stack gap="xxs" isExpanded>
           <AppText variant="labelLarge" numberOfLines={1}>
-            {authorId === null ? t('reviews.deletedUser') : authorName}
+            {authorId === null ? t('threads:post.deletedUser') : authorName}
           </AppText>
           <Row isWrapping>
             <StarRating rating={review.rating} size={14} />
@@ -43,12 +44,12 @@ export function ReviewCard({
             </AppText>
           </Row>
         </Stack>
-        {authorId !== null && authorId !== userId && (
+        {!isOwnReview && (
           <IconButton
             icon={Ellipsis}
             variant="text"
             size={32}
-            label={t('reviews.report')}
+            label={t('moreActions')}
             onPress={() => onReport(review)}
           />
         )}

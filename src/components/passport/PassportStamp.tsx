@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getDefaultStampDesign } from '../../../domain/passport/stampDesigns';
-import type { EarnedStamp } from '../../../domain/passport/types';
+import type { CuratedCityStamp, Stamp } from '../../../domain/passport/types';
 import { pickByHash } from '../../../domain/shared/hashText';
 import { CityStamp } from '../artwork/CityStamp';
 import { MediaImage } from '../shell/MediaImage';
@@ -10,7 +10,11 @@ import { MediaImage } from '../shell/MediaImage';
 const TILT_DEGREES = [-6, -4, -2, 3, 5];
 
 interface PassportStampProps {
-  earnedStamp: EarnedStamp;
+  earnedStamp: {
+    /** Without `localDate` the stamp is undated. */
+    stamp: Pick<Stamp, 'citySlug' | 'city'> & Partial<Pick<Stamp, 'localDate'>>;
+    curatedStamp: CuratedCityStamp | null;
+  };
   size: number;
 }
 

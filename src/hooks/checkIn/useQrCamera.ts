@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import type { ScannerViewProps } from '../../services/scannerView';
+import { useIsAppActive } from '../device/useIsAppActive';
 import { usePermission } from '../device/usePermission';
 import { useLatestCallback } from '../useLatestCallback';
 
@@ -13,7 +14,8 @@ export function useQrCamera(onScan: (text: string) => void, isPaused: boolean) {
     request: requestPermission,
     openSettings,
   } = usePermission('camera');
-  const isActive = useIsFocused() && !isPaused;
+  const isAppActive = useIsAppActive();
+  const isActive = useIsFocused() && isAppActive && !isPaused;
   const scannedCodesRef = useRef(new Set<string>());
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasRequested, setHasRequested] = useState(false);

@@ -52,8 +52,10 @@ const BUILDING_CENTERS = [16, 33, 50, 67, 84];
 
 /** Generates a row of four houses and a clock tower that depends only on `citySlug`. */
 export function generateSkyline(citySlug: string): StampScene {
+  // hashText is linear, so similar keys would give correlated choices. Hashing twice avoids that.
+  const getSeed = (key: string) => String(hashText(`${citySlug}:${key}`));
   const pickInteger = (key: string, count: number) =>
-    hashText(`${key}:${citySlug}`) % count;
+    hashText(getSeed(key)) % count;
   const towerIndex = 1 + pickInteger('tower', 3);
   const buildings = BUILDING_CENTERS.map((x, index) => {
     const isTower = index === towerIndex;
@@ -62,7 +64,7 @@ export function generateSkyline(citySlug: string): StampScene {
       : 34 + pickInteger(`height${index}`, 12);
     const drawRoof = pickByHash(
       isTower ? TOWER_ROOFS : HOUSE_ROOFS,
-      `roof${index}:${citySlug}`,
+      getSeed(`roof${index}`),
     );
     const windowTop = top + (isTower ? 13 : 3);
     const hasDoor = isTower || pickInteger(`door${index}`, 3) > 0;
@@ -77,7 +79,7 @@ export function generateSkyline(citySlug: string): StampScene {
     };
   });
   return {
-    backdrop: [pickByHash(BACKDROPS, `backdrop:${citySlug}`)],
+    backdrop: [pickByHash(BACKDROPS, getSeed('backdrop'))],
     solids: buildings.map(building => building.solid),
     cutouts: buildings.map(building => building.cutout),
     engraving: [],
@@ -85,7 +87,7 @@ export function generateSkyline(citySlug: string): StampScene {
       ...buildings.map(building => building.line),
       pickByHash(
         [GROUND_LINE, `M2 66H98${drawWaves(15, 71, 7)}`],
-        `ground:${citySlug}`,
+        getSeed('ground'),
       ),
       drawBird(towerIndex === 3 ? 38 : 68, 12 + pickInteger('bird', 8)),
     ],
