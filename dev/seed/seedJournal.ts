@@ -1,4 +1,4 @@
-import { set, subDays } from 'date-fns';
+import { parseISO, set, subDays } from 'date-fns';
 import type { PersonalBean } from '../../domain/beans/types';
 import { buildBrewEntry } from '../../domain/journal/buildBrewEntry';
 import { computeStreak } from '../../domain/journal/streak';
@@ -6,6 +6,7 @@ import type { BrewEntry } from '../../domain/journal/types';
 import { POINTS_BY_KIND } from '../../domain/miles/points';
 import type { MilesEvent } from '../../domain/miles/types';
 import { hashText } from '../../domain/shared/hashText';
+import { getLocalDate } from '../../domain/shared/localDate';
 import { SEED_BEANS } from './beans/seedBeanCatalog';
 import {
   BREW_SERIES,
@@ -29,7 +30,7 @@ const PERSONAL_BEAN: PersonalBean = {
 
 function buildSeriesEntries(
   { setup, hour, rows }: BrewSeries,
-  now: number,
+  todayMs: number,
 ): BrewEntry[] {
   const beanName =
     [...SEED_BEANS, PERSONAL_BEAN].find(bean => bean.id === setup.beanId)
@@ -37,7 +38,7 @@ function buildSeriesEntries(
   return rows.map(
     ([daysAgo, grindSetting, timeS, rating, notes = '', changes]) => {
       const id = `brew-${setup.beanId}-${daysAgo}`;
-      const brewedAt = set(subDays(now, daysAgo), {
+      const brewedAt = set(subDays(todayMs, daysAgo), {
         hours: hour,
         minutes: hashText(id) % 60,
       }).getTime();
@@ -62,8 +63,13 @@ export async function seedJournal({
   now,
   writeDocuments,
 }: SeedContext): Promise<void> {
+  // The later of two dates, so that the streak runs both on this computer and in the user's time zone.
+  const todayMs = Math.max(
+    now,
+    parseISO(getLocalDate(now, 'Europe/Prague')).getTime(),
+  );
   const entries = BREW_SERIES.flatMap(series =>
-    buildSeriesEntries(series, now),
+    buildSeriesEntries(series, todayMs),
   );
   const localDates = [...new Set(entries.map(entry => entry.localDate))].sort();
 

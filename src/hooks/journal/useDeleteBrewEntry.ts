@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BrewEntry } from '../../../domain/journal/types';
 import { useSnackbar } from '../../context/SnackbarContext';
@@ -12,11 +11,9 @@ export function useDeleteBrewEntry() {
   const navigation = useNavigation();
   const { showSnackbar } = useSnackbar();
   const { writeEntry, deleteEntry } = useEntryWrites();
-  const [deletedEntry, setDeletedEntry] = useState<BrewEntry>();
   const restoreAction = useAction(writeEntry);
 
-  const deleteAction = useAction(async (entry: BrewEntry) => {
-    setDeletedEntry(entry);
+  return useAction(async (entry: BrewEntry) => {
     await deleteEntry(entry);
     navigation.goBack();
     showSnackbar({
@@ -27,10 +24,4 @@ export function useDeleteBrewEntry() {
       },
     });
   });
-
-  return {
-    deleteAction,
-    /** Stays on the screen during the closing transition. */
-    deletedEntry,
-  };
 }

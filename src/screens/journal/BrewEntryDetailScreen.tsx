@@ -22,8 +22,8 @@ import { useBrewLabels } from '../../hooks/journal/useBrewLabels';
 import { useDeleteBrewEntry } from '../../hooks/journal/useDeleteBrewEntry';
 import { useJournal } from '../../hooks/journal/useJournal';
 import { useJournalNavigation } from '../../hooks/journal/useJournalNavigation';
+import { useRetainedEntry } from '../../hooks/journal/useRetainedEntry';
 import type { ScreenProps } from '../../navigation/types';
-import type { JournalEntry } from '../../store/journal/brewEntries';
 
 export function BrewEntryDetailScreen({
   route,
@@ -35,9 +35,8 @@ export function BrewEntryDetailScreen({
   const { formatBrewTime } = useBrewLabels();
   const { repeatBrew } = useJournalNavigation();
   const journal = useJournal();
-  const { deleteAction, deletedEntry } = useDeleteBrewEntry();
-  const entry: JournalEntry | undefined =
-    journal.entries.find(({ id }) => id === entryId) ?? deletedEntry;
+  const deleteAction = useDeleteBrewEntry();
+  const entry = useRetainedEntry(journal.entries, entryId);
   if (!entry) {
     return <MissingEntryState journal={journal} />;
   }
@@ -64,7 +63,7 @@ export function BrewEntryDetailScreen({
     <Screen
       header={
         <ScreenHeader
-          title={formatLocalDate(entry.localDate)}
+          title={formatLocalDate(entry.localDate, { weekday: 'short' })}
           subtitle={formatBrewTime(entry)}
           actions={actions}
         />

@@ -1,6 +1,7 @@
 import { BrewEntryForm } from '../../components/journal/editor/BrewEntryForm';
 import { MissingEntryState } from '../../components/journal/MissingEntryState';
 import { useJournal } from '../../hooks/journal/useJournal';
+import { useRetainedEntry } from '../../hooks/journal/useRetainedEntry';
 import type { ScreenProps } from '../../navigation/types';
 
 export function BrewEntryEditorScreen({
@@ -8,9 +9,7 @@ export function BrewEntryEditorScreen({
 }: ScreenProps<'BrewEntryEditor'>) {
   const { entryId, prefill, localDate, addedBeanId } = route.params ?? {};
   const journal = useJournal();
-  const entry = entryId
-    ? journal.entries.find(({ id }) => id === entryId)
-    : undefined;
+  const entry = useRetainedEntry(journal.entries, entryId);
   if (entryId && !entry) {
     return <MissingEntryState journal={journal} />;
   }

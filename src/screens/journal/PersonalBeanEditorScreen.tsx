@@ -1,3 +1,4 @@
+import { isPersonalBean } from '../../../domain/beans/types';
 import { PersonalBeanForm } from '../../components/journal/editor/PersonalBeanForm';
 import { useBeanCatalog } from '../../hooks/beans/useBeanCatalog';
 import type { ScreenProps } from '../../navigation/types';

@@ -92,6 +92,6 @@ export function JournalList({
 }
 
 const styles = StyleSheet.create({
-  dayHeading: { paddingVertical: SPACING.sm },
+  dayHeading: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
   entry: { paddingBottom: SPACING.sm },
 });

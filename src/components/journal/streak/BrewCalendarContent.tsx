@@ -9,9 +9,9 @@ import { useBrewCalendar } from '../../../hooks/journal/useBrewCalendar';
 import type { JournalEntry } from '../../../store/journal/brewEntries';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Row } from '../../ui/Row';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { StatTile } from '../../ui/StatTile';
+import { TileRow } from '../../ui/TileRow';
 import { BrewEntryListItem } from '../list/BrewEntryListItem';
 import { MonthCalendar } from './MonthCalendar';
 import { StreakHeading } from './StreakHeading';
@@ -60,7 +60,7 @@ export function BrewCalendarContent({
           navigation.navigate('BrewEntryEditor', { localDate: backdatedDate })
         }
       />
-      <Row gap="md">
+      <TileRow>
         <StatTile
           icon={Trophy}
           value={t('dayCount', { count: streak.longestDays })}
@@ -71,7 +71,7 @@ export function BrewCalendarContent({
           value={formatNumber(streak.brewDates.size)}
           label={t('streak.brewDays')}
         />
-      </Row>
+      </TileRow>
     </>
   );
 }

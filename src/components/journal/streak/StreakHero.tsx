@@ -8,8 +8,8 @@ import { useBrewLabels } from '../../../hooks/journal/useBrewLabels';
 import { useJournalNavigation } from '../../../hooks/journal/useJournalNavigation';
 import type { StreakStatus } from '../../../hooks/journal/useStreak';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
-import { Row } from '../../ui/Row';
 import { Touchable } from '../../ui/Touchable';
 import { StreakHeading } from './StreakHeading';
 import { WeekStrip } from './WeekStrip';
@@ -43,7 +43,7 @@ export function StreakHero({ streak, latestEntry }: StreakHeroProps) {
       </Touchable>
       <WeekStrip streak={streak} onSelectDate={handleSelectDate} />
       {latestEntry ? (
-        <Row align="stretch" isWrapping>
+        <ButtonRow>
           <Button
             label={t(
               latestEntry.beanName ? 'tab.repeatBrew' : 'tab.repeatMethod',
@@ -60,10 +60,9 @@ export function StreakHero({ streak, latestEntry }: StreakHeroProps) {
             label={t('tab.newBrew')}
             icon={Plus}
             variant="outlined"
-            isExpanded
             onPress={startBrew}
           />
-        </Row>
+        </ButtonRow>
       ) : (
         <Button label={t('logBrew')} icon={Plus} onPress={startBrew} />
       )}

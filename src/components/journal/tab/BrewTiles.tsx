@@ -7,8 +7,7 @@ import type { BrewEntry } from '../../../../domain/journal/types';
 import { useBrewInsights } from '../../../hooks/journal/useBrewInsights';
 import { useBrewLabels } from '../../../hooks/journal/useBrewLabels';
 import { BentoTile } from '../../ui/BentoTile';
-import { Row } from '../../ui/Row';
-import { Stack } from '../../ui/Stack';
+import { TileRow } from '../../ui/TileRow';
 
 export function BrewTiles({ entries }: { entries: BrewEntry[] }) {
   const { t } = useTranslation('journal');
@@ -34,18 +33,16 @@ export function BrewTiles({ entries }: { entries: BrewEntry[] }) {
   }
 
   return (
-    <Row gap="md" align="stretch">
-      <Stack isExpanded>
-        <BentoTile
-          icon={Sparkles}
-          title={t('insights.title')}
-          subtitle={describeInsights()}
-          tone="tertiary"
-          size="large"
-          onPress={() => navigation.navigate('BrewInsights')}
-        />
-      </Stack>
-      <Stack isExpanded>
+    <TileRow>
+      <BentoTile
+        icon={Sparkles}
+        title={t('insights.title')}
+        subtitle={describeInsights()}
+        tone="tertiary"
+        size="large"
+        onPress={() => navigation.navigate('BrewInsights')}
+      />
+      <>
         <BentoTile
           icon={NotebookPen}
           title={t('title')}
@@ -63,7 +60,7 @@ export function BrewTiles({ entries }: { entries: BrewEntry[] }) {
           tone="secondary"
           onPress={() => navigation.navigate('DialIn')}
         />
-      </Stack>
-    </Row>
+      </>
+    </TileRow>
   );
 }

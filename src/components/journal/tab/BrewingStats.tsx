@@ -1,14 +1,11 @@
-import Bean from 'lucide-react-native/icons/bean';
-import Star from 'lucide-react-native/icons/star';
-import Trophy from 'lucide-react-native/icons/trophy';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { computeJournalTotals } from '../../../../domain/journal/journalOverview';
 import type { BrewEntry } from '../../../../domain/journal/types';
 import { useFormatters } from '../../../hooks/i18n/useFormatters';
-import { Row } from '../../ui/Row';
+import { Card } from '../../ui/Card';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { StatTile } from '../../ui/StatTile';
+import { StatRow } from '../../ui/StatRow';
 
 interface BrewingStatsProps {
   entries: BrewEntry[];
@@ -25,26 +22,20 @@ export function BrewingStats({
     () => computeJournalTotals(entries),
     [entries],
   );
+  const stats = [
+    {
+      value: t('dayCount', { count: longestStreakDays }),
+      label: t('streak.longest'),
+    },
+    { value: formatNumber(beanCount), label: t('tab.beansTried') },
+    { value: formatRating(averageRating), label: t('tab.averageRating') },
+  ];
   return (
     <>
       <SectionHeader title={t('tab.statsTitle')} />
-      <Row>
-        <StatTile
-          icon={Trophy}
-          value={formatNumber(longestStreakDays)}
-          label={t('streak.longest')}
-        />
-        <StatTile
-          icon={Bean}
-          value={formatNumber(beanCount)}
-          label={t('tab.beansTried')}
-        />
-        <StatTile
-          icon={Star}
-          value={formatRating(averageRating)}
-          label={t('tab.averageRating')}
-        />
-      </Row>
+      <Card tone="neutral">
+        <StatRow stats={stats} />
+      </Card>
     </>
   );
 }
