@@ -20,14 +20,12 @@ export function recordListenStream() {
   }
 
   function recordMessage({ message }: { message: string }): void {
-    const addedId = /sending:.*"addTarget".*"targetId":(\d+)/.exec(
-      message,
-    )?.[1];
-    const removedId = /sending:.*"removeTarget":(\d+)/.exec(message)?.[1];
+    // The SDK formats a message as JSON or, in its Node build, with `util.inspect`.
+    const text = message.replace(/[\s"]/g, '');
+    const addedId = /sending:.*addTarget:.*targetId:(\d+)/.exec(text)?.[1];
+    const removedId = /sending:.*removeTarget:(\d+)/.exec(text)?.[1];
     const changedIds =
-      /received:.*"documentChange".*"targetIds":\[([\d,]*)\]/.exec(
-        message,
-      )?.[1];
+      /received:.*documentChange:.*targetIds:\[([\d,]*)\]/.exec(text)?.[1];
     if (addedId) {
       targets.push({
         id: addedId,

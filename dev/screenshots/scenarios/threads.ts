@@ -2,6 +2,7 @@ import type { Scenario, ScenarioActions } from '../scenario';
 
 const THREAD_PATH = 'venue/lantern-room/thread';
 const AS_DRINKER = { path: THREAD_PATH, login: 'regular-drinker' } as const;
+const SINGLE_POST = { ...AS_DRINKER, path: 'venue/vltava-roastworks/thread' };
 const WAITING = { path: 'business/waiting', login: 'venue-owner' } as const;
 const REPORTS = { path: 'curator/reports', login: 'curator' } as const;
 
@@ -23,13 +24,14 @@ async function writePostOffline(actions: ScenarioActions): Promise<void> {
   await writePost(actions);
 }
 
-async function openLastPostMenu({ page, t }: ScenarioActions): Promise<void> {
-  await page.getByLabel(t('common:moreActions')).last().click();
-}
-
 export const scenarios: Scenario[] = [
   { name: 'threads-thread', ...AS_DRINKER },
   { name: 'threads-long', ...AS_DRINKER, height: 2400 },
+  {
+    name: 'threads-older-page',
+    path: THREAD_PATH,
+    steps: ({ scrollToText, t }) => scrollToText(t('threads:showEarlier')),
+  },
   { name: 'threads-offline', ...AS_DRINKER, steps: writePostOffline },
   {
     name: 'threads-answered',
@@ -80,18 +82,16 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'threads-menu',
-    ...AS_DRINKER,
-    path: 'venue/paper-crane/thread',
-    steps: openLastPostMenu,
+    ...SINGLE_POST,
+    steps: ({ pressText, t }) => pressText(t('common:moreActions')),
   },
   {
-    name: 'threads-report',
-    ...AS_DRINKER,
-    path: 'venue/paper-crane/thread',
-    async steps(actions) {
-      await openLastPostMenu(actions);
-      await actions.pressText(actions.t('threads:safety.reportPost'));
-      await actions.pressText(actions.t('threads:reasons.spam'));
+    name: 'threads-report-reason',
+    ...SINGLE_POST,
+    async steps({ pressText, t }) {
+      await pressText(t('common:moreActions'));
+      await pressText(t('threads:safety.reportPost'));
+      await pressText(t('threads:reasons.spam'));
     },
   },
   {

@@ -5,7 +5,11 @@ import { useAction } from '../../hooks/useAction';
 import { Banner } from '../ui/Banner';
 
 /** Explains a missing notification permission and offers the way to grant it. */
-export function NotificationPermissionBanner() {
+export function NotificationPermissionBanner({
+  message,
+}: {
+  message?: string;
+}) {
   const { t } = useTranslation(['notifications', 'common']);
   const { status, request, openSettings } = usePermission('notifications');
   const requestAction = useAction(request);
@@ -18,7 +22,7 @@ export function NotificationPermissionBanner() {
       tone="secondary"
       icon={BellOff}
       title={t('permission.offTitle')}
-      message={t('permission.offMessage')}
+      message={message ?? t('permission.offMessage')}
       action={
         status === 'denied'
           ? { label: t('common:openSettings'), onPress: openSettings }

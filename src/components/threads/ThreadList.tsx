@@ -54,7 +54,7 @@ export function ThreadList({
     >
       {pages.olderCursor ? (
         <Button
-          label={t('showEarlier')}
+          label={hasGap ? t('showBetween') : t('showEarlier')}
           variant="text"
           size="small"
           isBusy={pages.isLoadingOlderPosts}

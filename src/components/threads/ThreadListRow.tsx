@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import type { ThreadRow } from '../../../domain/threads/buildThreadRows';
 import type { ThreadPost } from '../../../domain/threads/types';
 import type { Venue } from '../../../domain/venues/types';
-import { applyOpacity } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SCREEN_PADDING } from '../../theme/metrics';
 import { Row } from '../ui/Row';
@@ -77,7 +76,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   topLevel: { marginTop: spacing.xs, paddingTop: spacing.md, paddingBottom: 0 },
   highlighted: {
     paddingVertical: spacing.sm,
-    backgroundColor: applyOpacity(colors.primaryContainer, 0.5),
+    backgroundColor: colors.surfaceContainerLowest,
     boxShadow: `inset 4px 0px 0px ${colors.accent}`,
   },
   links: { rowGap: 0 },
