@@ -4,14 +4,25 @@ import {
   type BeanRating,
   type TasteAnswers,
 } from '../../domain/matching/types';
+import { firestore } from '../../functions/src/shared/admin';
 import { buildBean, buildTasteAnswers } from './beanBuilders';
 import { storeDocument } from './database';
+import { registerTeardown } from './teardown';
 
 export function createBean(overrides: Partial<Bean> = {}): Promise<Bean> {
   return storeDocument('beans', {
     ...buildBean(overrides),
     updatedAt: Date.now(),
   });
+}
+
+/** Deletes the bean after the test, so that it cannot outrank the beans of a later one. */
+export async function createTemporaryBean(
+  overrides: Partial<Bean> = {},
+): Promise<Bean> {
+  const bean = await createBean(overrides);
+  registerTeardown(() => firestore.doc(`beans/${bean.id}`).delete());
+  return bean;
 }
 
 export function createTasteProfile(

@@ -18,7 +18,7 @@ export const flavorNotesSchema = array(
   createEnumSchema(FLAVOR_NOTES),
 ).required();
 
-export const personalBeanSchema: ObjectSchema<PersonalBeanInput> = object({
+export const personalBeanSchema = object({
   name: createTextSchema(MAX_TITLE_LENGTH),
   roasterName: createOptionalTextSchema(MAX_TITLE_LENGTH)
     .transform((value: unknown) => (value === '' ? null : value))
@@ -31,4 +31,4 @@ export const personalBeanSchema: ObjectSchema<PersonalBeanInput> = object({
     code: 'beans:notePicker.limit',
     limit: MAX_BEAN_NOTE_COUNT,
   }),
-});
+}) satisfies ObjectSchema<PersonalBeanInput>;

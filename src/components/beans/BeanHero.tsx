@@ -20,7 +20,7 @@ import { Touchable } from '../ui/Touchable';
 import { useHeroTopInset } from '../ui/useHeroTopInset';
 import { BeanArtwork } from './BeanArtwork';
 
-const TINT_OPACITY = 0.18;
+const TINT_OPACITY = 0.24;
 const ARTWORK_WIDTH_RATIO = 0.24;
 
 export function BeanHero({ bean }: { bean: AnyBean }) {

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { union } from 'es-toolkit';
+import { partition, uniq } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,6 +27,9 @@ interface BeanPickerProps {
   recentBeanIds?: readonly string[];
   /** Shows a row that adds a bean which is not listed. */
   onAddBean?: (searchText: string) => void;
+  addLabel?: string;
+  /** Omits personal beans. */
+  isCatalogOnly?: boolean;
 }
 
 export function BeanPickerSheet({
@@ -54,6 +57,8 @@ function BeanPicker({
   selectedBeanId,
   recentBeanIds,
   onAddBean,
+  addLabel,
+  isCatalogOnly,
 }: BeanPickerProps) {
   const { t } = useTranslation('beans');
   const { describeBean } = useBeanLabels();
@@ -63,8 +68,13 @@ function BeanPicker({
     const recentBeans = (recentBeanIds ?? []).flatMap(
       beanId => beansById.get(beanId) ?? [],
     );
-    return union([...recentBeans, ...beans.filter(isPersonalBean)], beans);
-  }, [beans, beansById, recentBeanIds]);
+    const [personalBeans, catalogBeans] = partition(beans, isPersonalBean);
+    return uniq([
+      ...recentBeans,
+      ...(isCatalogOnly ? [] : personalBeans),
+      ...catalogBeans,
+    ]);
+  }, [beans, beansById, recentBeanIds, isCatalogOnly]);
   const results = useBeanSearch(orderedBeans, query);
 
   return (
@@ -76,7 +86,7 @@ function BeanPicker({
       />
       {onAddBean && (
         <ListRow
-          title={t('picker.addOwn')}
+          title={addLabel ?? t('picker.addOwn')}
           leading={<IconTile icon={Plus} size={36} />}
           onPress={() => {
             onClose();

@@ -31,33 +31,31 @@ export function ProfileSwitchCard({ profile, isOn }: ProfileSwitchCardProps) {
       : t('profile.title');
 
   return (
-    <Card padding="none" style={styles.card}>
-      <Touchable
-        onPress={() => navigation.navigate('TasteProfile')}
-        style={styles.summary}
-      >
-        <Row gap="xs">
-          <AppText variant="titleMedium">{describeTaste(profile)}</AppText>
-          <Icon icon={ChevronRight} size={16} isMuted />
-        </Row>
-        <AppText variant="bodySmall" isMuted>
-          {isOn ? activeSubtitle : t('profile.off')}
-        </AppText>
-      </Touchable>
-      <Switch
-        label={t('profile.switch')}
-        value={isOn}
-        onChange={setTasteProfileOn}
-      />
+    <Card padding="none">
+      <Row gap="md" style={styles.content}>
+        <Touchable
+          onPress={() => navigation.navigate('TasteProfile')}
+          style={styles.summary}
+        >
+          <Row gap="xs">
+            <AppText variant="titleMedium">{describeTaste(profile)}</AppText>
+            <Icon icon={ChevronRight} size={16} isMuted />
+          </Row>
+          <AppText variant="bodySmall" isMuted>
+            {isOn ? activeSubtitle : t('profile.off')}
+          </AppText>
+        </Touchable>
+        <Switch
+          label={t('profile.switch')}
+          value={isOn}
+          onChange={setTasteProfileOn}
+        />
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: SPACING.lg,
-  },
+  content: { paddingHorizontal: SPACING.lg },
   summary: { flex: 1, gap: SPACING.xxs, paddingVertical: SPACING.md },
 });

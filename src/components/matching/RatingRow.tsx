@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useBeanLabels } from '../../hooks/beans/useBeanLabels';
 import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { useRatingActions } from '../../hooks/matching/useRatingActions';
@@ -32,31 +32,35 @@ export function RatingRow({
   const removeAction = useAction(() => removeRating(bean, score));
 
   return (
-    <Card padding="xs" gap="none" style={styles.card}>
-      <ListRow
-        title={bean.name}
-        subtitle={describeBean(bean)}
-        leading={<BeanArtwork bean={bean} width={36} />}
-        trailing={isPending && !isOnline && <PendingMark isCompact />}
-        onPress={() => navigation.navigate('Bean', { beanId: bean.id })}
-      />
-      <Row gap="none" justify="space-between">
-        <StarRatingInput
-          label={t('rating.label', { beanName: bean.name })}
-          value={score}
-          onChange={saveAction.run}
-          size={26}
+    <Card padding="xs">
+      <View style={styles.content}>
+        <ListRow
+          title={bean.name}
+          subtitle={describeBean(bean)}
+          leading={<BeanArtwork bean={bean} width={36} />}
+          trailing={isPending && !isOnline && <PendingMark isCompact />}
+          onPress={() => navigation.navigate('Bean', { beanId: bean.id })}
         />
-        <IconButton
-          icon={Trash}
-          label={t('rating.removeOf', { beanName: bean.name })}
-          variant="text"
-          size={32}
-          onPress={removeAction.run}
-        />
-      </Row>
+        <Row gap="none" justify="space-between">
+          <StarRatingInput
+            label={t('rating.label', { beanName: bean.name })}
+            value={score}
+            onChange={saveAction.run}
+            size={26}
+          />
+          <IconButton
+            icon={Trash}
+            label={t('rating.removeOf', { beanName: bean.name })}
+            variant="text"
+            size={32}
+            onPress={removeAction.run}
+          />
+        </Row>
+      </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingHorizontal: SPACING.md } });
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.sm },
+});

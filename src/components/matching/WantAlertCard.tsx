@@ -5,6 +5,7 @@ import type { Bean } from '../../../domain/beans/types';
 import { WANT_RADII_KM } from '../../../domain/matching/types';
 import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { useWantedBean } from '../../hooks/matching/useWantedBean';
+import { NotificationPermissionBanner } from '../notifications/NotificationPermissionBanner';
 import { IconTile } from '../ui/IconTile';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -24,16 +25,19 @@ export function WantAlertCard({ bean }: { bean: Bean }) {
     return null;
   }
   return (
-    <ListGroup>
-      <ListRow
-        title={t('want.alertTitle')}
-        subtitle={getRadiusLabel(wantedBean.radiusKm)}
-        leading={<IconTile icon={BellRing} tone="accent" size={40} />}
-        trailing={
-          wantedBean.isPending && !isOnline && <PendingMark isCompact />
-        }
-        onPress={() => setIsSheetOpen(true)}
-      />
+    <>
+      <ListGroup>
+        <ListRow
+          title={t('want.alertTitle')}
+          subtitle={getRadiusLabel(wantedBean.radiusKm)}
+          leading={<IconTile icon={BellRing} tone="accent" size={40} />}
+          trailing={
+            wantedBean.isPending && !isOnline && <PendingMark isCompact />
+          }
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </ListGroup>
+      <NotificationPermissionBanner />
       <OptionSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
@@ -45,6 +49,6 @@ export function WantAlertCard({ bean }: { bean: Bean }) {
         value={wantedBean.radiusKm}
         onSelect={setRadius}
       />
-    </ListGroup>
+    </>
   );
 }

@@ -4,6 +4,7 @@ import {
   type ScorableBean,
 } from '../../../domain/beans/toScorableBean';
 import type { AnyBean } from '../../../domain/beans/types';
+import { listWellRatedNotes } from '../../../domain/matching/buildTasteProfile';
 import {
   explainMatch,
   type MatchExplanation,
@@ -11,6 +12,7 @@ import {
 import type { TasteProfile } from '../../../domain/matching/types';
 import { useAppSelector } from '../../store/hooks';
 import {
+  selectScorableRatings,
   selectScoresByBeanId,
   selectTasteProfile,
 } from '../../store/matching/selectors';
@@ -28,6 +30,7 @@ export interface BeanMatch {
  */
 export function useBeanMatch(anyBean: AnyBean | null): BeanMatch | null {
   const profile = useAppSelector(selectTasteProfile);
+  const ratings = useAppSelector(selectScorableRatings);
   const score = useAppSelector(state =>
     anyBean ? selectScoresByBeanId(state).get(anyBean.id) : undefined,
   );
@@ -37,11 +40,15 @@ export function useBeanMatch(anyBean: AnyBean | null): BeanMatch | null {
     if (!bean || !profile || score === undefined) {
       return null;
     }
+    // A well-rated bean does not share notes with itself.
+    const wellRatedNotes = listWellRatedNotes(
+      ratings.filter(rating => rating.bean.id !== bean.id),
+    );
     return {
       bean,
       profile,
       score,
-      explanation: explainMatch(bean, score, profile),
+      explanation: explainMatch(bean, score, { ...profile, wellRatedNotes }),
     };
-  }, [anyBean, profile, score]);
+  }, [anyBean, profile, ratings, score]);
 }

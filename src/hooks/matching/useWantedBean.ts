@@ -7,6 +7,7 @@ import { WANTED_BEANS } from '../../store/matching/collections';
 import { useRequireSignIn } from '../auth/useRequireSignIn';
 import { useSyncedCollection } from '../data/useSyncedCollection';
 import { useFormatters } from '../i18n/useFormatters';
+import { useNotificationPermission } from '../notifications/useNotificationPermission';
 import { useAction } from '../useAction';
 import { useWriteUserBeanDocument } from './useWriteUserBeanDocument';
 
@@ -14,6 +15,7 @@ export function useWantedBean(bean: Bean) {
   const { t } = useTranslation(['matching', 'common']);
   const { formatDistance } = useFormatters();
   const { showSnackbar } = useSnackbar();
+  const { offerNotifications } = useNotificationPermission();
   const wantedBean = useSyncedCollection(WANTED_BEANS).data?.find(
     ({ beanId }) => beanId === bean.id,
   );
@@ -39,6 +41,7 @@ export function useWantedBean(bean: Bean) {
         distance: formatRadius(DEFAULT_WANT_RADIUS_KM),
       }),
     });
+    await offerNotifications('wantAlerts');
   });
 
   const removeAction = useAction(async (currentRadiusKm: number) => {

@@ -39,11 +39,13 @@ export const selectRatingsWithBeans = createSelector(
 
 export type RatingWithBean = ReturnType<typeof selectRatingsWithBeans>[number];
 
-const selectScorableRatings = createSelector(selectRatingsWithBeans, ratings =>
-  ratings.flatMap(rating => {
-    const bean = toScorableBean(rating.bean);
-    return bean ? { bean, score: rating.score } : [];
-  }),
+export const selectScorableRatings = createSelector(
+  selectRatingsWithBeans,
+  ratings =>
+    ratings.flatMap(rating => {
+      const bean = toScorableBean(rating.bean);
+      return bean ? { bean, score: rating.score } : [];
+    }),
 );
 
 export const selectTasteProfile = createSelector(
