@@ -8,7 +8,7 @@ async function selectBean(
   beanName: string,
 ): Promise<void> {
   await pressText(t('journal:editor.chooseBean'));
-  await fillField(t('beans:picker.search'), 'espresso');
+  await fillField(t('beans:searchBeans'), 'espresso');
   await pressText(beanName);
 }
 

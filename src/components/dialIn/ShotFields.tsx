@@ -1,3 +1,6 @@
+import Citrus from 'lucide-react-native/icons/citrus';
+import Flame from 'lucide-react-native/icons/flame';
+import Scale from 'lucide-react-native/icons/scale';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SHOT_TASTES } from '../../../domain/dialIn/types';
@@ -8,6 +11,8 @@ import { GramsField } from '../recipes/GramsField';
 import { Field } from '../ui/Field';
 import { Row } from '../ui/Row';
 import { SegmentedControl } from '../ui/SegmentedControl';
+
+const TASTE_ICONS = { sour: Citrus, balanced: Scale, bitter: Flame };
 
 export function ShotFields({ form: { control } }: { form: ShotForm }) {
   const { t } = useTranslation(['dialIn', 'recipes']);
@@ -56,6 +61,7 @@ export function ShotFields({ form: { control } }: { form: ShotForm }) {
           options={SHOT_TASTES.map(value => ({
             value,
             label: t(`tastes.${value}`),
+            icon: TASTE_ICONS[value],
           }))}
           value={taste.field.value}
           onChange={taste.field.onChange}

@@ -1,7 +1,9 @@
+import Ban from 'lucide-react-native/icons/ban';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
 import type { Friend } from '../../../domain/friends/types';
 import { useRemoveFriend } from '../../hooks/friends/useRemoveFriend';
+import { useBlockUser } from '../../hooks/threads/useBlockUser';
 import { ActionSheet } from '../ui/ActionSheet';
 
 interface FriendActionSheetProps {
@@ -13,6 +15,7 @@ interface FriendActionSheetProps {
 export function FriendActionSheet({ friend, onClose }: FriendActionSheetProps) {
   const { t } = useTranslation('friends');
   const { confirmRemoval } = useRemoveFriend();
+  const blockUser = useBlockUser();
 
   if (!friend) {
     return null;
@@ -27,6 +30,12 @@ export function FriendActionSheet({ friend, onClose }: FriendActionSheetProps) {
           label: t('remove.action'),
           icon: UserMinus,
           onPress: () => confirmRemoval(friend),
+        },
+        {
+          label: t('list.block'),
+          icon: Ban,
+          isDestructive: true,
+          onPress: () => blockUser(friend),
         },
       ]}
     />

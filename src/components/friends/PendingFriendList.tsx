@@ -1,3 +1,5 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import {
@@ -5,9 +7,9 @@ import {
   type PendingFriend,
 } from '../../hooks/friends/usePendingFriends';
 import { useRemoveFriend } from '../../hooks/friends/useRemoveFriend';
-import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
+import { IconTile } from '../ui/IconTile';
 import { Row } from '../ui/Row';
 import { TitleBlock } from '../ui/TitleBlock';
 
@@ -21,7 +23,17 @@ function PendingFriendCard({ userId, displayName, direction }: PendingFriend) {
       padding="md"
     >
       <Row gap="md">
-        <Avatar name={displayName} userId={userId} />
+        {direction === 'incoming' ? (
+          <IconTile
+            icon={ScanLine}
+            tone="primary"
+            variant="filled"
+            size={44}
+            isRound
+          />
+        ) : (
+          <IconTile icon={Hourglass} tone="neutral" size={44} isRound />
+        )}
         <TitleBlock title={displayName} subtitle={t(`waiting.${direction}`)} />
         <IconButton
           icon={X}

@@ -7,11 +7,11 @@ import { FormTextField } from '../forms/FormTextField';
 export function GramsField<Values extends FieldValues, Parsed>(
   props: ComponentProps<typeof FormTextField<Values, Parsed>>,
 ) {
-  const { t } = useTranslation('formats');
+  const { t } = useTranslation('journal');
   return (
     <FormTextField
       keyboardType="decimal-pad"
-      suffix={t('gramUnit')}
+      suffix={t('editor.gramUnit')}
       selectTextOnFocus
       isExpanded
       {...props}

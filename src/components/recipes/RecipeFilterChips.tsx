@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -45,7 +44,6 @@ export function RecipeFilterChips({ browser }: { browser: RecipeBrowser }) {
       <Chip
         key={filterName}
         label={label}
-        icon={isActive ? Check : undefined}
         isSelected={isActive}
         onPress={() => browser.toggleFilter(filterName)}
       />
@@ -53,7 +51,7 @@ export function RecipeFilterChips({ browser }: { browser: RecipeBrowser }) {
   }
 
   return (
-    <ChipRow isWrapping>
+    <ChipRow>
       {FILTER_NAMES.map(renderFilterChip)}
       <PickerChip
         title={t('filters.author')}

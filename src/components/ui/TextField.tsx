@@ -16,12 +16,22 @@ const COUNTER_THRESHOLD_RATIO = 0.8;
 export interface TextFieldProps
   extends FieldProps, Omit<BaseTextInputProps, 'style'> {
   icon?: LucideIcon;
+  /** Fixed text before the value, such as "1:". */
+  prefix?: string;
   /** A unit, such as "g". */
   suffix?: string;
   /** Shows a counter near this length. Unlike `maxLength`, it never truncates pasted text. */
   characterLimit?: number;
   /** A message composer: round ends and, with `multiline`, one line at first. */
   isPill?: boolean;
+}
+
+function Affix({ text }: { text: string }) {
+  return (
+    <AppText variant="bodyLarge" color="onSurfaceVariant" style={styles.affix}>
+      {text}
+    </AppText>
+  );
 }
 
 export function TextField({
@@ -31,6 +41,7 @@ export function TextField({
   isLabelHidden,
   isExpanded,
   icon,
+  prefix,
   suffix,
   characterLimit = Infinity,
   isPill,
@@ -63,6 +74,7 @@ export function TextField({
         ]}
       >
         {icon && <Icon icon={icon} color="onSurfaceVariant" />}
+        {!!prefix && <Affix text={prefix} />}
         <BaseTextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
@@ -83,15 +95,7 @@ export function TextField({
             ]
           }
         />
-        {!!suffix && (
-          <AppText
-            variant="bodyLarge"
-            color="onSurfaceVariant"
-            style={styles.suffix}
-          >
-            {suffix}
-          </AppText>
-        )}
+        {!!suffix && <Affix text={suffix} />}
         {secureTextEntry && (
           <IconButton
             icon={isRevealed ? EyeOff : Eye}
@@ -118,5 +122,5 @@ export function TextField({
 const styles = StyleSheet.create({
   multiline: { maxHeight: 180, lineHeight: 22 },
   textArea: { minHeight: 104, textAlignVertical: 'top' },
-  suffix: { flexShrink: 0 },
+  affix: { flexShrink: 0 },
 });

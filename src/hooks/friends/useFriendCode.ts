@@ -5,6 +5,8 @@ import { createFriendCode } from '../../api/friends';
 import { useServices } from '../../context/ServicesContext';
 import { useServerCall } from '../data/useServerCall';
 import { useAction } from '../useAction';
+import { useAnnounceFriendResult } from './useAnnounceFriendResult';
+import { useOnFriendAdded } from './useOnFriendAdded';
 
 export interface IssuedCode {
   formattedCode: string;
@@ -17,6 +19,7 @@ export function useFriendCode() {
   const { t } = useTranslation('friends');
   const { share } = useServices();
   const callCreateFriendCode = useServerCall(createFriendCode);
+  const announceResult = useAnnounceFriendResult();
   const [issuedCode, setIssuedCode] = useState<IssuedCode | null>(null);
 
   const issueAction = useAction(async () => {
@@ -30,6 +33,13 @@ export function useFriendCode() {
   const shareAction = useAction((code: string) =>
     share.shareText({ message: t('code.shareMessage', { code }) }),
   );
+
+  useOnFriendAdded(({ displayName }) => {
+    if (issuedCode) {
+      setIssuedCode(null);
+      announceResult({ status: 'added', displayName });
+    }
+  });
 
   return {
     issuedCode,

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { selectSearchTerm } from '../../../domain/recipes/searchTerms';
-import { isPublicRecipe } from '../../../domain/recipes/types';
+import { useIsDiscoverable } from './useIsDiscoverable';
 import { useRecipeList } from './useRecipeList';
 
 const DEBOUNCE_DELAY_MS = 350;
@@ -11,7 +11,7 @@ export function usePublicRecipeSearch(searchText: string) {
   const [debouncedTerm, setDebouncedTerm] = useState(term);
   const resource = useRecipeList(
     debouncedTerm === null ? null : { kind: 'search', term: debouncedTerm },
-    isPublicRecipe,
+    useIsDiscoverable(),
   );
 
   useEffect(() => {

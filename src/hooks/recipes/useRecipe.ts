@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { isStarterRecipeId } from '../../../domain/recipes/starterRecipes';
 import type { Recipe } from '../../../domain/recipes/types';
+import { idSchema } from '../../../domain/shared/fieldSchemas';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectListWithRecipe,
@@ -40,7 +41,10 @@ export function useRecipe(
   const userId = useUserId();
   const friends = useFriends().data;
   const starterRecipes = useStarterRecipes();
-  const isStored = recipeId !== null && !isStarterRecipeId(recipeId);
+  const isStored =
+    recipeId !== null &&
+    idSchema.isValidSync(recipeId) &&
+    !isStarterRecipeId(recipeId);
   const resource = useStoredRecipe(isStored ? recipeId : null);
 
   if (!isStored) {

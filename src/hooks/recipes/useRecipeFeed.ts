@@ -2,13 +2,14 @@ import { uniqBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import type { Brewer } from '../../../domain/brewing/brewers';
 import { listGearMethods } from '../../../domain/recipes/filterRecipes';
-import { isPublicRecipe, type Recipe } from '../../../domain/recipes/types';
+import type { Recipe } from '../../../domain/recipes/types';
 import { fetchFeedPage, listNextCursors } from '../../api/recipes';
 import { useListRecipesQuery } from '../../store/recipes/recipesApi';
 import { useOverlaidList } from '../data/useOverlay';
 import { useServerCall } from '../data/useServerCall';
 import { useStoredRead } from '../data/useStoredRead';
 import { useAction } from '../useAction';
+import { useIsDiscoverable } from './useIsDiscoverable';
 import { useStarterRecipes } from './useStarterRecipes';
 
 interface FeedPage {
@@ -22,6 +23,7 @@ const NO_PAGES: FeedPage[] = [];
 export function useRecipeFeed(gear: readonly Brewer[] | null) {
   const methods = gear && listGearMethods(gear).sort();
   const starterRecipes = useStarterRecipes();
+  const isDiscoverable = useIsDiscoverable();
   const firstPage = useStoredRead(
     useListRecipesQuery({ kind: 'feed', methods }),
   );
@@ -55,10 +57,10 @@ export function useRecipeFeed(gear: readonly Brewer[] | null) {
   ).data;
   const recipes = useMemo(
     () => [
-      ...(overlaidRecipes ?? []).filter(isPublicRecipe),
+      ...(overlaidRecipes ?? []).filter(isDiscoverable),
       ...starterRecipes,
     ],
-    [overlaidRecipes, starterRecipes],
+    [overlaidRecipes, isDiscoverable, starterRecipes],
   );
 
   const loadMoreAction = useAction(async () => {

@@ -1,7 +1,8 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import type { Recipe } from '../../../domain/recipes/types';
 import { useUserId } from '../auth/useUserId';
 import { useFriends } from '../friends/useFriends';
+import { useOnFriendAdded } from '../friends/useOnFriendAdded';
 import { useRecipeList, type RecipeListResource } from './useRecipeList';
 
 /** Reads the friends-only recipes of the user's current friends. */
@@ -20,17 +21,7 @@ export function useSharedRecipes(): RecipeListResource {
     isByFriend,
   );
 
-  const { refresh } = resource;
-  const friendCount = friends?.length;
-  const previousFriendCountRef = useRef(friendCount);
-  useEffect(() => {
-    const hasNewFriend =
-      (friendCount ?? 0) > (previousFriendCountRef.current ?? Infinity);
-    previousFriendCountRef.current = friendCount;
-    if (hasNewFriend) {
-      refresh();
-    }
-  }, [friendCount, refresh]);
+  useOnFriendAdded(resource.refresh);
 
   return resource;
 }

@@ -4,6 +4,7 @@ import type { Recipe } from '../../../../domain/recipes/types';
 import { useOpenPlayer } from '../../../hooks/recipes/useOpenPlayer';
 import { useScaledRecipe } from '../../../hooks/recipes/useScaledRecipe';
 import type { Overlaid } from '../../../store/writeQueue/overlay';
+import { ChampionSwitch } from '../../curation/ChampionSwitch';
 import { OfflineBanner } from '../../shell/OfflineBanner';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -59,6 +60,7 @@ export function RecipeDetail({ recipe, ...refreshProps }: RecipeDetailProps) {
       <RecipeSetupList recipe={recipe} />
       <SectionHeader title={t('fields.steps')} />
       <RecipeStepList recipe={scaling.scaledRecipe} />
+      <ChampionSwitch recipe={recipe} />
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { isPublicRecipe, type Recipe } from '../../../../domain/recipes/types';
+import { LIGHT_COLORS } from '../../../theme/colors';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { joinDetails } from '../../../utils/joinDetails';
-import { BrewMethodTile } from '../../artwork/BrewMethodTile';
+import { BrewMethodIllustration } from '../../artwork/BrewMethodIllustration';
 import { AppText } from '../../ui/AppText';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
@@ -10,7 +11,7 @@ import { Tag } from '../../ui/Tag';
 import { useHeroTopInset } from '../../ui/useHeroTopInset';
 import { AUTHOR_TYPE_ICONS, VISIBILITY_ICONS } from '../recipeIcons';
 
-const MAX_LARGE_TITLE_LENGTH = 28;
+const MAX_LARGE_TITLE_LENGTH = 22;
 
 export function RecipeHero({ recipe }: { recipe: Recipe }) {
   const { t } = useTranslation(['recipes', 'brewing']);
@@ -19,7 +20,7 @@ export function RecipeHero({ recipe }: { recipe: Recipe }) {
 
   return (
     <Stack hasGutter style={[styles.hero, { paddingTop }]}>
-      <Row gap="md">
+      <Row style={styles.heading}>
         <Stack gap="xs" isExpanded>
           <AppText variant="overline">{recipe.authorName}</AppText>
           <AppText
@@ -32,16 +33,13 @@ export function RecipeHero({ recipe }: { recipe: Recipe }) {
           >
             {recipe.title}
           </AppText>
-          <AppText>
-            {joinDetails(
-              t(`brewing:methods.${recipe.method}`),
-              ...recipe.tasteTags.map(tag => t(`tasteTags.${tag}`)),
-            )}
-          </AppText>
+          <AppText>{t(`brewing:methods.${recipe.method}`)}</AppText>
         </Stack>
-        <BrewMethodTile method={recipe.method} size={104} />
+        <View style={styles.artwork}>
+          <BrewMethodIllustration method={recipe.method} size={80} />
+        </View>
       </Row>
-      <Row isWrapping>
+      <Row gap="xs" isWrapping>
         <Tag
           label={t(`authorTypes.${recipe.authorType}`)}
           icon={AUTHOR_TYPE_ICONS[recipe.authorType]}
@@ -52,9 +50,11 @@ export function RecipeHero({ recipe }: { recipe: Recipe }) {
           <Tag
             label={t(`visibilities.${recipe.visibility}`)}
             icon={VISIBILITY_ICONS[recipe.visibility]}
-            tone="secondary"
           />
         )}
+        {recipe.tasteTags.map(tag => (
+          <Tag key={tag} label={t(`tasteTags.${tag}`)} />
+        ))}
       </Row>
     </Stack>
   );
@@ -65,6 +65,13 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     paddingBottom: spacing.xl,
     borderBottomLeftRadius: radius.extraLarge,
     borderBottomRightRadius: radius.extraLarge,
-    backgroundColor: colors.surfaceContainer,
+    backgroundColor: colors.primaryContainer,
+  },
+  heading: { paddingTop: spacing.xs },
+  // The drawings need a light ground in dark mode too.
+  artwork: {
+    padding: spacing.md,
+    borderRadius: radius.full,
+    backgroundColor: LIGHT_COLORS.surface,
   },
 }));

@@ -8,7 +8,7 @@ import { Row } from '../../ui/Row';
 import { GramsField } from '../GramsField';
 
 export function AmountFields({ form }: { form: RecipeForm }) {
-  const { t } = useTranslation(['recipes', 'formats']);
+  const { t } = useTranslation(['recipes', 'journal']);
   const { getWaterLabel } = useRecipeLabels();
   const { control } = form;
   const method = useWatch({ control, name: 'method' });
@@ -36,7 +36,8 @@ export function AmountFields({ form }: { form: RecipeForm }) {
         <FormTextField
           control={control}
           name="ratio"
-          label={t('editor.ratioLabel')}
+          label={t('fields.ratio')}
+          prefix="1:"
           keyboardType="decimal-pad"
           selectTextOnFocus
           isExpanded
@@ -48,7 +49,7 @@ export function AmountFields({ form }: { form: RecipeForm }) {
           control={control}
           name="waterTemperatureC"
           label={t('fields.temperature')}
-          suffix={t('formats:celsiusUnit')}
+          suffix={t('journal:editor.celsiusUnit')}
           keyboardType="decimal-pad"
           isExpanded
         />

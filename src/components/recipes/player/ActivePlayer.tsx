@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import Square from 'lucide-react-native/icons/square';
+import TimerOff from 'lucide-react-native/icons/timer-off';
 import { useTranslation } from 'react-i18next';
 import type {
   BrewSession,
@@ -7,12 +7,12 @@ import type {
 } from '../../../../domain/recipes/brewSession';
 import { useFormatters } from '../../../hooks/i18n/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
+import { NotificationPermissionBanner } from '../../notifications/NotificationPermissionBanner';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Countdown } from './Countdown';
 import { PlayerControls } from './PlayerControls';
-import { StepAlertsBanner } from './StepAlertsBanner';
 import { StepInstructions } from './StepInstructions';
 
 interface ActivePlayerProps {
@@ -46,7 +46,7 @@ export function ActivePlayer({
           actions={
             !isReady && (
               <IconButton
-                icon={Square}
+                icon={TimerOff}
                 label={t('player.stop')}
                 onPress={onStop}
               />
@@ -56,7 +56,9 @@ export function ActivePlayer({
       }
       footer={<PlayerControls session={session} onCommand={onCommand} />}
     >
-      {isReady && <StepAlertsBanner />}
+      {isReady && (
+        <NotificationPermissionBanner message={t('player.alertsMessage')} />
+      )}
       {/* A new key reads the clock again, so no frame shows the time of the previous tick. */}
       <Countdown key={session.stepStartedAt} session={session} />
       <StepInstructions session={session} />

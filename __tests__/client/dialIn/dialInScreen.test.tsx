@@ -1,0 +1,69 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { listMatchingDocuments } from '../../support/database';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../support/interactions';
+import { launchApp } from '../../support/launchApp';
+import { createUser } from '../../support/users';
+import { waitUntil } from '../../support/waitUntil';
+
+async function submitShot({ dose, shotYield, time, taste }) {
+  await fillField('Dose', dose);
+  await fillField('Yield', shotYield);
+  await fillField('Time', time);
+  await pressControl('radio', taste);
+  await pressButton('Save shot and get advice');
+}
+
+it('prefills the next shot with the suggested yield', async () => {
+  await launchApp({ user: await createUser(), path: 'dial-in' });
+
+  await submitShot({
+    dose: '18,5',
+    shotYield: '50',
+    time: '20',
+    taste: 'Sour',
+  });
+
+  expect(
+    await screen.findByRole('heading', { name: /Stop earlier, at 37/ }),
+  ).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.getByLabelText('Yield')).toHaveDisplayValue('37'),
+  );
+  expect(screen.getByLabelText('Dose')).toHaveDisplayValue('18.5');
+  expect(screen.getByLabelText('Time')).toHaveDisplayValue('');
+});
+
+it('saves a balanced shot to the journal in one tap', async () => {
+  const user = await createUser();
+  await launchApp({ user, path: 'dial-in' });
+  await submitShot({
+    dose: '18',
+    shotYield: '36',
+    time: '28',
+    taste: 'Balanced',
+  });
+
+  await pressButton('Save to journal');
+
+  await screen.findByRole('button', { name: 'View in journal' });
+  await waitUntil(async () =>
+    expect(
+      await listMatchingDocuments('brewEntries', { userId: user.id }),
+    ).toMatchObject([{ method: 'espresso', doseG: 18, yieldG: 36, timeS: 28 }]),
+  );
+});
+
+it('asks for the taste when it is missing', async () => {
+  await launchApp({ path: 'dial-in' });
+  await fillField('Time', '28');
+
+  await pressButton('Save shot and get advice');
+
+  expect(
+    await screen.findByText('Choose how the shot tasted.'),
+  ).toBeOnTheScreen();
+});
