@@ -134,7 +134,7 @@ function generateCities(): void {
       round(city.latitude, 2),
       round(city.longitude, 2),
       timeZones.indexOf(city.timezone),
-      listNameKeys(city).join(' '),
+      ` ${listNameKeys(city).join(' ')} `,
     ].join('|');
   });
 

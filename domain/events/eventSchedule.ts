@@ -5,7 +5,7 @@ import type { CoffeeEvent, EventSummary } from './types';
 /** An evening event that ends this soon after midnight is a one-day event. */
 const OVERNIGHT_TOLERANCE_MS = 5 * millisecondsInHour;
 
-export type EventPhase = 'upcoming' | 'running' | 'ended' | 'cancelled';
+type EventPhase = 'upcoming' | 'running' | 'ended' | 'cancelled';
 
 export function getEventPhase(
   { status, startsAt, endsAt }: EventSummary,

@@ -1,4 +1,4 @@
-import { once, uniq } from 'es-toolkit';
+import { memoize, once, uniq } from 'es-toolkit';
 import { computeDistanceMeters, type Coordinates } from '../shared/coordinates';
 import { computeNameKey } from './nameKeys';
 import { sortByDistance } from './sortByDistance';
@@ -9,64 +9,62 @@ import { containsPoint, createViewport } from './viewport';
 const MAX_CITY_DISTANCE_METERS = 150000;
 /** GeoNames lists some districts as cities, so within this radius size ranks before distance. */
 const METROPOLITAN_RADIUS_METERS = 15000;
+const MAX_SEARCH_RESULT_COUNT = 100;
 
-interface IndexedCity extends City {
-  /** The key of each of the city's names, between spaces. */
-  nameKeys: string;
-}
+/**
+ * Loads the bundled list on first use, which keeps it out of start-up. Largest cities come first.
+ * A row is `slug|name|countryCode|lat|lon|timeZoneIndex| key key `, with the key of `name` first.
+ */
+const loadCityList = once((): typeof import('./cities.generated.json') =>
+  require('./cities.generated.json'),
+);
 
-/** Parses the bundled list on first use, which keeps it out of start-up. Largest cities come first. */
-const loadCities = once((): IndexedCity[] => {
-  const {
-    timeZones,
-    rows,
-  }: typeof import('./cities.generated.json') = require('./cities.generated.json');
-  return rows.map(row => {
-    const [
-      slug = '',
-      name = '',
-      countryCode = '',
-      lat,
-      lon,
-      timeZoneIndex,
-      nameKeys,
-    ] = row.split('|');
-    return {
-      slug,
-      name,
-      countryCode,
-      lat: Number(lat),
-      lon: Number(lon),
-      timeZone: timeZones[Number(timeZoneIndex)] ?? '',
-      nameKeys: ` ${nameKeys} `,
-    };
-  });
+const parseRow = memoize((row: string): City => {
+  const [slug = '', name = '', countryCode = '', lat, lon, timeZoneIndex] =
+    row.split('|');
+  const timeZone = loadCityList().timeZones[Number(timeZoneIndex)] ?? '';
+  return {
+    slug,
+    name,
+    countryCode,
+    lat: Number(lat),
+    lon: Number(lon),
+    timeZone,
+  };
 });
 
+const listCities = once(() => loadCityList().rows.map(parseRow));
+
+function filterRowsByKeys(rows: string[], text: string): string[] {
+  return rows.filter(row => row.includes(text, row.lastIndexOf('|')));
+}
+
 export function findCity(citySlug: string): City | undefined {
-  return loadCities().find(city => city.slug === citySlug);
+  const prefix = `${citySlug}|`;
+  const row = loadCityList().rows.find(candidate =>
+    candidate.startsWith(prefix),
+  );
+  return row === undefined ? undefined : parseRow(row);
 }
 
 /** Ranks a whole name first, then the start of the displayed name, the start of any name, and any part. */
 export function searchCities(searchText: string): City[] {
-  const searchKey = computeNameKey(searchText);
-  if (searchKey === '') {
+  const key = computeNameKey(searchText);
+  if (key === '') {
     return [];
   }
-  const matches = loadCities().filter(city =>
-    city.nameKeys.includes(searchKey),
+  const rows = filterRowsByKeys(loadCityList().rows, key);
+  const rankedRows = [` ${key} `, `| ${key}`, ` ${key}`].flatMap(text =>
+    filterRowsByKeys(rows, text),
   );
-  return uniq([
-    ...matches.filter(city => city.nameKeys.includes(` ${searchKey} `)),
-    ...matches.filter(city => city.nameKeys.startsWith(` ${searchKey}`)),
-    ...matches.filter(city => city.nameKeys.includes(` ${searchKey}`)),
-    ...matches,
-  ]);
+  return uniq(rankedRows.concat(rows.slice(0, MAX_SEARCH_RESULT_COUNT)))
+    .slice(0, MAX_SEARCH_RESULT_COUNT)
+    .map(parseRow);
 }
 
 function listCitiesWithin(position: Coordinates, radiusMeters: number): City[] {
   const bounds = createViewport(position, 2 * radiusMeters);
-  return loadCities().filter(
+  return listCities().filter(
     city =>
       containsPoint(bounds, city) &&
       computeDistanceMeters(position, city) <= radiusMeters,
@@ -87,5 +85,5 @@ export function listEligibleCities(position: Coordinates): City[] {
   ]);
   return cities.length > 0
     ? cities
-    : sortByDistance(loadCities(), position).slice(0, 1);
+    : sortByDistance(listCities(), position).slice(0, 1);
 }

@@ -36,7 +36,7 @@ export interface VenuePin extends Coordinates {
 
 export type EventPin = Cluster<EventSummary>;
 
-export interface MapPins {
+interface MapPins {
   venuePins: VenuePin[];
   eventPins: EventPin[];
 }

@@ -20,17 +20,28 @@ function getCellSize(
 }
 
 export function decodeGeohash(geohash: string): Viewport {
-  const bits = [...geohash].flatMap(character => [
-    ...BASE32.indexOf(character).toString(2).padStart(BITS_PER_CHAR, '0'),
-  ]);
+  let column = 0;
+  let row = 0;
   // The bits alternate between the column and the row, starting with the column.
-  const decodeIndex = (parity: number) =>
-    parseInt(bits.filter((_, index) => index % 2 === parity).join(''), 2);
-  const size = getCellSize(geohash.length);
+  for (let index = 0; index < geohash.length * BITS_PER_CHAR; index++) {
+    const digit = BASE32.indexOf(
+      geohash.charAt(Math.floor(index / BITS_PER_CHAR)),
+    );
+    const bit =
+      Math.floor(digit / 2 ** (BITS_PER_CHAR - 1 - (index % BITS_PER_CHAR))) %
+      2;
+    if (index % 2 === 0) {
+      column = 2 * column + bit;
+    } else {
+      row = 2 * row + bit;
+    }
+  }
+  const { latDelta, lonDelta } = getCellSize(geohash.length);
   return {
-    lon: -180 + (decodeIndex(0) + 0.5) * size.lonDelta,
-    lat: -90 + (decodeIndex(1) + 0.5) * size.latDelta,
-    ...size,
+    lat: -90 + (row + 0.5) * latDelta,
+    lon: -180 + (column + 0.5) * lonDelta,
+    latDelta,
+    lonDelta,
   };
 }
 

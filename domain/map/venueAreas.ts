@@ -15,7 +15,7 @@ import type {
 } from './types';
 import { intersectsViewport } from './viewport';
 
-export const MAX_VIEWPORT_AREA_COUNT = 9;
+const MAX_VIEWPORT_AREA_COUNT = 9;
 export const VENUE_CITY_INDEX_PATH = 'venueCities/all';
 
 /** A document id cannot be empty, as the geohash of the whole world is. */
@@ -50,21 +50,34 @@ function computeCentroid({ count, latSum, lonSum }: VenueTally): Coordinates {
   return { lat: latSum / count, lon: lonSum / count };
 }
 
+/** An area has up to 1,024 cells, and every map movement tests them again. */
+const decodedCellsByArea = new WeakMap<
+  VenueArea,
+  (VenueCell & { bounds: Viewport })[]
+>();
+
+function decodeCells(area: VenueArea) {
+  const cells =
+    decodedCellsByArea.get(area) ??
+    Object.entries(area.cells)
+      .filter(([, { count }]) => count > 0)
+      .map(([geohash, tally]) => ({
+        geohash,
+        count: tally.count,
+        bounds: decodeGeohash(geohash),
+        ...computeCentroid(tally),
+      }));
+  decodedCellsByArea.set(area, cells);
+  return cells;
+}
+
 export function listIntersectingCells(
   areas: readonly VenueArea[],
   viewport: Viewport,
 ): VenueCell[] {
   return areas
-    .flatMap(area => Object.entries(area.cells))
-    .filter(
-      ([geohash, { count }]) =>
-        count > 0 && intersectsViewport(viewport, decodeGeohash(geohash)),
-    )
-    .map(([geohash, tally]) => ({
-      geohash,
-      count: tally.count,
-      ...computeCentroid(tally),
-    }));
+    .flatMap(decodeCells)
+    .filter(cell => intersectsViewport(viewport, cell.bounds));
 }
 
 export function countVenues(cells: readonly VenueCell[]): number {

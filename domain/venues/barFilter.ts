@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import type { Bean } from '../beans/types';
 
-export const BAR_FACETS = ['roasterName', 'origin', 'process'] as const;
+const BAR_FACETS = ['roasterName', 'origin', 'process'] as const;
 export type BarFacet = (typeof BAR_FACETS)[number];
 
 type FacetValues = Pick<Bean, BarFacet>;

@@ -21,7 +21,7 @@ function listSpecificWords(name: string): string[] {
   return specificWords.length > 0 ? specificWords : words;
 }
 
-function areNamesSimilar(name: string, otherName: string): boolean {
+export function areNamesSimilar(name: string, otherName: string): boolean {
   const words = listSpecificWords(name);
   const otherWords = listSpecificWords(otherName);
   return (

@@ -15,7 +15,7 @@ const MINUTES_IN_WEEK = daysInWeek * minutesInDay;
 const EPOCH_WEEK_MINUTE = 3 * minutesInDay;
 
 /** The next opening or closing, on the venue's clock. */
-export interface OpeningChange {
+interface OpeningChange {
   weekday: number;
   /** `HH:mm`. */
   time: string;
@@ -34,10 +34,27 @@ export function parseClockTime(time: string): number {
   return Number(time.slice(0, 2)) * minutesInHour + Number(time.slice(3));
 }
 
+/** `Intl` is slow on Hermes, and a filter asks once per venue about the same instant. */
+const lastOffsetsByTimeZone = new Map<
+  string,
+  { timeMs: number; minutes: number }
+>();
+
+function getOffsetMinutes(timeZone: string, now: Date): number {
+  const lastOffset = lastOffsetsByTimeZone.get(timeZone);
+  if (lastOffset?.timeMs === now.getTime()) {
+    return lastOffset.minutes;
+  }
+  const minutes = tzOffset(timeZone, now);
+  lastOffsetsByTimeZone.set(timeZone, { timeMs: now.getTime(), minutes });
+  return minutes;
+}
+
 /** Returns the wall-clock minutes since Monday 00:00 in `timeZone`. */
 function getWeekMinute(timeZone: string, now: Date): number {
   const epochMinute =
-    Math.floor(now.getTime() / millisecondsInMinute) + tzOffset(timeZone, now);
+    Math.floor(now.getTime() / millisecondsInMinute) +
+    getOffsetMinutes(timeZone, now);
   return (epochMinute + EPOCH_WEEK_MINUTE) % MINUTES_IN_WEEK;
 }
 

@@ -47,7 +47,7 @@ export function listenToEvent(
 
 export function fetchVenueEvents(
   { firestore }: FirebaseClient,
-  venueId: string,
+  venueId: string | null,
 ): Promise<CoffeeEvent[]> {
   return fetchDocuments(
     query(

@@ -10,7 +10,7 @@ import { SearchField } from '../ui/SearchField';
 import { SelectField } from '../ui/SelectField';
 import { Sheet } from '../ui/Sheet';
 
-export interface FilterOption extends OptionContent {
+interface FilterOption extends OptionContent {
   value: string;
   /** The number of venues in view that the option would keep. */
   venueCount: number;

@@ -7,9 +7,12 @@ import { useOverlaidList } from '../data/useOverlay';
 import { useStoredRead } from '../data/useStoredRead';
 import { useNow } from '../useNow';
 
-/** Returns a venue's events that have not ended, including cancelled ones, by start time. */
+/**
+ * Returns a venue's events that have not ended, including cancelled ones, by start time.
+ * A null `venueId` selects the events without a venue.
+ */
 export function useVenueEvents(
-  venueId: string,
+  venueId: string | null,
 ): Resource<Overlaid<CoffeeEvent>[]> {
   const resource = useOverlaidList(
     useStoredRead(useGetVenueEventsQuery(venueId)),

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
+import { VenueRoleRows } from '../../components/business/VenueRoleRows';
 import { CheckInButton } from '../../components/checkIn/CheckInButton';
 import { VenueReviewsSection } from '../../components/checkIn/VenueReviewsSection';
 import { VenueEventsSection } from '../../components/events/VenueEventsSection';
@@ -90,11 +91,12 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>) {
                 )}
                 <VenueThreadPreview venueId={venueId} />
                 <VenueEventsSection events={venueEvents.data ?? []} />
+                <VenueFactsSection venue={venue} />
                 <VenueReviewsSection venue={venue} />
                 <VenueRecipesSection venueId={venueId} />
               </>
             )}
-            <VenueFactsSection venue={venue} />
+            <VenueRoleRows venue={venue} />
           </>
         )}
       </VenueResourceView>

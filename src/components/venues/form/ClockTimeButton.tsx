@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../../context/ServicesContext';
 import {
   convertClockTimeToUtc,
@@ -29,7 +30,7 @@ export function ClockTimeButton({
   }
 
   return (
-    <>
+    <View style={styles.button}>
       <Chip
         label={formatClockTime(value)}
         accessibilityLabel={joinDetails(label, formatClockTime(value))}
@@ -45,6 +46,8 @@ export function ClockTimeButton({
           onCancel={() => setIsPickerOpen(false)}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ button: { minWidth: 72 } });

@@ -107,7 +107,7 @@ export function DayHoursEditor({
 }
 
 const styles = StyleSheet.create({
-  day: { rowGap: 0 },
+  day: { rowGap: 0, paddingLeft: SPACING.xs },
   weekday: { minWidth: 34 },
   intervals: {
     alignSelf: 'stretch',

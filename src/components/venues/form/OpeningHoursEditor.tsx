@@ -1,6 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   copyDayToWeek,
   listDayIntervals,
@@ -10,7 +9,6 @@ import {
 import { WEEKDAYS } from '../../../../domain/venues/openingHours';
 import type { OpeningInterval } from '../../../../domain/venues/types';
 import { useOpeningHoursText } from '../../../hooks/venues/useOpeningHoursText';
-import { SPACING } from '../../../theme/metrics';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Field } from '../../ui/Field';
@@ -39,7 +37,7 @@ export function OpeningHoursEditor({
       hint={t('hours.hint')}
       error={error}
     >
-      <Card padding="none" gap="none" style={styles.card}>
+      <Card padding="md" gap="none">
         {WEEKDAYS.map(weekday => (
           <DayHoursEditor
             key={weekday}
@@ -74,7 +72,3 @@ export function OpeningHoursEditor({
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
-});
