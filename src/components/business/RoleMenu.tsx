@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Store from 'lucide-react-native/icons/store';
+import { useTranslation } from 'react-i18next';
+import type { User } from '../../../domain/auth/types';
+import { useBusinessVenue } from '../../hooks/business/useBusinessVenue';
+import { useQueueSummary } from '../../hooks/curation/useCuratorQueues';
+import { useOwnedVenues } from '../../hooks/threads/useOwnedVenues';
+import { useWaitingPostCount } from '../../hooks/threads/useWaitingPosts';
+import { joinDetails } from '../../utils/joinDetails';
+import { IconTile } from '../ui/IconTile';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+
+function BusinessRow() {
+  const { t } = useTranslation('business');
+  const { navigate } = useNavigation();
+  const { venues } = useBusinessVenue();
+
+  return (
+    <ListRow
+      leading={<IconTile icon={Store} size={40} />}
+      title={t('title')}
+      subtitle={joinDetails(...venues.map(venue => venue.name))}
+      badgeCount={useWaitingPostCount()}
+      onPress={() => navigate('Business')}
+    />
+  );
+}
+
+function CuratorRows() {
+  const { t } = useTranslation('curation');
+  const { navigate } = useNavigation();
+  const hasVenue = Boolean(useOwnedVenues().data?.length);
+
+  return (
+    <>
+      {hasVenue && <BusinessRow />}
+      <ListRow
+        leading={<IconTile icon={BadgeCheck} tone="tertiary" size={40} />}
+        title={t('title')}
+        badgeCount={useQueueSummary().data?.totalCount}
+        onPress={() => navigate('Curator')}
+      />
+    </>
+  );
+}
+
+/** The Business and Curator rows of Profile. Renders nothing for an ordinary user. */
+export function RoleMenu({ user }: { user: User }) {
+  if (user.role === 'user') {
+    return null;
+  }
+  return (
+    <ListGroup>
+      {user.role === 'curator' ? <CuratorRows /> : <BusinessRow />}
+    </ListGroup>
+  );
+}

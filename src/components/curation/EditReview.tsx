@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import type { Venue, VenueEdit } from '../../../domain/venues/types';
+import { useEditDecision } from '../../hooks/curation/useEditDecision';
+import { useFormatters } from '../../hooks/i18n/useFormatters';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { IconTile } from '../ui/IconTile';
+import { Row } from '../ui/Row';
+import { TitleBlock } from '../ui/TitleBlock';
+import { VENUE_FIELD_ICONS } from '../venues/venueIcons';
+import { EditComparison } from './EditComparison';
+import { ReasonButton } from './ReasonButton';
+
+/** A pending edit with its decisions, for use inside a card. */
+export function EditReview({ edit, venue }: { edit: VenueEdit; venue: Venue }) {
+  const { t } = useTranslation(['curation', 'venues']);
+  const { formatRelativeTime } = useFormatters();
+  const { acceptAction, rejectEdit } = useEditDecision(edit, venue);
+
+  return (
+    <>
+      <Row gap="md">
+        <IconTile
+          icon={VENUE_FIELD_ICONS[edit.field]}
+          tone="primary"
+          size={44}
+        />
+        <TitleBlock
+          title={t(`venues:fields.${edit.field}`)}
+          subtitle={formatRelativeTime(edit.createdAt)}
+        />
+      </Row>
+      <EditComparison edit={edit} venue={venue} />
+      <ButtonRow>
+        <ReasonButton label={t('reject')} onSubmit={rejectEdit} />
+        <Button
+          size="small"
+          label={t('edits.accept')}
+          isBusy={acceptAction.isRunning}
+          onPress={acceptAction.run}
+        />
+      </ButtonRow>
+    </>
+  );
+}

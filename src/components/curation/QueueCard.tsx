@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import type { Venue } from '../../../domain/venues/types';
+import { useVenue } from '../../hooks/venues/useVenue';
+import { joinDetails } from '../../utils/joinDetails';
+import { ResourceView } from '../shell/ResourceView';
+import { ContextLink } from '../threads/ContextLink';
+import { Card } from '../ui/Card';
+import { ListSkeleton } from '../ui/ListSkeleton';
+
+interface QueueCardProps {
+  venueId: string;
+  children: (venue: Venue) => ReactNode;
+}
+
+/** A queue item under a link to its venue. The name is the venue's own, not what the submitter sent. */
+export function QueueCard({ venueId, children }: QueueCardProps) {
+  const { navigate } = useNavigation();
+
+  return (
+    <ResourceView
+      resource={useVenue(venueId)}
+      isCompact
+      skeleton={<ListSkeleton rowCount={1} />}
+    >
+      {venue =>
+        venue && (
+          <Card>
+            <ContextLink
+              label={joinDetails(venue.name, venue.city)}
+              onPress={() => navigate('Venue', { venueId })}
+            />
+            {children(venue)}
+          </Card>
+        )
+      }
+    </ResourceView>
+  );
+}

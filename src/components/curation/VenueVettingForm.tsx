@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import Copy from 'lucide-react-native/icons/copy';
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { Venue } from '../../../domain/venues/types';
+import { useVenueVetting } from '../../hooks/curation/useVenueVetting';
+import { joinDetails } from '../../utils/joinDetails';
+import { FormScreen } from '../forms/FormScreen';
+import { PinStep } from '../map/PinStep';
+import { Banner } from '../ui/Banner';
+import { VenueListingFields } from '../venues/form/VenueListingFields';
+import { PinField } from './PinField';
+import { ReasonButton } from './ReasonButton';
+
+export function VenueVettingForm({ venue }: { venue: Venue }) {
+  const { t } = useTranslation(['curation', 'venues', 'app']);
+  const { navigate } = useNavigation();
+  const {
+    form,
+    submission,
+    position,
+    duplicate,
+    isListed,
+    canReject,
+    rejectVenue,
+  } = useVenueVetting(venue);
+  const [isPlacingPin, setIsPlacingPin] = useState(false);
+
+  if (isPlacingPin) {
+    return (
+      <PinStep
+        title={venue.name}
+        confirmLabel={t('venues:suggest.confirmPin')}
+        initialPosition={position}
+        onConfirm={newPosition => {
+          form.setValue('position', newPosition, { shouldDirty: true });
+          setIsPlacingPin(false);
+        }}
+      />
+    );
+  }
+  return (
+    <FormScreen
+      title={venue.name}
+      subtitle={t(`venues:suggestions.statuses.${venue.status}`)}
+      submission={submission}
+      submitLabel={isListed ? undefined : t('venues.vet')}
+      secondaryButton={
+        canReject && (
+          <ReasonButton
+            size="large"
+            label={t('reject')}
+            onSubmit={rejectVenue}
+          />
+        )
+      }
+    >
+      <PinField position={position} onMove={() => setIsPlacingPin(true)} />
+      {duplicate && (
+        <Banner
+          tone="secondary"
+          icon={Copy}
+          title={t('venues:suggest.duplicateTitle')}
+          message={joinDetails(duplicate.name, duplicate.address)}
+          action={{
+            label: t('app:refusedWrites.view'),
+            onPress: () => navigate('Venue', { venueId: duplicate.id }),
+          }}
+        />
+      )}
+      <FormProvider {...form}>
+        <VenueListingFields />
+      </FormProvider>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,11 @@
+import type { CuratedCityStamp } from '../../../domain/passport/types';
+import { useCuratedStampsQuery } from '../../store/passport/passportApi';
+import type { Resource } from '../data/resource';
+import { useStoredRead } from '../data/useStoredRead';
+
+/** Reads the curated stamps of `citySlugs`. A city with the generated stamp has none. */
+export function useCuratedStamps(
+  citySlugs: string[],
+): Resource<CuratedCityStamp[]> {
+  return useStoredRead(useCuratedStampsQuery(citySlugs));
+}

@@ -1,0 +1,24 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { BarManager } from '../../components/business/bar/BarManager';
+import { VenueGate } from '../../components/business/VenueGate';
+import type { ScreenProps } from '../../navigation/types';
+
+export function BarManagerScreen({
+  route: { params },
+}: ScreenProps<'BarManager'>) {
+  const navigation = useNavigation();
+
+  return (
+    <VenueGate venueId={params.venueId} access="editor">
+      {venue => (
+        <BarManager
+          venue={venue}
+          pickedBeanId={params.pickedBeanId}
+          onPickBean={pickedBeanId =>
+            navigation.dispatch(CommonActions.setParams({ pickedBeanId }))
+          }
+        />
+      )}
+    </VenueGate>
+  );
+}

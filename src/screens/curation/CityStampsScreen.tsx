@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CityStampGrid } from '../../components/curation/CityStampGrid';
+import { CuratorGate } from '../../components/curation/CuratorGate';
+import { CityPickerSheet } from '../../components/map/CityPickerSheet';
+import { OfflineBanner } from '../../components/shell/OfflineBanner';
+import { ResourceView } from '../../components/shell/ResourceView';
+import { Button } from '../../components/ui/Button';
+import { DetailSkeleton } from '../../components/ui/DetailSkeleton';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
+import { useVenueCities } from '../../hooks/map/useVenueCities';
+
+export function CityStampsScreen() {
+  const { t } = useTranslation(['curation', 'venues']);
+  const { navigate } = useNavigation();
+  const resource = useVenueCities();
+  const refreshProps = usePullToRefresh(resource);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  return (
+    <CuratorGate>
+      <Screen
+        {...refreshProps}
+        header={<ScreenHeader title={t('stamps.title')} />}
+        footer={
+          <Button
+            icon={Search}
+            label={t('venues:suggest.chooseCity')}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        }
+      >
+        <OfflineBanner />
+        <ResourceView resource={resource} skeleton={<DetailSkeleton />}>
+          {cities =>
+            cities.length > 0 ? (
+              <CityStampGrid cities={cities} />
+            ) : (
+              <EmptyState
+                illustration="passport"
+                title={t('stamps.emptyTitle')}
+              />
+            )
+          }
+        </ResourceView>
+        {isPickerOpen && (
+          <CityPickerSheet
+            onSelect={city =>
+              navigate('CityStampEditor', { citySlug: city.slug })
+            }
+            onClose={() => setIsPickerOpen(false)}
+          />
+        )}
+      </Screen>
+    </CuratorGate>
+  );
+}

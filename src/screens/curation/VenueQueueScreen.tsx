@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { QueueScreen } from '../../components/curation/QueueScreen';
+import { SubmittedVenueCard } from '../../components/curation/SubmittedVenueCard';
+import { useVenueQueue } from '../../hooks/curation/useCuratorQueues';
+
+export function VenueQueueScreen() {
+  const { t } = useTranslation('curation');
+
+  return (
+    <QueueScreen
+      title={t('venues.title')}
+      resource={useVenueQueue()}
+      renderItem={venue => <SubmittedVenueCard venue={venue} />}
+      emptyMessage={t('venues.emptyMessage')}
+    />
+  );
+}

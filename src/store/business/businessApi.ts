@@ -1,0 +1,23 @@
+import {
+  fetchVenueStatistics,
+  listenToClaim,
+  listenToRecentBarItems,
+  listenToVenueSecret,
+} from '../../api/business';
+import { baseApi } from '../baseApi';
+import { defineLiveRead } from '../reads/defineLiveRead';
+import { defineStoredRead } from '../reads/defineStoredRead';
+
+export const {
+  useGetVenueStatisticsQuery,
+  useWatchVenueSecretQuery,
+  useWatchClaimQuery,
+  useWatchRecentBarItemsQuery,
+} = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getVenueStatistics: build.query(defineStoredRead(fetchVenueStatistics, [])),
+    watchVenueSecret: build.query(defineLiveRead(listenToVenueSecret)),
+    watchClaim: build.query(defineLiveRead(listenToClaim)),
+    watchRecentBarItems: build.query(defineLiveRead(listenToRecentBarItems)),
+  }),
+});
