@@ -70,7 +70,11 @@ function Control<Value>({
         value={isAction ? '' : undefined}
         onChange={event => selectOption(Number(event.target.value))}
       >
-        {isAction && <option value="" hidden />}
+        {isAction && (
+          <option value="" hidden>
+            Choose…
+          </option>
+        )}
         {options.map(([optionLabel], index) => (
           <option key={optionLabel} value={index}>
             {optionLabel}
@@ -107,9 +111,7 @@ function Preview() {
         <Control
           label="Position"
           options={POSITION_OPTIONS}
-          onSelect={position =>
-            getPhone()?.services.location.setPosition(position)
-          }
+          onSelect={position => getPhone()?.setPosition(position)}
         />
         <Control
           isAction

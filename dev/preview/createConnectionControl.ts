@@ -3,11 +3,8 @@ import {
   enableNetwork,
   type Firestore,
 } from 'firebase/firestore';
-import { DEVELOPMENT_SUITE } from '../emulators/emulatorSuites';
 import type { FakeServices } from '../fakes/createFakeServices';
 import type { Connection } from './previewSettings';
-
-const FUNCTIONS_PORT = String(DEVELOPMENT_SUITE.emulators.functions.port);
 
 /** Wraps the global `fetch`, which the Firebase SDK uses for every request. */
 export function createConnectionControl(
@@ -17,7 +14,6 @@ export function createConnectionControl(
   const sendRequest = window.fetch;
   const activity = {
     connection: 'online' as Connection,
-    pendingCallCount: 0,
     lastRequestAt: 0,
   };
 
@@ -30,19 +26,10 @@ export function createConnectionControl(
         `Failed to fetch: connection is ${activity.connection}`,
       );
     }
-    const url = new URL(
-      input instanceof Request ? input.url : input,
-      location.href,
-    );
-    const callCount = url.port === FUNCTIONS_PORT ? 1 : 0;
-    activity.pendingCallCount += callCount;
     activity.lastRequestAt = performance.now();
-    try {
-      return await sendRequest(input, init);
-    } finally {
-      activity.pendingCallCount -= callCount;
-      activity.lastRequestAt = performance.now();
-    }
+    const response = await sendRequest(input, init);
+    activity.lastRequestAt = performance.now();
+    return response;
   };
 
   async function setConnection(connection: Connection): Promise<void> {

@@ -3,6 +3,11 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <!-- Keeps every request local, including Firestore's connectivity probe after a failure. -->
+    <meta
+      http-equiv="Content-Security-Policy"
+      content="img-src 'self' data: blob:; connect-src 'self' data: http://127.0.0.1:*"
+    />
     <title>Peaberry</title>
     <link rel="icon" href="data:," />
     <style>
@@ -27,6 +32,9 @@
       input,
       textarea {
         outline: none;
+      }
+      textarea {
+        field-sizing: content;
       }
       html,
       body,
@@ -67,6 +75,13 @@
     <div id="root"></div>
     <div id="clock" aria-hidden="true">9:41</div>
     <div id="home-indicator"></div>
+    <script>
+      // A browser would scroll a clipped container toward the field of a sheet that is still opening.
+      const { focus: focusElement } = HTMLElement.prototype;
+      HTMLElement.prototype.focus = function () {
+        focusElement.call(this, { preventScroll: true });
+      };
+    </script>
     <script src="/dev/preview/phone.bundle?platform=web&dev=true"></script>
   </body>
 </html>

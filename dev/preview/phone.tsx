@@ -9,10 +9,16 @@ import { DEVELOPMENT_SUITE } from '../emulators/emulatorSuites';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { forwardServerNotifications } from '../fakes/forwardServerNotifications';
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
+import { storeSession } from '../storeSession';
 import { storeSettings } from '../storeSettings';
 import { createConnectionControl } from './createConnectionControl';
 import { parsePhoneUrl, type PreviewSettings } from './previewSettings';
 import { waitUntilIdle } from './waitUntilIdle';
+
+/** The app reads the permissions and the position again when it returns to the foreground. */
+function simulateReturnToApp(): void {
+  document.dispatchEvent(new Event('visibilitychange'));
+}
 
 async function startPhone(settings: PreviewSettings): Promise<void> {
   const firebase = createEmulatorClient({ suite: DEVELOPMENT_SUITE });
@@ -35,16 +41,30 @@ async function startPhone(settings: PreviewSettings): Promise<void> {
 
   function setPermissions(permissions: PreviewSettings['permissions']): void {
     Object.assign(services.permissions.statuses, permissions);
+    simulateReturnToApp();
+  }
+
+  function setPosition(position: PreviewSettings['position']): void {
+    services.location.setPosition(position);
+    simulateReturnToApp();
   }
 
   services.crashReporter.reportError = console.error;
   forwardServerNotifications(services.push, firebase);
-  services.location.setPosition(settings.position);
+  setPosition(settings.position);
   setPermissions(settings.permissions);
   await storeSettings(services.storage, {
     language: settings.language,
     hasCompletedOnboarding: settings.isOnboarded,
   });
+  if (settings.login !== 'guest') {
+    const { email, displayName } = TEST_LOGINS[settings.login];
+    await storeSession(services.storage, {
+      userId: settings.login,
+      contact: email,
+      displayName,
+    });
+  }
   await setLogin(settings.login);
   await setConnection(settings.connection);
 
@@ -60,6 +80,7 @@ async function startPhone(settings: PreviewSettings): Promise<void> {
     services,
     setLogin,
     setPermissions,
+    setPosition,
     setConnection,
     waitUntilIdle: timeoutMs => waitUntilIdle(activity, timeoutMs),
   };

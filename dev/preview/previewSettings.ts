@@ -43,6 +43,7 @@ export interface PreviewHandle {
   services: FakeServices;
   setLogin(login: PreviewSettings['login']): Promise<void>;
   setPermissions(permissions: PreviewSettings['permissions']): void;
+  setPosition(position: PreviewSettings['position']): void;
   setConnection(connection: Connection): Promise<void>;
   /** Resolves to `false` when the page is still changing or loading after `timeoutMs`. */
   waitUntilIdle(timeoutMs: number): Promise<boolean>;

@@ -4,9 +4,17 @@ import type { NetworkActivity } from './createConnectionControl';
 const IDLE_DURATION_MS = 500;
 const POLL_INTERVAL_MS = 100;
 
-function isLoading({ connection, pendingCallCount }: NetworkActivity): boolean {
-  const hasBusyElement = document.querySelector('[aria-busy="true"]') !== null;
-  return connection !== 'stalled' && (pendingCallCount > 0 || hasBusyElement);
+/** Matches skeletons, busy buttons and spinners. */
+const BUSY_SELECTOR =
+  '[aria-busy="true"], [role="progressbar"][aria-valuemax="1"]:not([aria-valuenow])';
+
+function isLoading({ connection }: NetworkActivity): boolean {
+  // The screens under the top one stay mounted, and some load only once they are shown.
+  const busyElements = [...document.querySelectorAll(BUSY_SELECTOR)];
+  return (
+    connection !== 'stalled' &&
+    busyElements.some(element => element.checkVisibility())
+  );
 }
 
 /** Resolves to `true` once nothing loads and the content is stable, or to `false` on timeout. */

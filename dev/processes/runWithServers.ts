@@ -1,5 +1,7 @@
+import { spawn } from 'node:child_process';
 import { createWriteStream } from 'node:fs';
 import { createConcurrently, KillOnSignal, type Command } from 'concurrently';
+import { once } from 'es-toolkit';
 
 export interface Server {
   name: string;
@@ -50,6 +52,11 @@ function waitUntilStopped(
 function startServer(server: Server) {
   const { commands, result } = createConcurrently([server], {
     controllers: [new KillOnSignal({ process })],
+    // A second signal makes the Firebase CLI exit without stopping its emulators. In its own
+    // process group, a server misses the terminal's signal and receives exactly this one.
+    spawn: (commandLine, options) =>
+      spawn(commandLine, { ...options, shell: true, detached: true }),
+    kill: once((pid: number) => process.kill(-pid, 'SIGINT')),
   });
   const [command] = commands as [Command];
   forwardOutput(command, server);
@@ -77,10 +84,7 @@ export async function runWithServers(
     ]);
   } finally {
     abortController.abort();
-    // A second signal would make the Firebase CLI exit without stopping its emulators.
-    runningServers
-      .filter(({ command }) => !command.killed)
-      .forEach(({ command }) => command.kill('SIGINT'));
+    runningServers.forEach(({ command }) => command.kill());
     await Promise.all(runningServers.map(({ whenExited }) => whenExited));
   }
 }

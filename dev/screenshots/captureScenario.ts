@@ -11,10 +11,14 @@ import type { Scenario } from './scenario';
 
 export const OUTPUT_DIRECTORY = 'screenshots';
 const DEFAULT_HEIGHT = 844;
-const START_TIMEOUT_MS = 60_000;
+const PAGE_TIMEOUT_MS = 60_000;
 const THEME_CHANGE_MS = 400;
-/** The SDK logs this when a scenario stalls or fails the connection. */
-const EXPECTED_ERROR_PATTERN = /Could not reach Cloud Firestore backend/;
+const EXPECTED_ERROR_PATTERNS = [
+  // On a failed connection, Firestore logs an error and the page blocks its connectivity probe.
+  /Could not reach Cloud Firestore backend|cleardot\.gif/,
+  // Chromium logs each refusal by Auth or a callable, which the app shows to the user.
+  /the server responded with a status of 4\d\d/,
+];
 
 export interface CaptureOptions {
   origin: string;
@@ -38,7 +42,7 @@ async function openScenario(
   await page.setViewportSize({ width: options.width, height });
   await page.emulateMedia({ colorScheme: options.themes[0] });
   await page.goto(options.origin + formatPhoneUrl({ ...scenario, language }), {
-    timeout: START_TIMEOUT_MS,
+    timeout: PAGE_TIMEOUT_MS,
   });
   await page.evaluate(() => window.whenPreviewStarted);
   await waitUntilPageIdle(page);
@@ -56,7 +60,7 @@ export async function captureScenario(
   page.on('console', message => {
     if (
       message.type() === 'error' &&
-      !EXPECTED_ERROR_PATTERN.test(message.text())
+      !EXPECTED_ERROR_PATTERNS.some(pattern => pattern.test(message.text()))
     ) {
       errors.add(message.text());
     }
@@ -72,7 +76,10 @@ export async function captureScenario(
       await page.waitForTimeout(THEME_CHANGE_MS);
     }
     const fileName = `${scenario.name}${options.fileNameSuffix}-${theme}.png`;
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+    await page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, fileName),
+      timeout: PAGE_TIMEOUT_MS,
+    });
   }
 
   page.removeAllListeners('pageerror');

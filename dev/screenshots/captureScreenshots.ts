@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { chromium } from 'playwright-core';
 import { number, object, string } from 'yup';
 import { FALLBACK_LANGUAGE, LANGUAGES } from '../../domain/shared/languages';
+import { LOOPBACK_HOST } from '../emulators/emulatorSuites';
 import { findExecutable } from '../processes/findExecutable';
 import { runCommand } from '../processes/runCommand';
 import { captureScenario, OUTPUT_DIRECTORY } from './captureScenario';
@@ -11,7 +12,7 @@ import { startCachingProxy } from './startCachingProxy';
 
 const THEMES = ['light', 'dark'] as const;
 const DEFAULT_WIDTH = 390;
-const ACTION_TIMEOUT_MS = 20_000;
+const ACTION_TIMEOUT_MS = 12_000;
 const MAX_ERROR_LENGTH = 700;
 
 const optionsSchema = object({
@@ -51,7 +52,11 @@ function launchBrowser() {
   }
   return chromium.launch({
     executablePath,
-    args: ['--disable-gpu', '--disable-quic'],
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}`,
+    ],
   });
 }
 

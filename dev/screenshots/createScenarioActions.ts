@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 import type { ScenarioActions } from './scenario';
 
-const IDLE_TIMEOUT_MS = 20_000;
+const IDLE_TIMEOUT_MS = 12_000;
 
 export async function waitUntilPageIdle(page: Page): Promise<void> {
   if (
