@@ -12,7 +12,7 @@ import { EVENT_KINDS, type EventDetails, type EventLocation } from './types';
 
 const MAX_EVENT_DURATION_DAYS = 31;
 
-export const eventDetailsSchema: ObjectSchema<EventDetails> = object({
+export const eventDetailsSchema = object({
   kind: createEnumSchema(EVENT_KINDS),
   title: createTextSchema(MAX_TITLE_LENGTH),
   description: createOptionalTextSchema(MAX_BODY_LENGTH),
@@ -35,7 +35,7 @@ export const eventDetailsSchema: ObjectSchema<EventDetails> = object({
         },
       ),
     ),
-});
+}) satisfies ObjectSchema<EventDetails>;
 
 /** The security rules require these values on an event that a venue's owner writes. */
 export function getEventLocation({

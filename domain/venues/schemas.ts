@@ -70,7 +70,7 @@ const intervalListSchema = array(
   .max(WEEKDAYS.length * MAX_DAILY_INTERVAL_COUNT)
   .default([]);
 
-export const venueDetailsSchema: ObjectSchema<VenueDetails> = object({
+export const venueDetailsSchema = object({
   name: createTextSchema(MAX_TITLE_LENGTH),
   address: createTextSchema(MAX_ADDRESS_LENGTH),
   attributes: object({
@@ -100,7 +100,7 @@ export const venueDetailsSchema: ObjectSchema<VenueDetails> = object({
       message: { code: 'venues:validation.invalidPhone' },
     },
   ),
-});
+}) satisfies ObjectSchema<VenueDetails>;
 
 /** Everything that a submitter enters and a curator may correct. */
 export const venueListingSchema = venueDetailsSchema.shape({
