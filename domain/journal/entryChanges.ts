@@ -1,7 +1,7 @@
 import { computeBrewRatio } from './brewRatio';
 import type { BrewEntry } from './types';
 
-const BREW_FIELDS = [
+export const BREW_FIELDS = [
   'method',
   'recipeTitle',
   'doseG',

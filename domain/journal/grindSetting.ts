@@ -1,6 +1,6 @@
 const NUMERIC_SETTING = /^(\d+(?:[.,]\d+)?)\s*([^\d.,]\D*)?$/;
 
-export interface NumericGrindSetting {
+interface NumericGrindSetting {
   position: number;
   /** The number with its typed digits, such as `1.20`. */
   numberText: string;

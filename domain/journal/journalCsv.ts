@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import type { BrewMethod } from '../brewing/brewMethods';
 import { computeBrewRatio } from './brewRatio';
+import { BREW_FIELDS } from './entryChanges';
 import type { BrewEntry } from './types';
 
 /** Excel reads a file without a byte order mark in the system's legacy encoding. */
@@ -12,15 +13,7 @@ const CSV_COLUMNS = [
   'localDate',
   'localTime',
   'beanName',
-  'method',
-  'recipeTitle',
-  'doseG',
-  'yieldG',
-  'ratio',
-  'grinder',
-  'grindSetting',
-  'timeS',
-  'waterTemperatureC',
+  ...BREW_FIELDS,
   'rating',
   'notes',
 ] as const;

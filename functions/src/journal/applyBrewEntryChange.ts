@@ -13,7 +13,7 @@ import { findLiveUser } from '../shared/findLiveUser';
 const MAX_SYNC_DELAY_MS = millisecondsInWeek;
 
 /** `updatedAt` is the server time of the write. */
-export type SyncedBrewEntry = BrewEntry & { updatedAt: number };
+type SyncedBrewEntry = BrewEntry & { updatedAt: number };
 
 /** The device clock sets `createdAt`, so it is trusted only within the week before the write. */
 function listAwards({

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { JournalEntry } from '../../store/journal/brewEntries';
+import { useUserId } from '../auth/useUserId';
 
 /**
  * Finds an entry, and keeps its last version after a deletion. An open form then keeps its values
@@ -9,10 +10,13 @@ export function useRetainedEntry(
   entries: JournalEntry[],
   entryId: string | undefined,
 ): JournalEntry | undefined {
+  const userId = useUserId();
   const entry = entries.find(({ id }) => id === entryId);
   const [retainedEntry, setRetainedEntry] = useState(entry);
   if (entry && entry !== retainedEntry) {
     setRetainedEntry(entry);
   }
-  return entry ?? (retainedEntry?.id === entryId ? retainedEntry : undefined);
+  const isRetained =
+    retainedEntry?.id === entryId && retainedEntry?.userId === userId;
+  return entry ?? (isRetained ? retainedEntry : undefined);
 }

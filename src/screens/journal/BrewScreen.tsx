@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { EduTile } from '../../components/glossary/EduTile';
 import { StreakHero } from '../../components/journal/streak/StreakHero';
 import { BrewingStats } from '../../components/journal/tab/BrewingStats';
 import { BrewTiles } from '../../components/journal/tab/BrewTiles';
@@ -44,6 +45,7 @@ export function BrewScreen() {
       )}
       <BrewTiles entries={entries} />
       <BrewTabRecipesSection />
+      <EduTile />
       {resource.data && entries.length > 0 && (
         <BrewingStats
           entries={entries}
