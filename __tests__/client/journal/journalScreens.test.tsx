@@ -1,9 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import {
-  fillField,
-  pressButton,
-  pressControl,
-} from '../../support/interactions';
+import { screen } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../../support/interactions';
 import {
   createBrewEntry,
   getPastLocalDate,
