@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { ConfirmationProvider } from '../context/ConfirmationProvider';
+import { GlossarySheetProvider } from '../context/GlossarySheetProvider';
 import { useAppEffects } from '../hooks/useAppEffects';
 import { useNavigationTheme } from '../theme/useNavigationTheme';
 import { linking } from './linking';
@@ -18,7 +19,9 @@ export function AppNavigation() {
     <NavigationContainer linking={linking} theme={useNavigationTheme()}>
       <BottomSheetModalProvider>
         <ConfirmationProvider>
-          <RootNavigator />
+          <GlossarySheetProvider>
+            <RootNavigator />
+          </GlossarySheetProvider>
           <AppEffects />
         </ConfirmationProvider>
       </BottomSheetModalProvider>

@@ -10,8 +10,9 @@ export function getNotificationPath(content: NotificationContent): string {
     case 'venueDecision':
     case 'editDecision':
       return content.isAccepted ? venuePath : 'suggestions';
-    case 'wantAlert':
     case 'claimDecision':
+      return content.isAccepted ? 'business' : venuePath;
+    case 'wantAlert':
     case 'ownershipRevoked':
       return venuePath;
   }

@@ -10,7 +10,6 @@ import { isPersonalBean, type AnyBean } from '../../../domain/beans/types';
 import { useBeanLabels } from '../../hooks/beans/useBeanLabels';
 import { applyOpacity, FLAVOR_FAMILY_COLORS } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/metrics';
-import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
@@ -19,24 +18,21 @@ import { Tag } from '../ui/Tag';
 import { Touchable } from '../ui/Touchable';
 import { useHeroTopInset } from '../ui/useHeroTopInset';
 import { BeanArtwork } from './BeanArtwork';
+import { BeanDetailsLine } from './BeanDetailsLine';
 
 const TINT_OPACITY = 0.24;
 const ARTWORK_WIDTH_RATIO = 0.24;
+/** On a narrower window, a name such as Huehuetenango would break mid-word. */
+const MIN_LARGE_TITLE_WIDTH = 385;
 
 export function BeanHero({ bean }: { bean: AnyBean }) {
-  const { getOriginName, getProcessName, getRoastName, getNoteName } =
-    useBeanLabels();
+  const { getNoteName } = useBeanLabels();
   const { width } = useWindowDimensions();
   const paddingTop = useHeroTopInset();
   const [dominantFamily = 'nutty'] = getFlavorFamilies(bean.notes);
   const backgroundColor = applyOpacity(
     FLAVOR_FAMILY_COLORS[dominantFamily],
     TINT_OPACITY,
-  );
-  const details = joinDetails(
-    bean.origin && getOriginName(bean.origin),
-    bean.process && getProcessName(bean.process),
-    bean.roast && getRoastName(bean.roast),
   );
 
   return (
@@ -47,10 +43,15 @@ export function BeanHero({ bean }: { bean: AnyBean }) {
     >
       <Stack gap="xs" isExpanded>
         <RoasterLink bean={bean} />
-        <AppText variant="headlineLarge" role="heading">
+        <AppText
+          variant={
+            width < MIN_LARGE_TITLE_WIDTH ? 'headlineSmall' : 'headlineLarge'
+          }
+          role="heading"
+        >
           {bean.name}
         </AppText>
-        {details !== '' && <AppText>{details}</AppText>}
+        <BeanDetailsLine bean={bean} />
         <Row gap="xs" isWrapping style={styles.notes}>
           {bean.notes.map(note => (
             <Tag

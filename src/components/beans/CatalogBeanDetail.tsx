@@ -2,6 +2,7 @@ import type { Bean } from '../../../domain/beans/types';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
 import { useTasteProfile } from '../../hooks/matching/useTasteProfile';
 import { useBeanVenues } from '../../hooks/venues/useBeanVenues';
+import { BeanTerms } from '../glossary/BeanTerms';
 import { BeanRatingCard } from '../matching/BeanRatingCard';
 import { BeanTasteCard } from '../matching/BeanTasteCard';
 import { WantAlertCard } from '../matching/WantAlertCard';
@@ -35,6 +36,7 @@ export function CatalogBeanDetail({ bean }: { bean: Bean }) {
       <BeanRatingCard bean={bean} />
       <WantAlertCard bean={bean} />
       <BeanVenuesSection beanId={bean.id} venues={venues} />
+      <BeanTerms bean={bean} />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import type { PersonalBean } from '../../../domain/beans/types';
+import { BeanTerms } from '../glossary/BeanTerms';
 import { BeanRatingCard } from '../matching/BeanRatingCard';
 import { BeanTasteCard } from '../matching/BeanTasteCard';
 import { OfflineBanner } from '../shell/OfflineBanner';
@@ -33,6 +34,7 @@ export function PersonalBeanDetail({ bean }: { bean: PersonalBean }) {
       <OfflineBanner />
       <BeanTasteCard bean={bean} />
       <BeanRatingCard bean={bean} />
+      <BeanTerms bean={bean} />
     </Screen>
   );
 }

@@ -6,11 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '../ui/IconTile';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
+import BookOpen from 'lucide-react-native/icons/book-open';
 
 const TILE_SIZE = 40;
 
 export function CuratorMenu() {
-  const { t } = useTranslation(['curation', 'events']);
+  const { t } = useTranslation(['curation', 'events', 'glossary']);
   const { navigate } = useNavigation();
 
   return (
@@ -32,6 +33,12 @@ export function CuratorMenu() {
         title={t('events:kindFilters.festival')}
         subtitle={t('festivals.hint')}
         onPress={() => navigate('Festivals')}
+      />
+      <ListRow
+        leading={<IconTile icon={BookOpen} tone="secondary" size={TILE_SIZE} />}
+        title={t('glossary:title')}
+        subtitle={t('glossary:editor.hint')}
+        onPress={() => navigate('Edu')}
       />
     </ListGroup>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Tone } from '../../theme/tones';
+import { TextWithTerms } from '../glossary/TextWithTerms';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
@@ -33,7 +34,9 @@ export function AdviceCard({
           </AppText>
         </Stack>
       </Row>
-      <AppText>{explanation}</AppText>
+      <AppText>
+        <TextWithTerms text={explanation} />
+      </AppText>
       {children}
     </Card>
   );

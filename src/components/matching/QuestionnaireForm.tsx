@@ -7,6 +7,7 @@ import {
 } from '../../../domain/matching/questionnaire';
 import type { TasteAnswers } from '../../../domain/matching/types';
 import { useQuestionnaire } from '../../hooks/matching/useQuestionnaire';
+import { TextWithTerms } from '../glossary/TextWithTerms';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
@@ -64,7 +65,7 @@ export function QuestionnaireForm({
         {t(`questionnaire.${step}.title`)}
       </AppText>
       <AppText variant="bodyLarge" isMuted>
-        {t(`questionnaire.${step}.hint`)}
+        <TextWithTerms text={t(`questionnaire.${step}.hint`)} />
       </AppText>
       <Animated.View entering={STEP_TRANSITION}>
         <StepOptions

@@ -10,9 +10,16 @@ import { useRefusedWrites } from '../../hooks/data/useRefusedWrites';
 import { useUnreadNotificationCount } from '../../hooks/notifications/useUnreadNotificationCount';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
+import BookOpen from 'lucide-react-native/icons/book-open';
 
 export function ProfileMenu({ isSignedIn }: { isSignedIn: boolean }) {
-  const { t } = useTranslation(['settings', 'app', 'events', 'venues']);
+  const { t } = useTranslation([
+    'settings',
+    'app',
+    'events',
+    'glossary',
+    'venues',
+  ]);
   const { navigate } = useNavigation();
   const refusedCount = useRefusedWrites().writes.length;
   const unreadCount = useUnreadNotificationCount();
@@ -46,6 +53,11 @@ export function ProfileMenu({ isSignedIn }: { isSignedIn: boolean }) {
         icon={CalendarDays}
         title={t('events:title')}
         onPress={() => navigate('Events')}
+      />
+      <ListRow
+        icon={BookOpen}
+        title={t('glossary:title')}
+        onPress={() => navigate('Edu')}
       />
       {isSignedIn && (
         <ListRow

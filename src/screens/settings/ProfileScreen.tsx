@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { RoleMenu } from '../../components/business/RoleMenu';
 import { ProfileCard } from '../../components/settings/ProfileCard';
 import { ProfileMenu } from '../../components/settings/ProfileMenu';
 import { GuestState } from '../../components/shell/GuestState';
@@ -14,7 +15,7 @@ import { useSession } from '../../hooks/auth/useSession';
 
 export function ProfileScreen() {
   const { t } = useTranslation(['settings', 'auth']);
-  const { userId, userResource } = useSession();
+  const { userId, user, userResource } = useSession();
   const contact = useAccountContact();
 
   return (
@@ -42,6 +43,7 @@ export function ProfileScreen() {
           />
         </Card>
       )}
+      {user && <RoleMenu user={user} />}
       <ProfileMenu isSignedIn={userId !== null} />
     </Screen>
   );

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import type { Recipe } from '../../../../domain/recipes/types';
 import { useRecipeLabels } from '../../../hooks/recipes/useRecipeLabels';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { TextWithTerms } from '../../glossary/TextWithTerms';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
@@ -39,7 +40,7 @@ export function RecipeStepList({
                 variant={waterTarget ? 'bodyMedium' : 'bodyLarge'}
                 isMuted={waterTarget !== null}
               >
-                {step.text}
+                <TextWithTerms text={step.text} />
               </AppText>
             </Stack>
             <AppText isMuted style={styles.firstLine}>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { BrewSession } from '../../../../domain/recipes/brewSession';
 import { useRecipeLabels } from '../../../hooks/recipes/useRecipeLabels';
+import { TextWithTerms } from '../../glossary/TextWithTerms';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
@@ -36,7 +37,7 @@ export function StepInstructions({
           isMuted={Boolean(waterTarget)}
           align="center"
         >
-          {currentStep?.text}
+          <TextWithTerms text={currentStep?.text ?? ''} />
         </AppText>
       </Stack>
       {upcomingSteps.length > 0 && (
