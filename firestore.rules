@@ -131,13 +131,49 @@ service cloud.firestore {
         && hasValidPreferences(getNewData());
     }
 
+    // Business
+
+    match /ownerClaims/{claimId} {
+      function isValidClaim(claim) {
+        return hasExactFields(['userId', 'venueId', 'claimantName', 'contact', 'message', 'status', 'reason', 'createdAt'])
+          && isUser(claim.userId)
+          && isId(claim.venueId)
+          && claimId == claim.userId + '_' + claim.venueId
+          && getVenue(claim.venueId).status == 'vetted'
+          && isVenueText(claim.claimantName, 50)
+          && isVenueText(claim.contact, 100)
+          && isVenueText(claim.message, 2000)
+          && claim.status == 'pending'
+          && claim.reason == null
+          && claim.createdAt == request.time;
+      }
+
+      // Checks the id, so that a refusal does not reveal whether another user has a claim.
+      allow get: if isUser(claimId.split('_')[0]);
+      allow read: if isCurator();
+      allow create: if isValidClaim(getNewData());
+      allow update: if resource.data.status in ['rejected', 'revoked']
+        && getNewData().writeId != resource.data.get('writeId', null)
+        && isValidClaim(getNewData());
+    }
+
+    match /wantLocations/{userId} {
+      function isRoundedDegrees(value, max) {
+        return isNumberBetween(value, -max, max)
+          && math.abs(value * 100.0 - math.round(value * 100.0)) < 0.000001;
+      }
+
+      allow get, delete: if isUser(userId);
+      allow create, update: if isUser(userId)
+        && hasExactFields(['userId', 'lat', 'lon'])
+        && getNewData().userId == userId
+        && isRoundedDegrees(getNewData().lat, 90)
+        && isRoundedDegrees(getNewData().lon, 180);
+    }
+
     // Check-in and passport. Only the server writes these collections.
 
     match /visits/{visitId} {
-      allow read: if isUser(resource.data.userId);
-    }
-
-    match /visitedVenues/{visitedVenueId} {
       allow read: if isUser(resource.data.userId);
     }
 
@@ -163,6 +199,12 @@ service cloud.firestore {
 
     match /venueSecrets/{venueId} {
       allow get: if isVenueOwner(venueId);
+    }
+
+    // Glossary
+
+    match /glossary/{slug} {
+      allow read: if true;
     }
 
     // Journal
@@ -391,6 +433,11 @@ service cloud.firestore {
       return value in ['light', 'medium', 'dark'];
     }
 
+    // The app ignores a note that its version of the flavor wheel lacks.
+    function isFlavorNoteList(value, maxCount) {
+      return isIdList(value, maxCount) && value.toSet().size() == value.size();
+    }
+
     function isBeanName(value) {
       return isText(value, 1, 100) && value.trim() != '';
     }
@@ -407,7 +454,7 @@ service cloud.firestore {
     }
 
     // The id allows one document per user and bean.
-    function isOwnUserBeanDocument(documentId) {
+    function hasValidUserBeanFields(documentId) {
       return isUser(getNewData().userId)
         && isId(getNewData().beanId)
         && documentId == request.auth.uid + '_' + getNewData().beanId
@@ -425,7 +472,7 @@ service cloud.firestore {
           && isBeanProcess(bean.process)
           && isRoastLevel(bean.roast)
           && hasValidTasteAttributes(bean)
-          && isIdList(bean.notes, 8)
+          && isFlavorNoteList(bean.notes, 8)
           && isIdList(bean.glossaryTermIds, 20);
       }
 
@@ -450,7 +497,7 @@ service cloud.firestore {
           && (bean.origin == null || isBeanOrigin(bean.origin))
           && (bean.process == null || isBeanProcess(bean.process))
           && (bean.roast == null || isRoastLevel(bean.roast))
-          && isIdList(bean.notes, 8);
+          && isFlavorNoteList(bean.notes, 8);
       }
 
       allow get: if isMissingOrOwnDocument();
@@ -466,28 +513,49 @@ service cloud.firestore {
           && hasValidTasteAttributes(profile)
           && isRoastLevel(profile.roast)
           && isListOf(profile.methods, getBrewMethods())
-          && isIdList(profile.excludedNotes, 200)
-          && isIdList(profile.favoriteNotes, 200);
+          && isFlavorNoteList(profile.excludedNotes, 200)
+          && isFlavorNoteList(profile.favoriteNotes, 200);
       }
 
       allow get: if isUser(userId);
+      allow list: if isUser(resource.data.userId);
       allow create, update: if isUser(userId) && isValidTasteProfile(getNewData());
     }
 
     match /beanRatings/{ratingId} {
-      allow get, delete: if isOwnUserBeanId(ratingId);
+      function isValidRating() {
+        return hasExactFields(['userId', 'beanId', 'score', 'createdAt'])
+          && hasValidUserBeanFields(ratingId)
+          && isIntegerBetween(getNewData().score, 1, 5);
+      }
+
+      allow get: if isOwnUserBeanId(ratingId);
       allow list: if isUser(resource.data.userId);
-      allow create, update: if isOwnUserBeanDocument(ratingId)
-        && hasExactFields(['userId', 'beanId', 'score', 'createdAt'])
-        && isIntegerBetween(getNewData().score, 1, 5);
+      allow create, update: if isOwnUserBeanId(ratingId) && (isOwnTombstone() || isValidRating());
     }
 
     match /wanted/{wantId} {
-      allow get, delete: if isOwnUserBeanId(wantId);
+      function isValidWantedBean() {
+        return hasExactFields(['userId', 'beanId', 'radiusKm', 'createdAt'])
+          && hasValidUserBeanFields(wantId)
+          && isIntegerBetween(getNewData().radiusKm, 1, 50);
+      }
+
+      allow get: if isOwnUserBeanId(wantId);
       allow list: if isUser(resource.data.userId);
-      allow create, update: if isOwnUserBeanDocument(wantId)
-        && hasExactFields(['userId', 'beanId', 'radiusKm', 'createdAt'])
-        && isIntegerBetween(getNewData().radiusKm, 1, 50);
+      allow create, update: if isOwnUserBeanId(wantId) && (isOwnTombstone() || isValidWantedBean());
+    }
+
+    // Media. Images are read through the serveMedia function.
+
+    match /media/{mediaId} {
+      allow create: if isUser(getNewData().userId)
+        && mediaId.matches('[0-9a-f-]{36}')
+        && getNewData().keys().toSet() == ['userId', 'jpeg', 'createdAt'].toSet()
+        && getNewData().createdAt == request.time
+        && getNewData().jpeg is bytes
+        && isIntegerBetween(getNewData().jpeg.size(), 1, 500000);
+      allow delete: if isMissingOrOwnDocument();
     }
 
     // Recipes. A request may evaluate 1,000 expressions and 30 steps use two thirds of them,

@@ -3,9 +3,7 @@ import {
   type FakeServices,
 } from '../../dev/fakes/createFakeServices';
 import { storeSettings } from '../../dev/storeSettings';
-import { sessionSlice, signedIn } from '../../src/store/auth/sessionSlice';
-import { writeValue } from '../../src/store/storage/jsonStorage';
-import { getSliceKey } from '../../src/store/storage/storageKeys';
+import { storeSession } from '../../dev/storeSession';
 import {
   createGuestClient,
   createSignedInClient,
@@ -36,11 +34,7 @@ export async function prepareServices({
       contact: user.email,
       displayName: user.displayName,
     };
-    await writeValue(
-      storage,
-      getSliceKey(sessionSlice.name),
-      sessionSlice.reducer(undefined, signedIn(account)),
-    );
+    await storeSession(storage, account);
   }
   const firebase = user
     ? await createSignedInClient(user)

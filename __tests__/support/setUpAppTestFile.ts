@@ -10,3 +10,6 @@ setLogLevel('silent');
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// React captures a stack trace for every element; at Jest's 100 frames that dominates rendering.
+Error.stackTraceLimit = 5;

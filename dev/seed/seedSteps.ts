@@ -1,6 +1,8 @@
 import type { SeedContext } from './seedContext';
 import { seedBarItems } from './seedBarItems';
 import { seedBeans } from './seedBeans';
+import { seedBusiness } from './seedBusiness';
+import { seedCuration } from './seedCuration';
 import { seedDialIns } from './seedDialIns';
 import { seedEvents } from './seedEvents';
 import { seedFriends } from './seedFriends';
@@ -19,6 +21,8 @@ export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
   seedBeans,
   seedBarItems,
   seedMatching,
+  seedBusiness,
+  seedCuration,
   seedDialIns,
   seedEvents,
   seedFriends,

@@ -1,4 +1,8 @@
 import { recipeWritePreparer } from './recipes';
+import { threadPostWritePreparer } from './threads';
 import type { WritePreparer } from './writes';
 
-export const writePreparers: WritePreparer[] = [recipeWritePreparer];
+export const writePreparers: WritePreparer[] = [
+  recipeWritePreparer,
+  threadPostWritePreparer,
+];

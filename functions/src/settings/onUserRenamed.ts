@@ -10,7 +10,7 @@ async function renameAuthor(collection: string, user: User): Promise<void> {
   const { docs } = await firestore
     .collection(collection)
     .where('authorId', '==', user.id)
-    .select('authorName')
+    .select('authorName', 'isOwner')
     .get();
   const changes = {
     authorName: user.displayName,
@@ -18,7 +18,12 @@ async function renameAuthor(collection: string, user: User): Promise<void> {
   };
   await Promise.all(
     docs
-      .filter(snapshot => snapshot.get('authorName') !== user.displayName)
+      // An owner's post carries the venue's name.
+      .filter(
+        snapshot =>
+          !snapshot.get('isOwner') &&
+          snapshot.get('authorName') !== user.displayName,
+      )
       // The precondition keeps the name off a document that an account deletion has just anonymized.
       .map(snapshot =>
         snapshot.ref.update(changes, { lastUpdateTime: snapshot.updateTime }),

@@ -1,0 +1,5 @@
+const { createTransformer } = require('babel-jest');
+
+module.exports = createTransformer({
+  presets: [['babel-preset-expo', { lazyImports: () => true }]],
+});
