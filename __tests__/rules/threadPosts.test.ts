@@ -1,9 +1,6 @@
 import { assertSucceeds } from '@firebase/rules-unit-testing';
 import { serverTimestamp } from 'firebase/firestore';
-import type { User } from '../../domain/auth/types';
-import { resolveAuthorship } from '../../domain/threads/newPost';
 import type { PostingPause, ThreadPost } from '../../domain/threads/types';
-import type { Venue } from '../../domain/venues/types';
 import {
   buildWriteFields,
   createActor,
@@ -11,46 +8,13 @@ import {
   PERMISSION_DENIED,
   seedDocument,
 } from '../support/rules';
-import { buildPost } from '../support/threadBuilders';
-import { buildTestVenue } from '../support/venueBuilders';
-
-type Actor = Awaited<ReturnType<typeof createActor>>;
-
-function createPostingActor(overrides: Partial<User> = {}) {
-  return createActor({ guidelinesAcceptedAt: Date.now(), ...overrides });
-}
-
-async function createThread(venueOverrides: Partial<Venue> = {}) {
-  const [author, owner] = await Promise.all([
-    createPostingActor(),
-    createPostingActor({ role: 'owner' }),
-  ]);
-  const venue = await seedDocument(
-    'venues',
-    buildTestVenue({ ownerIds: [owner.user.id], ...venueOverrides }),
-  );
-  return { author, owner, venue };
-}
-
-function buildActorPost(
-  actor: Actor,
-  venue: Venue,
-  overrides: Partial<ThreadPost> = {},
-) {
-  return buildPost({
-    venueId: venue.id,
-    ...resolveAuthorship(actor.user, venue),
-    ...overrides,
-  });
-}
-
-function seedPost(
-  actor: Actor,
-  venue: Venue,
-  overrides: Partial<ThreadPost> = {},
-) {
-  return seedDocument('threadPosts', buildActorPost(actor, venue, overrides));
-}
+import {
+  buildActorPost,
+  createPostingActor,
+  createThread,
+  seedPost,
+  type Actor,
+} from '../support/threadActors';
 
 function seedPause({ user }: Actor, overrides: Partial<PostingPause> = {}) {
   return seedDocument('postingPauses', {
@@ -68,16 +32,6 @@ function sendPost(actor: Actor, post: ThreadPost, rawFields: object = {}) {
     createdAt: serverTimestamp(),
     ...rawFields,
   });
-}
-
-function sendUpdate(
-  actor: Actor,
-  post: ThreadPost,
-  changes: Partial<ThreadPost>,
-) {
-  return actor.firestore
-    .doc(`threadPosts/${post.id}`)
-    .update(buildWriteFields(changes));
 }
 
 describe('creating a post', () => {
@@ -264,87 +218,5 @@ describe('a posting pause', () => {
     await expect(
       author.firestore.doc(`postingPauses/${author.user.id}`).delete(),
     ).rejects.toMatchObject(PERMISSION_DENIED);
-  });
-});
-
-describe('changing a post', () => {
-  const EDIT = { body: 'Which oat milk?', isEdited: true };
-  const DELETION = { body: '', isDeleted: true };
-
-  it.each([
-    ['edit', EDIT],
-    ['delete', DELETION],
-  ])('lets the author %s it', async (_title, changes) => {
-    const { author, venue } = await createThread();
-
-    await assertSucceeds(
-      sendUpdate(author, await seedPost(author, venue), changes),
-    );
-  });
-
-  it.each<[string, Partial<ThreadPost>]>([
-    ['edit', EDIT],
-    ['delete', DELETION],
-    ['hide', { status: 'hidden' }],
-  ])(
-    "does not let the venue's owner %s another user's post",
-    async (_title, changes) => {
-      const { author, owner, venue } = await createThread();
-
-      await expect(
-        sendUpdate(owner, await seedPost(author, venue), changes),
-      ).rejects.toMatchObject(PERMISSION_DENIED);
-    },
-  );
-
-  it.each<[string, Partial<ThreadPost>, Partial<ThreadPost>]>([
-    ['un-hide it', { status: 'hidden' }, { status: 'visible' }],
-    ['edit it while hidden', { status: 'hidden' }, EDIT],
-    ['edit it after deletion', DELETION, EDIT],
-    ['edit it without the mark', {}, { body: EDIT.body }],
-    ['oversize it', {}, { ...EDIT, body: 'a'.repeat(2001) }],
-    ['add the badge', {}, { ...EDIT, isOwner: true }],
-    ['move it', {}, { ...EDIT, venueId: 'another-venue' }],
-    ['keep the text of a deleted post', {}, { isDeleted: true }],
-  ])('does not let the author %s', async (_title, storedFields, changes) => {
-    const { author, venue } = await createThread();
-
-    await expect(
-      sendUpdate(author, await seedPost(author, venue, storedFields), changes),
-    ).rejects.toMatchObject(PERMISSION_DENIED);
-  });
-});
-
-describe('reading', () => {
-  it('lets a guest list visible posts', async () => {
-    await assertSucceeds(
-      getGuestFirestore()
-        .collection('threadPosts')
-        .where('status', '==', 'visible')
-        .limit(1)
-        .get(),
-    );
-  });
-
-  it('refuses a list that could hold hidden posts', async () => {
-    await expect(
-      getGuestFirestore().collection('threadPosts').limit(1).get(),
-    ).rejects.toMatchObject(PERMISSION_DENIED);
-  });
-
-  it("refuses a hidden post to the venue's owner", async () => {
-    const { author, owner, venue } = await createThread();
-    const post = await seedPost(author, venue, { status: 'hidden' });
-
-    await expect(
-      owner.firestore.doc(`threadPosts/${post.id}`).get(),
-    ).rejects.toMatchObject(PERMISSION_DENIED);
-  });
-
-  it('serves a hidden post to its author', async () => {
-    const { author, venue } = await createThread();
-    const post = await seedPost(author, venue, { status: 'hidden' });
-
-    await assertSucceeds(author.firestore.doc(`threadPosts/${post.id}`).get());
   });
 });

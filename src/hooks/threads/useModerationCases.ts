@@ -14,7 +14,7 @@ export function useModerationCases(
 ): Resource<ModerationCase[] | null> {
   const { userId, user, userResource } = useSession();
   const isCurator = user?.role === 'curator';
-  const cases = useLiveRead(
+  const cases = useLiveRead<ModerationCase[]>(
     useWatchModerationCasesQuery(isCurator ? status : skipToken),
   );
   const isRoleKnown = userId === null || user !== undefined;

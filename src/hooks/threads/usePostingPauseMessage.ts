@@ -13,9 +13,8 @@ export function usePostingPauseMessage(isOwner: boolean): string | undefined {
   const { t } = useTranslation('threads');
   const { formatDate } = useFormatters();
   const now = useNow();
-  const pause = useLiveRead(
-    useWatchPostingPauseQuery(useUserId() ?? skipToken),
-  ).data;
+  const pauseQuery = useWatchPostingPauseQuery(useUserId() ?? skipToken);
+  const pause = useLiveRead(pauseQuery).data;
 
   if (!pause || pause.endsAt <= now) {
     return undefined;

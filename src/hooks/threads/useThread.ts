@@ -20,10 +20,12 @@ export function useThread(request: ThreadRequest, linkedPostId?: string) {
   const { venueId, filter } = request;
   const userId = useUserId();
   const { blockedUserIds } = useBlockedUsers();
-  const liveThread = useLiveRead(useWatchThreadQuery(request));
-  const ownHiddenPosts = useLiveRead(
-    useWatchOwnHiddenPostsQuery(userId ? { venueId, userId } : skipToken),
-  ).data;
+  const threadQuery = useWatchThreadQuery(request);
+  const ownHiddenPostsQuery = useWatchOwnHiddenPostsQuery(
+    userId ? { venueId, userId } : skipToken,
+  );
+  const liveThread = useLiveRead(threadQuery);
+  const ownHiddenPosts = useLiveRead(ownHiddenPostsQuery).data;
   const pages = useThreadPages(request, liveThread, linkedPostId);
   const { olderCursor, replyCursors } = pages;
 

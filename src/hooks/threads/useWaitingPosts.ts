@@ -22,7 +22,7 @@ export function useWaitingPosts(): Resource<WaitingPost[]> {
   const ownedVenues = useOwnedVenues();
   const venues =
     ownedVenues.data?.filter(venue => venue.status === 'vetted') ?? [];
-  const livePosts = useLiveRead(
+  const livePosts = useLiveRead<ThreadPost[]>(
     useWatchWaitingPostsQuery(
       venues.length > 0 ? venues.map(venue => venue.id) : skipToken,
     ),
