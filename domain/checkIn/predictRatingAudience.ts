@@ -3,7 +3,7 @@ import { findVisitToRate, getNextCountedAt } from './checkInRules';
 import type { Visit } from './types';
 
 /** A rating is private when it belongs to a `repeat` visit or to an `owner` of the venue. */
-export type RatingAudience = 'public' | 'repeat' | 'owner';
+type RatingAudience = 'public' | 'repeat' | 'owner';
 
 interface RatingContext {
   /** The user's visits to the venue. */

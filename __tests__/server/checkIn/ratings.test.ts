@@ -1,20 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '../../../domain/auth/types';
 import type { Visit } from '../../../domain/checkIn/types';
-import { attachVisitPhoto } from '../../../functions/src/checkIn/attachVisitPhoto';
 import { rateVisit } from '../../../functions/src/checkIn/rateVisit';
 import { reconcileReview } from '../../../functions/src/checkIn/reconcileReview';
 import { firestore } from '../../../functions/src/shared/admin';
 import { findDocument } from '../../../functions/src/shared/documents';
 import {
   backdateVisit,
+  createRatedVisit,
   createVenueWithCode,
   listVisits,
   rateOnSite,
   scanVenueCode,
 } from '../../support/checkIn/checkInFactories';
 import { offsetPosition } from '../../support/checkIn/offsetPosition';
-import { storeDocument } from '../../support/database';
 import { runCallable } from '../../support/functions';
 import { createUser } from '../../support/users';
 import { createVenue } from '../../support/venueFactories';
@@ -26,16 +25,6 @@ async function createScannedVisit() {
     createVenueWithCode(),
   ]);
   return { user, venue, visit: (await scanVenueCode(user, venue)).visit };
-}
-
-async function createRatedVisit() {
-  const [user, venue] = await Promise.all([createUser(), createVenue()]);
-  const result = await rateOnSite(user, venue, {
-    score: 5,
-    highlights: ['coffee'],
-    comment: ' Lovely. ',
-  });
-  return { user, venue, result, visit: result.visit };
 }
 
 function sendRating(user: User, visit: Visit) {
@@ -253,49 +242,6 @@ describe('the average of a venue', () => {
 
     expect(await findDocument(`venues/${venue.id}`)).toMatchObject({
       ratingCount: 1,
-    });
-  });
-});
-
-describe('attachVisitPhoto', () => {
-  it('adds the photo to the review', async () => {
-    const { user, visit } = await createRatedVisit();
-    const photoUrl = `media://${randomUUID()}`;
-
-    await runCallable(attachVisitPhoto, user, { visitId: visit.id, photoUrl });
-
-    expect(await findDocument(`venueReviews/${visit.id}`)).toMatchObject({
-      photoUrl,
-    });
-  });
-
-  it('refuses a web address', async () => {
-    const { user, visit } = await createRatedVisit();
-
-    const result = runCallable(attachVisitPhoto, user, {
-      visitId: visit.id,
-      photoUrl: 'https://example.com/a.jpg',
-    });
-
-    await expect(result).rejects.toMatchObject({
-      details: { reason: 'invalidInput' },
-    });
-  });
-
-  it('refuses the upload of another user', async () => {
-    const { user, visit } = await createRatedVisit();
-    const media = await storeDocument('media', {
-      id: randomUUID(),
-      userId: 'other-user',
-    });
-
-    const result = runCallable(attachVisitPhoto, user, {
-      visitId: visit.id,
-      photoUrl: `media://${media.id}`,
-    });
-
-    await expect(result).rejects.toMatchObject({
-      details: { reason: 'forbidden' },
     });
   });
 });

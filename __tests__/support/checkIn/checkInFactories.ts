@@ -21,6 +21,7 @@ import { firestore } from '../../../functions/src/shared/admin';
 import { findDocument } from '../../../functions/src/shared/documents';
 import { listMatchingDocuments } from '../database';
 import { runCallable } from '../functions';
+import { createUser } from '../users';
 import { createVenue } from '../venueFactories';
 import { offsetPosition } from './offsetPosition';
 
@@ -69,6 +70,16 @@ export function rateOnSite(
     position,
     rating: { score: 5, ...rating },
   });
+}
+
+export async function createRatedVisit() {
+  const [user, venue] = await Promise.all([createUser(), createVenue()]);
+  const result = await rateOnSite(user, venue, {
+    score: 5,
+    highlights: ['coffee'],
+    comment: ' Lovely. ',
+  });
+  return { user, venue, result, visit: result.visit };
 }
 
 /** Moves a counted `visit` into the past. */

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { computeLevelProgress } from '../../../domain/miles/levels';
 import { getLevelRank } from '../../../domain/passport/levelRanks';
 import { LevelStamp } from '../artwork/LevelStamp';
@@ -13,6 +13,20 @@ import { ProgressRing } from '../ui/ProgressRing';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 
+const COMPACT_WIDTH = 375;
+const REGULAR_LAYOUT = {
+  gap: 'lg',
+  ringSize: 88,
+  stampSize: 72,
+  totalVariant: 'headlineLarge',
+} as const;
+const COMPACT_LAYOUT = {
+  gap: 'md',
+  ringSize: 72,
+  stampSize: 57,
+  totalVariant: 'headlineSmall',
+} as const;
+
 interface LevelCardProps {
   miles: number;
   onPress?: () => void;
@@ -21,6 +35,9 @@ interface LevelCardProps {
 export function LevelCard({ miles, onPress }: LevelCardProps) {
   const { t } = useTranslation('passport');
   const { level, fraction, milesToNextLevel } = computeLevelProgress(miles);
+  const { width, fontScale } = useWindowDimensions();
+  const layout =
+    width / fontScale < COMPACT_WIDTH ? COMPACT_LAYOUT : REGULAR_LAYOUT;
 
   return (
     <Card
@@ -31,14 +48,14 @@ export function LevelCard({ miles, onPress }: LevelCardProps) {
       style={styles.cover}
     >
       <ContentColorContext value={FOIL_COLORS.highlight}>
-        <Row gap="lg">
+        <Row gap={layout.gap}>
           <ProgressRing
             progress={fraction}
-            size={88}
+            size={layout.ringSize}
             strokeWidth={5}
             strokeColor={FOIL_COLORS.base}
           >
-            <LevelStamp level={level} size={72} />
+            <LevelStamp level={level} size={layout.stampSize} />
           </ProgressRing>
           <Row gap="none" isExpanded>
             <Stack gap="xxs" isExpanded>
@@ -48,7 +65,7 @@ export function LevelCard({ miles, onPress }: LevelCardProps) {
                   rank: t(`ranks.${getLevelRank(level)}`),
                 })}
               </AppText>
-              <AppText variant="headlineLarge">
+              <AppText variant={layout.totalVariant}>
                 {t('miles', { count: miles })}
               </AppText>
               <AppText>

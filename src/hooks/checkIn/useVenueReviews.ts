@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import type { VenueReview } from '../../../domain/checkIn/types';
 import { fetchVenueReviews } from '../../api/checkIn';
 import { useVenueReviewsQuery } from '../../store/checkIn/checkInApi';
@@ -15,10 +16,14 @@ export function useVenueReviews(venueId: string): PagedResource<VenueReview> {
     lastReview => fetchReviews(venueId, lastReview),
   );
 
-  return {
-    ...reviews,
-    data: reviews.data?.filter(
-      ({ authorId }) => authorId === null || !blockedUserIds.has(authorId),
-    ),
-  };
+  // FlashList calls onEndReached again for each new data array, so its identity must be stable.
+  const data = useMemo(
+    () =>
+      reviews.data?.filter(
+        ({ authorId }) => authorId === null || !blockedUserIds.has(authorId),
+      ),
+    [reviews.data, blockedUserIds],
+  );
+
+  return { ...reviews, data };
 }

@@ -7,7 +7,7 @@ const STRAIGHT_LENGTH = 76;
 const CURVED_LENGTH = 114;
 const MAX_SPACED_CHARACTER_COUNT = 10;
 
-export interface StampLabelLayout {
+interface StampLabelLayout {
   text: string;
   isCurved: boolean;
   fontSize: number;

@@ -20,7 +20,7 @@ export function drawCircle(
   return `M${centerX - radius} ${centerY}${arc} ${radius * 2} 0${arc} ${-radius * 2} 0Z`;
 }
 
-export function drawPolygon(points: readonly Point[]): string {
+function drawPolygon(points: readonly Point[]): string {
   return `M${points.map(point => point.join(' ')).join('L')}Z`;
 }
 
