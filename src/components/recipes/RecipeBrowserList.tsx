@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { Recipe } from '../../../domain/recipes/types';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
 import { useIsOnline } from '../../hooks/device/useIsOnline';
@@ -36,15 +35,15 @@ export function RecipeBrowserList({ browser }: { browser: RecipeBrowser }) {
   const isOnline = useIsOnline();
   const recipes = resource.data ?? [];
 
+  // FlashList 2.3 can throw "not enough layouts" while these rows load and the filters shorten them.
   return (
-    <FlashList
+    <FlatList
       data={recipes}
       renderItem={renderRecipe}
       keyExtractor={recipe => recipe.id}
       contentContainerStyle={contentInsets}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={
         <PullToRefresh refreshing={isRefreshing} onRefresh={onRefresh} />
       }
