@@ -65,9 +65,13 @@ export function MapControls({
   );
 }
 
-const useStyles = createThemedStyles(({ shadows }) => ({
+const useStyles = createThemedStyles(({ shadows, spacing }) => ({
   controls: { paddingHorizontal: MAP_EDGE_MARGIN, pointerEvents: 'box-none' },
-  button: { paddingHorizontal: 14, borderWidth: 0, boxShadow: shadows.control },
+  button: {
+    paddingHorizontal: spacing.md,
+    borderWidth: 0,
+    boxShadow: shadows.control,
+  },
   listButton: { flexShrink: 0 },
   locateButton: { marginLeft: 'auto' },
 }));
