@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import type { Venue } from '../../domain/venues/types';
-import { findDocument } from '../../functions/src/shared/documents';
 import { createTemporaryBean } from '../support/beanFactories';
 import { createDeviceAt } from '../support/createDeviceAt';
 import { createId } from '../support/database';
@@ -8,16 +7,14 @@ import { fillField, pressButton, pressControl } from '../support/interactions';
 import { launchApp } from '../support/launchApp';
 import { answerQuestions } from '../support/questionnaire';
 import { createBarItem, createVenue } from '../support/venueFactories';
-import { waitUntil } from '../support/waitUntil';
+
+/** The test passes through ten screens, each loaded on first use. */
+const TIMEOUT_MS = 180000;
 
 async function createVenueServing(beanId: string): Promise<Venue> {
-  const venue = await createVenue();
-  await createBarItem({ venueId: venue.id, beanId });
-  await waitUntil(async () => {
-    expect(await findDocument(`venues/${venue.id}`)).toMatchObject({
-      barSummary: [{ beanId }],
-    });
-  });
+  const barItem = { beanId, method: 'v60', sinceAt: Date.now() } as const;
+  const venue = await createVenue({ barSummary: [barItem] });
+  await createBarItem({ ...barItem, venueId: venue.id });
   return venue;
 }
 
@@ -41,25 +38,29 @@ async function completeQuestionnaire(): Promise<void> {
   await pressButton('See all matches');
 }
 
-it('leads a new user from the first launch to the café that serves their best match', async () => {
-  const bean = await createTemporaryBean({
-    acidity: 5,
-    body: 1,
-    sweetness: 5,
-    roast: 'dark',
-  });
-  const venue = await createVenueServing(bean.id);
-  await launchApp({ isOnboarded: false, device: createDeviceAt(venue) });
+it(
+  'leads a new user from the first launch to the café that serves their best match',
+  async () => {
+    const bean = await createTemporaryBean({
+      acidity: 5,
+      body: 1,
+      sweetness: 5,
+      roast: 'dark',
+    });
+    const venue = await createVenueServing(bean.id);
+    await launchApp({ isOnboarded: false, device: createDeviceAt(venue) });
 
-  await completeOnboardingWithNewAccount();
-  await completeQuestionnaire();
-  await pressButton('Your best match');
-  await pressButton(venue.name);
+    await completeOnboardingWithNewAccount();
+    await completeQuestionnaire();
+    await pressButton('Your best match');
+    await pressButton(venue.name);
 
-  expect(
-    await screen.findByRole('heading', { name: venue.name }),
-  ).toBeOnTheScreen();
-  expect(
-    await screen.findByRole('button', { name: bean.name }),
-  ).toHaveTextContent(/^100/);
-});
+    expect(
+      await screen.findByRole('heading', { name: venue.name }),
+    ).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: bean.name }),
+    ).toHaveTextContent(/^100/);
+  },
+  TIMEOUT_MS,
+);

@@ -102,6 +102,13 @@ describe.each([
     });
   }
 
+  function writeTombstone({ user, firestore }: Actor, documentId: string) {
+    return setDoc(
+      doc(firestore, collectionName, documentId),
+      buildWriteFields({ userId: user.id, isTombstone: true }),
+    );
+  }
+
   async function seedOtherUserDocument() {
     const { user } = await createActor();
     return seedDocument(collectionName, buildDocument(user.id));
@@ -131,13 +138,12 @@ describe.each([
 
   it("accepts a tombstone of the user's own document", async () => {
     const actor = await createActor();
-    const { id, userId } = await seedDocument(
+    const { id } = await seedDocument(
       collectionName,
       buildDocument(actor.user.id),
     );
-    const tombstone = { id, userId, isTombstone: true };
 
-    await expect(writeDocument(actor, tombstone)).resolves.toBeUndefined();
+    await expect(writeTombstone(actor, id)).resolves.toBeUndefined();
   });
 
   it.each<object>([
@@ -164,9 +170,8 @@ describe.each([
   it("refuses a tombstone of another user's document", async () => {
     const { id } = await seedOtherUserDocument();
     const actor = await createActor();
-    const tombstone = { id, userId: actor.user.id, isTombstone: true };
 
-    await expect(writeDocument(actor, tombstone)).rejects.toMatchObject(
+    await expect(writeTombstone(actor, id)).rejects.toMatchObject(
       PERMISSION_DENIED,
     );
   });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { Venue } from '../../../domain/venues/types';
 import { useDistanceText } from '../../hooks/map/useDistanceText';
 import type { BeanMatch } from '../../hooks/matching/useBeanMatch';
@@ -14,9 +15,12 @@ import { ScoreRing } from '../ui/ScoreRing';
 import { Stack } from '../ui/Stack';
 import { MatchReason } from './MatchReason';
 
+const ARTWORK_WIDTH_RATIO = 0.22;
+
 export function BestMatchCard({ match }: { match: BeanMatch }) {
   const { t } = useTranslation('matching');
   const navigation = useNavigation();
+  const { width } = useWindowDimensions();
   const {
     bean,
     score,
@@ -38,7 +42,10 @@ export function BestMatchCard({ match }: { match: BeanMatch }) {
           <AppText variant="headlineSmall">{bean.name}</AppText>
           <MatchReason match={match} />
         </Stack>
-        <BeanArtwork bean={bean} width={88} />
+        <BeanArtwork
+          bean={bean}
+          width={Math.round(width * ARTWORK_WIDTH_RATIO)}
+        />
       </Row>
       <Row gap="md">
         <ScoreRing score={score} />
