@@ -11,6 +11,12 @@ export const scenarios: Scenario[] = [
     login,
     path: 'curator/venues/lantern-coffee/listing',
   },
+  {
+    name: 'curation-pin',
+    login,
+    path: 'curator/venues/lantern-coffee/listing',
+    steps: ({ pressText, t }) => pressText(t('curation:venues.movePin')),
+  },
   { name: 'curation-claims', login, path: 'curator/claims' },
   {
     name: 'curation-reason',

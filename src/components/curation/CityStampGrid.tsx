@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { sortBy } from 'es-toolkit';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { VenueCity } from '../../../domain/map/types';
 import { useCuratedStamps } from '../../hooks/curation/useCuratedStamps';
 import { SPACING } from '../../theme/metrics';
@@ -20,28 +20,30 @@ export function CityStampGrid({ cities }: { cities: VenueCity[] }) {
   ).data;
 
   return (
-    <Card isHero padding="xs" style={styles.page}>
-      <ThreeColumnGrid>
-        {sortedCities.map(({ slug: citySlug, name }) => (
-          <Touchable
-            key={citySlug}
-            aria-label={name}
-            onPress={() => navigate('CityStampEditor', { citySlug })}
-          >
-            <PassportStamp
-              earnedStamp={{
-                stamp: { citySlug, city: name },
-                curatedStamp:
-                  curatedStamps?.find(({ id }) => id === citySlug) ?? null,
-              }}
-              size={stampSize}
-            />
-            <AppText variant="labelLarge" align="center">
-              {name}
-            </AppText>
-          </Touchable>
-        ))}
-      </ThreeColumnGrid>
+    <Card isHero padding="xs">
+      <View style={styles.page}>
+        <ThreeColumnGrid>
+          {sortedCities.map(({ slug: citySlug, name }) => (
+            <Touchable
+              key={citySlug}
+              aria-label={name}
+              onPress={() => navigate('CityStampEditor', { citySlug })}
+            >
+              <PassportStamp
+                earnedStamp={{
+                  stamp: { citySlug, city: name },
+                  curatedStamp:
+                    curatedStamps?.find(({ id }) => id === citySlug) ?? null,
+                }}
+                size={stampSize}
+              />
+              <AppText variant="labelLarge" align="center">
+                {name}
+              </AppText>
+            </Touchable>
+          ))}
+        </ThreeColumnGrid>
+      </View>
     </Card>
   );
 }

@@ -1,10 +1,10 @@
+import { compact } from 'es-toolkit';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import type { OwnerClaim } from '../../../domain/business/claims';
 import type { Venue } from '../../../domain/venues/types';
 import { useClaimDecision } from '../../hooks/curation/useClaimDecision';
 import { useFormatters } from '../../hooks/i18n/useFormatters';
-import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Banner } from '../ui/Banner';
@@ -26,7 +26,6 @@ export function ClaimReview({
   const { t } = useTranslation('curation');
   const { formatRelativeTime } = useFormatters();
   const { approveAction, rejectClaim, revokeClaim } = useClaimDecision(claim);
-  const listedContact = joinDetails(venue.website, venue.phone);
 
   return (
     <>
@@ -44,11 +43,11 @@ export function ClaimReview({
         <AppText variant="labelLarge" selectable>
           {claim.contact}
         </AppText>
-        {listedContact !== '' && (
-          <AppText variant="bodySmall" isMuted selectable>
-            {t('claims.listedContact', { contact: listedContact })}
+        {compact([venue.website, venue.phone]).map(contact => (
+          <AppText key={contact} variant="bodySmall" isMuted selectable>
+            {t('claims.listedContact', { contact })}
           </AppText>
-        )}
+        ))}
       </Card>
       {claim.status === 'pending' ? (
         <>

@@ -12,6 +12,7 @@ import { RADIUS } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
+import { Stack } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
 import { TileRow } from '../ui/TileRow';
 import { LocationPreview } from './LocationPreview';
@@ -46,8 +47,11 @@ export function EditComparison({
   }
 
   const isClosure = edit.field === 'isClosed';
+  // A line of opening hours does not fit half of the width.
+  const Layout = edit.field === 'openingHours' ? Stack : TileRow;
+
   return (
-    <TileRow>
+    <Layout>
       <Card tone="neutral" padding="md" gap="xs" style={styles.value}>
         <AppText variant="overline">{t('edits.current')}</AppText>
         <AppText>
@@ -69,7 +73,7 @@ export function EditComparison({
           {isClosure ? t('venues:fields.isClosed') : describeChange(edit)}
         </AppText>
       </Card>
-    </TileRow>
+    </Layout>
   );
 }
 

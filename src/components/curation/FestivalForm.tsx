@@ -9,7 +9,6 @@ import { EventFields } from '../business/events/EventFields';
 import { EventFormScreen } from '../business/events/EventFormScreen';
 import { FormTextField } from '../forms/FormTextField';
 import { CityPickerSheet } from '../map/CityPickerSheet';
-import { PinStep } from '../map/PinStep';
 import { SelectField } from '../ui/SelectField';
 import { PinField } from './PinField';
 
@@ -23,23 +22,8 @@ export function FestivalForm({ event, initialPosition }: FestivalFormProps) {
   const { t } = useTranslation(['curation', 'venues']);
   const { form, submission, position, city, cancelFestival } =
     useFestivalEditor(event, initialPosition);
-  const [openPicker, setOpenPicker] = useState<'pin' | 'city' | null>(null);
+  const [isCityPickerOpen, setIsCityPickerOpen] = useState(false);
 
-  function confirmPin(newPosition: Coordinates): void {
-    form.setValue('position', newPosition, { shouldDirty: true });
-    setOpenPicker(null);
-  }
-
-  if (openPicker === 'pin') {
-    return (
-      <PinStep
-        title={t('venues.movePin')}
-        confirmLabel={t('venues:suggest.confirmPin')}
-        initialPosition={position}
-        onConfirm={confirmPin}
-      />
-    );
-  }
   return (
     <EventFormScreen
       event={event}
@@ -47,7 +31,12 @@ export function FestivalForm({ event, initialPosition }: FestivalFormProps) {
       submission={submission}
       cancelEvent={cancelFestival}
     >
-      <PinField position={position} onMove={() => setOpenPicker('pin')} />
+      <PinField
+        position={position}
+        onChange={value =>
+          form.setValue('position', value, { shouldDirty: true })
+        }
+      />
       <FormTextField
         control={form.control}
         name="locationName"
@@ -58,18 +47,18 @@ export function FestivalForm({ event, initialPosition }: FestivalFormProps) {
       <SelectField
         label={t('venues:fields.city')}
         value={city?.name}
-        onPress={() => setOpenPicker('city')}
+        onPress={() => setIsCityPickerOpen(true)}
       />
       <FormProvider {...form}>
         <EventFields city={city} />
       </FormProvider>
-      {openPicker === 'city' && (
+      {isCityPickerOpen && (
         <CityPickerSheet
           position={position}
           onSelect={({ slug }) =>
             form.setValue('citySlug', slug, { shouldDirty: true })
           }
-          onClose={() => setOpenPicker(null)}
+          onClose={() => setIsCityPickerOpen(false)}
         />
       )}
     </EventFormScreen>

@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
-import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Venue } from '../../../domain/venues/types';
 import { useVenueVetting } from '../../hooks/curation/useVenueVetting';
 import { joinDetails } from '../../utils/joinDetails';
 import { FormScreen } from '../forms/FormScreen';
-import { PinStep } from '../map/PinStep';
 import { Banner } from '../ui/Banner';
 import { VenueListingFields } from '../venues/form/VenueListingFields';
 import { PinField } from './PinField';
@@ -25,21 +23,7 @@ export function VenueVettingForm({ venue }: { venue: Venue }) {
     canReject,
     rejectVenue,
   } = useVenueVetting(venue);
-  const [isPlacingPin, setIsPlacingPin] = useState(false);
 
-  if (isPlacingPin) {
-    return (
-      <PinStep
-        title={venue.name}
-        confirmLabel={t('venues:suggest.confirmPin')}
-        initialPosition={position}
-        onConfirm={newPosition => {
-          form.setValue('position', newPosition, { shouldDirty: true });
-          setIsPlacingPin(false);
-        }}
-      />
-    );
-  }
   return (
     <FormScreen
       title={venue.name}
@@ -56,7 +40,12 @@ export function VenueVettingForm({ venue }: { venue: Venue }) {
         )
       }
     >
-      <PinField position={position} onMove={() => setIsPlacingPin(true)} />
+      <PinField
+        position={position}
+        onChange={value =>
+          form.setValue('position', value, { shouldDirty: true })
+        }
+      />
       {duplicate && (
         <Banner
           tone="secondary"

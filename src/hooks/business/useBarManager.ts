@@ -7,8 +7,9 @@ import { useBarEntries, type BarEntry } from '../venues/useBarEntries';
 import { useCatalogBeans } from '../venues/useCatalogBeans';
 
 function useRecentBarEntries(venueId: string, beans: Bean[]): BarEntry[] {
+  const query = useWatchRecentBarItemsQuery(venueId);
   const { data: barItems = [] } = useOverlaidList(
-    useLiveRead(useWatchRecentBarItemsQuery(venueId)),
+    useLiveRead(query),
     'barItems',
   );
   const inactiveItems = barItems.filter(

@@ -10,7 +10,8 @@ import { useOverlaidDocument } from '../data/useOverlay';
 export function useOwnClaim(venueId: string): Overlaid<OwnerClaim> | undefined {
   const userId = useUserId();
   const claimId = userId && getClaimId(userId, venueId);
-  const resource = useLiveRead(useWatchClaimQuery(claimId ?? skipToken));
+  const query = useWatchClaimQuery(claimId ?? skipToken);
+  const resource = useLiveRead(query);
 
   return (
     useOverlaidDocument(resource, 'ownerClaims', claimId).data ?? undefined

@@ -4,7 +4,7 @@ import { venueDetailsSchema } from '../../../domain/venues/schemas';
 import type { Venue, VenueDetails } from '../../../domain/venues/types';
 import { useEnqueueWrite } from '../data/useEnqueueWrite';
 import { useFormSubmission } from '../forms/useFormSubmission';
-import { useSchemaForm } from '../forms/useSchemaForm';
+import { useLiveSchemaForm } from '../forms/useLiveSchemaForm';
 import { getVenueFormValues } from '../venues/venueFormValues';
 
 function useUpdateVenue(venue: Venue) {
@@ -22,7 +22,7 @@ function useUpdateVenue(venue: Venue) {
 
 export function useVenueDetailsForm(venue: Venue) {
   const updateVenue = useUpdateVenue(venue);
-  const form = useSchemaForm(venueDetailsSchema, getVenueFormValues(venue));
+  const form = useLiveSchemaForm(venueDetailsSchema, getVenueFormValues(venue));
   const submission = useFormSubmission(form, updateVenue);
 
   return { form, submission };
@@ -30,7 +30,7 @@ export function useVenueDetailsForm(venue: Venue) {
 
 export function useVenueMarkForm(venue: Venue) {
   const updateVenue = useUpdateVenue(venue);
-  const form = useSchemaForm(
+  const form = useLiveSchemaForm(
     stampMarkSchema,
     venue.stampMark ?? getDefaultStampMark(venue.id),
   );

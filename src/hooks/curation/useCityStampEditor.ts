@@ -11,7 +11,7 @@ import { useServices } from '../../context/ServicesContext';
 import type { PickedImage } from '../../services/imagePicker';
 import { usePickPhoto } from '../checkIn/usePickPhoto';
 import { useFormSubmission } from '../forms/useFormSubmission';
-import { useSchemaForm } from '../forms/useSchemaForm';
+import { useLiveSchemaForm } from '../forms/useLiveSchemaForm';
 import { useCuratorCall } from './useCuratorCall';
 
 export function useCityStampEditor(
@@ -23,7 +23,7 @@ export function useCityStampEditor(
   const [pickedImage, setPickedImage] = useState<
     PickedImage & { url?: string }
   >();
-  const form = useSchemaForm(cityStampRequestSchema, {
+  const form = useLiveSchemaForm(cityStampRequestSchema, {
     citySlug: city.slug,
     design: curatedStamp?.design ?? getDefaultStampDesign(city.slug, city.name),
     artworkUrl: curatedStamp?.artworkUrl ?? null,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { venueListingSchema } from '../../../domain/venues/schemas';
 import type { Venue } from '../../../domain/venues/types';
 import { useFormSubmission } from '../forms/useFormSubmission';
-import { useSchemaForm } from '../forms/useSchemaForm';
+import { useLiveSchemaForm } from '../forms/useLiveSchemaForm';
 import { useLikelyDuplicate } from '../venues/useLikelyDuplicate';
 import { getVenueFormValues } from '../venues/venueFormValues';
 import { useCuratorCall } from './useCuratorCall';
@@ -14,7 +14,7 @@ export function useVenueVetting(venue: Venue) {
   const sendVetting = useCuratorCall('vetVenue', ['venues']);
   const sendRejection = useCuratorCall('rejectVenue', ['venues']);
   const [expectedStatus] = useState(venue.status);
-  const form = useSchemaForm(venueListingSchema, {
+  const form = useLiveSchemaForm(venueListingSchema, {
     ...getVenueFormValues(venue),
     kind: venue.kind,
     citySlug: venue.citySlug,

@@ -5,7 +5,6 @@ import type { Venue } from '../../../../domain/venues/types';
 import { useBarActions } from '../../../hooks/business/useBarActions';
 import { useFormatters } from '../../../hooks/i18n/useFormatters';
 import type { BarEntry } from '../../../hooks/venues/useBarEntries';
-import { joinDetails } from '../../../utils/joinDetails';
 import { BeanArtwork } from '../../beans/BeanArtwork';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
@@ -36,19 +35,20 @@ export function BarEntryCard({
         <Stack gap="xs" isExpanded>
           <AppText variant="titleMedium">{bean.name}</AppText>
           <AppText variant="bodySmall" isMuted>
-            {joinDetails(
-              bean.roasterName,
-              active &&
-                t('beans:detail.onBarSince', {
-                  date: formatDate(barItem.sinceAt),
-                }),
-            )}
+            {bean.roasterName}
           </AppText>
-          <Row>
+          <Row isWrapping>
             <Tag
               tone={active ? 'secondary' : 'neutral'}
               label={t(`brewing:methods.${method}`)}
             />
+            {active && (
+              <AppText variant="bodySmall" isMuted>
+                {t('beans:detail.onBarSince', {
+                  date: formatDate(barItem.sinceAt),
+                })}
+              </AppText>
+            )}
             {barItem.isPending && <PendingMark isCompact />}
           </Row>
         </Stack>

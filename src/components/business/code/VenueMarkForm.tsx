@@ -36,11 +36,11 @@ export function VenueMarkForm({ venue }: { venue: Venue }) {
       <InkPicker value={ink.value} onChange={ink.onChange} />
       <SwatchGrid
         label={t('mark.emblem')}
-        columnCount={6}
+        columnCount={4}
         options={STAMP_EMBLEMS}
         getOptionLabel={option => t(`emblems.${option}`)}
         renderOption={option => (
-          <VenueStampMark mark={{ ink: ink.value, emblem: option }} size={42} />
+          <VenueStampMark mark={{ ink: ink.value, emblem: option }} size={56} />
         )}
         value={emblem.value}
         onChange={emblem.onChange}
