@@ -1,0 +1,182 @@
+import {
+  collection,
+  doc,
+  getDoc,
+  getDocs,
+  serverTimestamp,
+  setDoc,
+} from 'firebase/firestore';
+import { buildClaim } from '../../domain/business/claims';
+import { getVenueDayId } from '../../domain/business/statistics';
+import { CLAIM_DETAILS } from '../support/businessBuilders';
+import {
+  buildWriteFields,
+  createActor,
+  PERMISSION_DENIED,
+  seedDocument,
+} from '../support/rules';
+import { buildTestVenue } from '../support/venueBuilders';
+import { createVenueOwner, NON_OWNERS } from '../support/venueRules';
+
+describe('ownerClaims', () => {
+  async function prepareClaim(venueOverrides = {}) {
+    const { user, firestore } = await createActor();
+    const venue = await seedDocument('venues', buildTestVenue(venueOverrides));
+    return { firestore, claim: buildClaim(user.id, venue.id, CLAIM_DETAILS) };
+  }
+
+  function setClaim(firestore, claim) {
+    return setDoc(
+      doc(firestore, 'ownerClaims', claim.id),
+      buildWriteFields({ ...claim, createdAt: serverTimestamp() }),
+    );
+  }
+
+  it('lets a user claim a vetted venue', async () => {
+    const { firestore, claim } = await prepareClaim();
+
+    await expect(setClaim(firestore, claim)).resolves.toBeUndefined();
+  });
+
+  it.each([
+    ['the status approved', { status: 'approved' }],
+    ['a second id', { id: 'second-claim' }],
+    ['a blank message', { message: ' ' }],
+    ['a message of 2,001 characters', { message: 'x'.repeat(2001) }],
+    ['an unknown field', { role: 'owner' }],
+  ])('rejects a claim with %s', async (_, overrides) => {
+    const { firestore, claim } = await prepareClaim();
+
+    await expect(
+      setClaim(firestore, { ...claim, ...overrides }),
+    ).rejects.toMatchObject(PERMISSION_DENIED);
+  });
+
+  it('rejects a claim to a submitted venue', async () => {
+    const { firestore, claim } = await prepareClaim({ status: 'submitted' });
+
+    await expect(setClaim(firestore, claim)).rejects.toMatchObject(
+      PERMISSION_DENIED,
+    );
+  });
+
+  it.each(['rejected', 'revoked'])(
+    'lets a user replace a %s claim',
+    async status => {
+      const { firestore, claim } = await prepareClaim();
+      await seedDocument('ownerClaims', { ...claim, status });
+
+      await expect(setClaim(firestore, claim)).resolves.toBeUndefined();
+    },
+  );
+
+  it.each(['pending', 'approved'])(
+    'rejects replacing a claim that is %s',
+    async status => {
+      const { firestore, claim } = await prepareClaim();
+      await seedDocument('ownerClaims', { ...claim, status });
+
+      await expect(setClaim(firestore, claim)).rejects.toMatchObject(
+        PERMISSION_DENIED,
+      );
+    },
+  );
+
+  it.each(NON_OWNERS)(
+    "rejects %s filing another user's claim",
+    async (_, createFirestore) => {
+      const { claim } = await prepareClaim();
+
+      await expect(
+        setClaim(await createFirestore(), claim),
+      ).rejects.toMatchObject(PERMISSION_DENIED);
+    },
+  );
+
+  it.each(NON_OWNERS)('hides a claim from %s', async (_, createFirestore) => {
+    const { id } = await seedDocument(
+      'ownerClaims',
+      (await prepareClaim()).claim,
+    );
+
+    await expect(
+      getDoc(doc(await createFirestore(), 'ownerClaims', id)),
+    ).rejects.toMatchObject(PERMISSION_DENIED);
+  });
+
+  it('lets a curator list claims', async () => {
+    const { firestore } = await createActor({ role: 'curator' });
+
+    await expect(
+      getDocs(collection(firestore, 'ownerClaims')),
+    ).resolves.toBeDefined();
+  });
+});
+
+describe('wantLocations', () => {
+  function setLocation(firestore, userId, overrides = {}) {
+    return setDoc(
+      doc(firestore, 'wantLocations', userId),
+      buildWriteFields({ userId, lat: 50.09, lon: 14.42, ...overrides }),
+    );
+  }
+
+  it.each([{}, { lat: -33.87, lon: -70 }])(
+    'accepts a rounded location with %j',
+    async overrides => {
+      const { user, firestore } = await createActor();
+
+      await expect(
+        setLocation(firestore, user.id, overrides),
+      ).resolves.toBeUndefined();
+    },
+  );
+
+  it.each([
+    { lat: 50.0865 },
+    { lon: 181 },
+    { lat: '50' },
+    { accuracyMeters: 5 },
+  ])('rejects %j', async overrides => {
+    const { user, firestore } = await createActor();
+
+    await expect(
+      setLocation(firestore, user.id, overrides),
+    ).rejects.toMatchObject(PERMISSION_DENIED);
+  });
+
+  it("rejects writing another user's location", async () => {
+    const { firestore } = await createActor();
+
+    await expect(setLocation(firestore, 'other-user')).rejects.toMatchObject(
+      PERMISSION_DENIED,
+    );
+  });
+});
+
+it.each([
+  'wantLocations',
+  'wantSubscriptions',
+  'venueDays',
+  'countedActivities',
+])('hides %s even from a curator', async name => {
+  const { firestore } = await createActor({ role: 'curator' });
+  await seedDocument(name, { id: 'other-user', userId: 'other-user' });
+
+  await expect(
+    getDoc(doc(firestore, name, 'other-user')),
+  ).rejects.toMatchObject(PERMISSION_DENIED);
+});
+
+it("rejects an owner writing their venue's statistics", async () => {
+  const { firestore, venue } = await createVenueOwner();
+  const reference = doc(
+    firestore,
+    'venueDays',
+    getVenueDayId(venue.id, '2027-01-01'),
+  );
+
+  await expect(
+    setDoc(reference, buildWriteFields({ venueId: venue.id, visitCount: 99 })),
+  ).rejects.toMatchObject(PERMISSION_DENIED);
+});
