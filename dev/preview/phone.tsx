@@ -12,6 +12,7 @@ import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
 import { storeSession } from '../storeSession';
 import { storeSettings } from '../storeSettings';
 import { createConnectionControl } from './createConnectionControl';
+import { findLayoutProblems } from './findLayoutProblems';
 import { parsePhoneUrl, type PreviewSettings } from './previewSettings';
 import { waitUntilIdle } from './waitUntilIdle';
 
@@ -82,6 +83,7 @@ async function startPhone(settings: PreviewSettings): Promise<void> {
     setPermissions,
     setPosition,
     setConnection,
+    findLayoutProblems,
     waitUntilIdle: timeoutMs => waitUntilIdle(activity, timeoutMs),
   };
 }

@@ -47,6 +47,7 @@ export interface PreviewHandle {
   setConnection(connection: Connection): Promise<void>;
   /** Resolves to `false` when the page is still changing or loading after `timeoutMs`. */
   waitUntilIdle(timeoutMs: number): Promise<boolean>;
+  findLayoutProblems(): string[];
 }
 
 declare global {

@@ -98,6 +98,10 @@ runCommand(async () => {
         `${errors.length === 0 ? 'ok    ' : 'FAILED'} ${scenario.name}`,
       );
       errors.forEach(error => console.log(`  ${shortenError(error)}`));
+      const layoutProblems = await page.evaluate(
+        () => window.preview?.findLayoutProblems() ?? [],
+      );
+      layoutProblems.forEach(problem => console.log(`  ${problem}`));
       failureCount += Math.sign(errors.length);
     }
     console.log(
