@@ -22,6 +22,7 @@ function restrictImports(files, group) {
               message: 'Import each icon by its path.',
               allowTypeImports: true,
             },
+            { name: 'date-fns', message: 'Import each function by its path.' },
             {
               name: 'date-fns/locale',
               message: 'Import each locale by its path.',

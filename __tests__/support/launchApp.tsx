@@ -1,7 +1,7 @@
 import { act, render } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../../App';
-import { LINK_PREFIX } from '../../src/navigation/linking';
+import { LINK_PREFIX } from '../../domain/shared/links';
 import { prepareServices, type DeviceOptions } from './prepareServices';
 import { registerTeardown } from './teardown';
 import { closeClient } from './users';

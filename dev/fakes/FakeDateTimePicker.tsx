@@ -1,5 +1,4 @@
 import { TZDate } from '@date-fns/tz';
-import { clamp } from 'date-fns/clamp';
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
@@ -12,8 +11,6 @@ const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 export function FakeDateTimePicker({
   mode,
   value,
-  minimumDate,
-  maximumDate,
   timeZone,
   onConfirm,
   onCancel,
@@ -33,9 +30,7 @@ export function FakeDateTimePicker({
       zonedValue,
     );
     if (text.length === PATTERNS[mode].length && isValid(parsedValue)) {
-      const start = minimumDate ?? new Date(0);
-      const end = maximumDate ?? new Date('9999-12-31');
-      onConfirm(clamp(new Date(parsedValue.getTime()), { start, end }));
+      onConfirm(new Date(parsedValue.getTime()));
     }
   }
 

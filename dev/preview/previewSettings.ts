@@ -28,7 +28,7 @@ export interface PreviewSettings {
   permissions: Partial<Record<PermissionKind, PermissionStatus>>;
 }
 
-export const DEFAULT_PREVIEW_SETTINGS: PreviewSettings = {
+const DEFAULT_PREVIEW_SETTINGS: PreviewSettings = {
   login: 'guest',
   isOnboarded: true,
   language: 'en',
@@ -39,7 +39,7 @@ export const DEFAULT_PREVIEW_SETTINGS: PreviewSettings = {
 };
 
 /** Lets the controls and the screenshot runner script the phone page from outside. */
-export interface PreviewHandle {
+interface PreviewHandle {
   services: FakeServices;
   setLogin(login: PreviewSettings['login']): Promise<void>;
   setPermissions(permissions: PreviewSettings['permissions']): void;

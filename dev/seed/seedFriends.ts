@@ -4,18 +4,11 @@ import {
   type Friend,
   type FriendScan,
 } from '../../domain/friends/types';
-import { COMMUNITY_MEMBERS } from './communityMembers';
+import { DISPLAY_NAMES, type SeedUserId } from './displayNames';
 import type { SeedContext } from './seedContext';
-import { TEST_LOGINS } from './testLogins';
 
 const DRINKER_ID = 'regular-drinker';
 const FRIEND_IDS = ['jana', 'piotr', 'tomas', 'ines'] as const;
-const DISPLAY_NAMES = {
-  ...COMMUNITY_MEMBERS,
-  [DRINKER_ID]: TEST_LOGINS[DRINKER_ID].displayName,
-};
-
-type SeedUserId = keyof typeof DISPLAY_NAMES;
 
 function buildFriendList(userId: string, friends: Friend[]) {
   return {

@@ -1,4 +1,6 @@
-import { parseISO, set, subDays } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
+import { set } from 'date-fns/set';
+import { subDays } from 'date-fns/subDays';
 import type { PersonalBean } from '../../domain/beans/types';
 import { buildBrewEntry } from '../../domain/journal/buildBrewEntry';
 import { computeStreak } from '../../domain/journal/streak';

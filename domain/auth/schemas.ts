@@ -36,4 +36,3 @@ export const signUpSchema = displayNameSchema.shape({
     .min(MIN_PASSWORD_LENGTH, { code: 'tooShort', limit: MIN_PASSWORD_LENGTH })
     .max(MAX_PASSWORD_LENGTH, { code: 'tooLong', limit: MAX_PASSWORD_LENGTH }),
 });
-export type SignUpRequest = InferType<typeof signUpSchema>;

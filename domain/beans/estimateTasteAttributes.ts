@@ -2,6 +2,7 @@ import { meanBy } from 'es-toolkit';
 import { getFlavorFamily, type FlavorFamily } from './flavorNotes';
 import { roundToIntensity } from './roundToIntensity';
 import {
+  NEUTRAL_INTENSITY,
   type BeanProcess,
   type BeanTraits,
   type Intensity,
@@ -12,8 +13,6 @@ import {
 
 /** Offsets from `NEUTRAL_INTENSITY`, in steps of the 1–5 scale. */
 type AxisOffsets = Record<SensoryAxis, number>;
-
-const NEUTRAL_INTENSITY = 3;
 
 const FAMILY_OFFSETS: Record<FlavorFamily, AxisOffsets> = {
   berry: { acidity: 1.1, body: 0, sweetness: 0.4 },

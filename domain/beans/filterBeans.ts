@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../shared/normalizeSearchText';
+import { splitWords } from '../shared/textSearch';
 import type { FlavorNote } from './flavorNotes';
 import type { BeanOrigin } from './origins';
 import type { AnyBean, BeanProcess, RoastLevel } from './types';
@@ -46,8 +46,8 @@ export function searchBeans<T extends AnyBean>(
   query: string,
   getSearchText: (bean: T) => string,
 ): T[] {
-  const terms = normalizeSearchText(query).match(/\S+/g);
-  if (!terms) {
+  const terms = splitWords(query);
+  if (terms.length === 0) {
     return beans;
   }
   return beans.filter(bean => {

@@ -30,7 +30,7 @@ function stemWord(word: string): string {
   return word.replace(/(ies|ie|y)$/, 'i').replace(/(es|e|s)$/, '');
 }
 
-function splitWords(text: string): string[] {
+function splitEnglishWords(text: string): string[] {
   return normalizeSearchText(text.replace(/['’]/g, '')).match(/[a-z]+/g) ?? [];
 }
 
@@ -42,7 +42,7 @@ function buildLookupKey(words: string[]): string {
 const NOTE_BY_LOOKUP_KEY = new Map(
   FLAVOR_NOTES.flatMap(note =>
     [note, ...(FLAVOR_NOTE_SYNONYMS[note] ?? [])].map(
-      name => [buildLookupKey(splitWords(name)), note] as const,
+      name => [buildLookupKey(splitEnglishWords(name)), note] as const,
     ),
   ),
 );
@@ -53,7 +53,7 @@ const NOTE_BY_LOOKUP_KEY = new Map(
  * because it is the head noun ("caramel apple" is apple).
  */
 export function resolveFlavorNote(text: string): FlavorNote | undefined {
-  const words = splitWords(text);
+  const words = splitEnglishWords(text);
   if (words.some(word => NEGATIONS.has(word))) {
     return undefined;
   }

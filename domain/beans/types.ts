@@ -17,6 +17,7 @@ export const SENSORY_AXES = ['acidity', 'body', 'sweetness'] as const;
 export type SensoryAxis = (typeof SENSORY_AXES)[number];
 
 export const INTENSITIES = [1, 2, 3, 4, 5] as const;
+export const NEUTRAL_INTENSITY = 3;
 export type Intensity = (typeof INTENSITIES)[number];
 
 export const MAX_BEAN_NOTE_COUNT = 8;

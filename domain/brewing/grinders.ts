@@ -1,3 +1,5 @@
+import { normalizeSearchText } from '../shared/normalizeSearchText';
+
 /** Common grinders, by product name. A `grinder` field holds one of these or the user's own text. */
 export const GRINDERS = [
   '1Zpresso J-Ultra',
@@ -26,3 +28,15 @@ export const GRINDERS = [
   'Wilfa Svart',
   'Wilfa Uniform',
 ] as const;
+
+/** Returns the same key for `JX-Pro` and `jx pro`, and an empty key for null. */
+export function normalizeGrinderName(name: string | null): string {
+  return normalizeSearchText(name ?? '').replace(/[\s-]/g, '');
+}
+
+export function isSameGrinder(
+  name: string | null,
+  otherName: string | null,
+): boolean {
+  return normalizeGrinderName(name) === normalizeGrinderName(otherName);
+}

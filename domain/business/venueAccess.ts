@@ -1,4 +1,5 @@
 import type { User } from '../auth/types';
+import { isVenueOwner } from '../venues/isVenueOwner';
 import type { Venue } from '../venues/types';
 
 /** An `editor` maintains the beans, bar and events: an owner or, for an unclaimed venue, a curator. */
@@ -9,7 +10,7 @@ export function hasVenueAccess(
   venue: Venue,
   access: VenueAccess,
 ): boolean {
-  const isOwner = user.role !== 'user' && venue.ownerIds.includes(user.id);
+  const isOwner = user.role !== 'user' && isVenueOwner(venue, user.id);
   const isCurator = user.role === 'curator';
 
   switch (access) {

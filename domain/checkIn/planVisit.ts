@@ -2,6 +2,7 @@ import type { MilesEvent } from '../miles/types';
 import type { Stamp } from '../passport/types';
 import type { Coordinates } from '../shared/coordinates';
 import { getLocalDate } from '../shared/localDate';
+import { isVenueOwner } from '../venues/isVenueOwner';
 import type { Venue } from '../venues/types';
 import { getNextCountedAt } from './checkInRules';
 import type { VisitRating } from './schemas';
@@ -73,7 +74,7 @@ export function planVisit({
       lon: position.lon,
       isCounted: !isRepeat,
       hasCreatedStamp: !isRepeat && !stamp,
-      isByOwner: venue.ownerIds.includes(userId),
+      isByOwner: isVenueOwner(venue, userId),
       createdAt: now,
       ratedAt: null,
     },
@@ -105,7 +106,7 @@ export function applyRating(
       rating.highlights.includes(highlight),
     ),
     comment: rating.comment || null,
-    isByOwner: visit.isByOwner || venue.ownerIds.includes(visit.userId),
+    isByOwner: visit.isByOwner || isVenueOwner(venue, visit.userId),
     ratedAt: now,
   };
 }

@@ -1,4 +1,6 @@
-const QR_PAYLOAD_PREFIX = 'peaberry://check-in/';
+import { LINK_PREFIX } from '../shared/links';
+
+const QR_PAYLOAD_PREFIX = `${LINK_PREFIX}check-in/`;
 /** 128 bits of the digest keep the printed code coarse enough to scan across a table. */
 const SIGNATURE_HEX_LENGTH = 32;
 const QR_PAYLOAD_PATTERN = new RegExp(

@@ -6,7 +6,7 @@ import {
   createOptionalTextSchema,
   idSchema,
 } from '../shared/fieldSchemas';
-import { MAX_BODY_LENGTH } from '../shared/limits';
+import { MAX_BODY_LENGTH, MAX_RATING } from '../shared/limits';
 import { VISIT_HIGHLIGHTS } from './types';
 
 const MAX_QR_PAYLOAD_LENGTH = 300;
@@ -17,7 +17,7 @@ export const visitRatingSchema = object({
   score: number()
     .integer()
     .min(1, { code: 'checkIn:rate.scoreRequired' })
-    .max(5)
+    .max(MAX_RATING)
     .required(),
   highlights: array(createEnumSchema(VISIT_HIGHLIGHTS))
     .max(VISIT_HIGHLIGHTS.length)

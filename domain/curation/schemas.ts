@@ -68,7 +68,7 @@ export type ClaimRevocation = InferType<typeof claimRevocationSchema>;
 export const editDecisionSchema = decisionSchema.shape({ editId: idSchema });
 export type EditDecision = InferType<typeof editDecisionSchema>;
 
-export const stampDesignSchema: ObjectSchema<CityStampDesign> = object({
+const stampDesignSchema: ObjectSchema<CityStampDesign> = object({
   label: createTextSchema(MAX_STAMP_LABEL_LENGTH),
   frame: createEnumSchema(STAMP_FRAMES),
   ink: createEnumSchema(STAMP_INKS),
@@ -110,7 +110,6 @@ export const festivalSchema = eventDetailsSchema.omit(['kind']).shape({
   citySlug: idSchema,
   position: coordinatesSchema,
 });
-export type FestivalInput = InferType<typeof festivalSchema>;
 
 export const festivalRequestSchema = object({
   eventId: idSchema,

@@ -23,7 +23,7 @@ const ACTIONS_BY_REASON = {
 
 type DialInReason = keyof typeof ACTIONS_BY_REASON;
 
-export interface DialInSuggestion {
+interface DialInSuggestion {
   action: DialInAction;
   reason: DialInReason;
   /** The yield to aim for in the next shot. */

@@ -1,8 +1,8 @@
 import { partition, sortBy } from 'es-toolkit';
-import { sortByDistance } from '../map/sortByDistance';
 import type { Viewport } from '../map/types';
 import { containsPoint } from '../map/viewport';
 import { computeDistanceMeters, type Coordinates } from '../shared/coordinates';
+import { sortByDistance } from '../shared/sortByDistance';
 import type { EventSummary } from './types';
 
 export const MAP_EVENT_COUNT = 5;

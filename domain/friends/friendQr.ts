@@ -1,7 +1,8 @@
 import { object, type InferType } from 'yup';
 import { idSchema } from '../shared/fieldSchemas';
+import { LINK_PREFIX } from '../shared/links';
 
-const FRIEND_LINK_PREFIX = 'peaberry://friend/';
+const FRIEND_LINK_PREFIX = `${LINK_PREFIX}friend/`;
 const FRIEND_LINK_PATTERN = new RegExp(
   `^${FRIEND_LINK_PREFIX}([\\w-]{1,128})/([0-9a-f]{32})$`,
 );

@@ -1,6 +1,6 @@
 const HEADING_MARKER = /^##\s*/;
 
-export interface ArticleBlock {
+interface ArticleBlock {
   isHeading: boolean;
   text: string;
 }

@@ -1,4 +1,4 @@
-import { computeBrewRatio } from './brewRatio';
+import { computeBrewRatio } from '../brewing/brewRatio';
 import type { BrewEntry } from './types';
 
 export const BREW_FIELDS = [

@@ -1,4 +1,5 @@
 import { maxBy, mean, minBy, round } from 'es-toolkit';
+import { isSameGrinder } from '../brewing/grinders';
 import { MAX_DURATION_S } from '../shared/limits';
 import { normalizeSearchText } from '../shared/normalizeSearchText';
 import { parseGrindSetting } from './grindSetting';
@@ -64,8 +65,7 @@ function isAdjustable(
   entry: BrewEntry,
 ): boolean {
   return parameter === 'grind'
-    ? normalizeSearchText(grinder ?? '') ===
-        normalizeSearchText(entry.grinder ?? '')
+    ? isSameGrinder(grinder, entry.grinder)
     : parameter !== 'temperature' || entry.method !== 'coldBrew';
 }
 

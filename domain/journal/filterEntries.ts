@@ -1,6 +1,7 @@
 import { memoize } from 'es-toolkit';
 import type { BrewMethod } from '../brewing/brewMethods';
 import { normalizeSearchText } from '../shared/normalizeSearchText';
+import { splitWords } from '../shared/textSearch';
 import type { BrewEntry } from './types';
 
 export interface JournalFilters {
@@ -10,7 +11,7 @@ export interface JournalFilters {
   rating: number | null;
 }
 
-export const NO_JOURNAL_FILTERS: JournalFilters = {
+export const EMPTY_JOURNAL_FILTERS: JournalFilters = {
   searchText: '',
   beanId: null,
   method: null,
@@ -47,7 +48,7 @@ export function createEntryFilter(
       ),
   );
   return ({ searchText, beanId, method, rating }) => {
-    const words = normalizeSearchText(searchText).split(' ').filter(Boolean);
+    const words = splitWords(searchText);
     return entries.filter(
       entry =>
         (beanId === null || entry.beanId === beanId) &&

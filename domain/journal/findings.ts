@@ -1,5 +1,5 @@
 import { partition, sumBy } from 'es-toolkit';
-import { groupByKey } from './groupByKey';
+import { groupByKey } from '../shared/groupByKey';
 import type { Finding, ParameterLevel, ParameterSeries } from './insightTypes';
 
 const RANGE_COUNT = 3;

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import type { BrewMethod } from '../brewing/brewMethods';
-import { computeBrewRatio } from './brewRatio';
+import { computeBrewRatio } from '../brewing/brewRatio';
 import { BREW_FIELDS } from './entryChanges';
 import type { BrewEntry } from './types';
 

@@ -1,6 +1,6 @@
 import { meanBy, sortBy } from 'es-toolkit';
+import { groupByKey, type NonEmptyArray } from '../shared/groupByKey';
 import type { LocalDate } from '../shared/localDate';
-import { groupByKey, type NonEmptyArray } from './groupByKey';
 import type { RatingSummary } from './insightTypes';
 import type { BrewEntry } from './types';
 

@@ -1,8 +1,9 @@
 import { memoize } from 'es-toolkit';
+import { computeBrewRatio } from '../brewing/brewRatio';
+import { normalizeGrinderName } from '../brewing/grinders';
+import { groupByKey } from '../shared/groupByKey';
 import { normalizeSearchText } from '../shared/normalizeSearchText';
-import { computeBrewRatio } from './brewRatio';
 import { parseGrindSetting } from './grindSetting';
-import { groupByKey } from './groupByKey';
 import type {
   NumericParameter,
   ParameterLevel,
@@ -23,7 +24,7 @@ export const VALUE_GETTERS: Record<
 };
 
 // Thousands of entries repeat a few dozen grinder names and settings, so each is read once.
-const normalizeGrinder = memoize(normalizeSearchText);
+const normalizeGrinder = memoize(normalizeGrinderName);
 const analyzeSetting = memoize((setting: string) => {
   const numericSetting = parseGrindSetting(setting);
   return {
@@ -96,7 +97,7 @@ export function buildParameterSeries(
   entries: readonly BrewEntry[],
 ): ParameterSeries[] {
   const entriesByGrinder = groupByKey(entries, entry =>
-    normalizeGrinder(entry.grinder ?? ''),
+    normalizeGrinder(entry.grinder),
   );
   const grindSeries = [...entriesByGrinder.values()].map(
     (group): ParameterSeries => ({

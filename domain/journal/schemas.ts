@@ -11,11 +11,11 @@ import {
 import {
   DOSE_RANGE_G,
   MAX_BODY_LENGTH,
+  MAX_RATING,
   MAX_TITLE_LENGTH,
   WATER_RANGE_G,
 } from '../shared/limits';
 
-export const MAX_RATING = 5;
 const MAX_GRIND_SETTING_LENGTH = 30;
 const WATER_TEMPERATURE_RANGE_C = { min: 0, max: 100 };
 const RATING_MESSAGE = { code: 'journal:validation.ratingRequired' };

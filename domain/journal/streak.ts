@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { addLocalDays, type LocalDate } from '../shared/localDate';
 
-export interface Streak {
+interface Streak {
   /** The number of consecutive dates that end on `lastBrewDate`. */
   streakDays: number;
   longestStreakDays: number;

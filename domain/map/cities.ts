@@ -1,7 +1,7 @@
 import { memoize, once, uniq } from 'es-toolkit';
 import { computeDistanceMeters, type Coordinates } from '../shared/coordinates';
+import { sortByDistance } from '../shared/sortByDistance';
 import { computeNameKey } from './nameKeys';
-import { sortByDistance } from './sortByDistance';
 import type { City } from './types';
 import { containsPoint, createViewport } from './viewport';
 

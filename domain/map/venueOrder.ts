@@ -1,7 +1,7 @@
 import { orderBy } from 'es-toolkit';
 import type { Coordinates } from '../shared/coordinates';
+import { sortByDistance } from '../shared/sortByDistance';
 import type { Venue } from '../venues/types';
-import { sortByDistance } from './sortByDistance';
 
 export const VENUE_ORDERS = ['distance', 'rating', 'match'] as const;
 export type VenueOrder = (typeof VENUE_ORDERS)[number];

@@ -4,7 +4,7 @@ import { computeFormulaScore, MAX_SCORE } from './formulaScore';
 import { createLearnedPointsCalculator } from './learnedPoints';
 import type { TasteProfile } from './types';
 
-export interface RankedBean<T extends BeanTraits> {
+interface RankedBean<T extends BeanTraits> {
   bean: T;
   /** The displayed score, an integer from 0 to 100. */
   score: number;

@@ -9,7 +9,7 @@ function computeLevelThreshold(level: number): number {
   return (level - 1) ** 2 * MILES_PER_LEVEL_UNIT;
 }
 
-export interface LevelProgress {
+interface LevelProgress {
   level: number;
   milesToNextLevel: number;
   /** From 0 at the start of `level` to 1 at the next. */

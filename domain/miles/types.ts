@@ -27,10 +27,3 @@ export type BadgeCode =
   | 'fiveCities'
   | 'weekStreak'
   | 'tenRecipes';
-
-export interface Badge {
-  id: string;
-  code: BadgeCode;
-  userId: string;
-  earnedAt: number;
-}

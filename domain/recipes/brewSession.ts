@@ -19,7 +19,7 @@ export interface BrewSession {
   stoppedAt: number | null;
 }
 
-export interface StepEnd {
+interface StepEnd {
   stepIndex: number;
   endsAt: number;
 }
@@ -40,7 +40,7 @@ export function getBrewElapsedMs(session: BrewSession, now: number): number {
   return Math.max(0, (session.stoppedAt ?? now) - session.startedAt);
 }
 
-export function getStepElapsedMs(session: BrewSession, now: number): number {
+function getStepElapsedMs(session: BrewSession, now: number): number {
   return Math.max(0, (session.stoppedAt ?? now) - session.stepStartedAt);
 }
 

@@ -1,4 +1,5 @@
 import { millisecondsInSecond } from 'date-fns/constants';
+import { isSameGrinder } from '../brewing/grinders';
 import type { BrewPrefill } from '../journal/types';
 import { MAX_DURATION_S } from '../shared/limits';
 import { getBrewElapsedMs, type BrewSession } from './brewSession';
@@ -35,6 +36,9 @@ export function buildJournalPrefill(
     waterTemperatureC,
     timeS: timeS >= 1 && timeS <= MAX_DURATION_S ? timeS : null,
     ...(grinder !== null &&
-      grinder === userGrinder && { grinder, grindSetting }),
+      isSameGrinder(grinder, userGrinder) && {
+        grinder: userGrinder,
+        grindSetting,
+      }),
   };
 }

@@ -1,8 +1,9 @@
 import { memoize, uniq } from 'es-toolkit';
+import { NEUTRAL_INTENSITY } from '../beans/types';
 import { METHODS_BY_BREWER, type Brewer } from '../brewing/brewers';
 import type { BrewMethod } from '../brewing/brewMethods';
+import { normalizeGrinderName } from '../brewing/grinders';
 import type { TasteAnswers } from '../matching/types';
-import { normalizeSearchText } from '../shared/normalizeSearchText';
 import type { AuthorType, Recipe, TasteTag } from './types';
 
 type TastePreferences = Pick<
@@ -19,7 +20,6 @@ export interface RecipeCriteria {
 
 export type RecipeFilterName = keyof RecipeCriteria;
 
-const NEUTRAL_INTENSITY = 3;
 const ROAST_INDEXES = { light: 0, medium: 1, dark: 2 };
 const AUTHOR_TYPE_RANKS: Record<AuthorType, number> = {
   champion: 0,
@@ -73,10 +73,6 @@ function createGearPredicate(
     recipe.gear.length > 0
       ? recipe.gear.some(brewer => gear.includes(brewer))
       : methods.includes(recipe.method);
-}
-
-export function normalizeGrinderName(name: string): string {
-  return normalizeSearchText(name).replace(/[\s-]/g, '');
 }
 
 function createGrinderPredicate(

@@ -1,5 +1,5 @@
 import { round, sumBy } from 'es-toolkit';
-import { computeBrewRatio } from '../journal/brewRatio';
+import { computeBrewRatio } from '../brewing/brewRatio';
 import { DOSE_RANGE_G, WATER_RANGE_G } from '../shared/limits';
 import type { Recipe, RecipeContent, RecipeStep } from './types';
 

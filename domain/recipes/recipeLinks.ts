@@ -1,5 +1,7 @@
-export const PLAYER_LINK = 'peaberry://brewing';
+import { LINK_PREFIX } from '../shared/links';
+
+export const PLAYER_LINK = `${LINK_PREFIX}brewing`;
 
 export function formatRecipeLink(recipeId: string): string {
-  return `peaberry://recipe/${recipeId}`;
+  return `${LINK_PREFIX}recipe/${recipeId}`;
 }

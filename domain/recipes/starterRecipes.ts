@@ -210,7 +210,7 @@ const STARTER_DEFINITIONS = {
   },
 } satisfies Record<string, StarterDefinition>;
 
-export type StarterKey = keyof typeof STARTER_DEFINITIONS;
+type StarterKey = keyof typeof STARTER_DEFINITIONS;
 
 interface StarterText {
   title: string;

@@ -1,11 +1,16 @@
-const MULTIPLIER = 48271;
-const MODULUS = 2 ** 31 - 1;
+const PARK_MILLER_MULTIPLIER = 48271;
+export const PARK_MILLER_MODULUS = 2 ** 31 - 1;
+
+/** Returns the next state of the Park-Miller generator. */
+export function advanceParkMiller(state: number): number {
+  return (state * PARK_MILLER_MULTIPLIER) % PARK_MILLER_MODULUS;
+}
 
 /** Returns a non-negative integer that is stable for `text`. Not cryptographic. */
 export function hashText(text: string): number {
   let hash = 1;
   for (let index = 0; index < text.length; index++) {
-    hash = ((hash + text.charCodeAt(index)) * MULTIPLIER) % MODULUS;
+    hash = advanceParkMiller(hash + text.charCodeAt(index));
   }
   return hash;
 }

@@ -1,10 +1,13 @@
 import { secondsInHour, secondsInMinute } from 'date-fns/constants';
 
 const NUMBER = String.raw`(\d+(?:\.\d+)?)`;
-const HOURS = `(?:${NUMBER}(?:hours?|hrs?|h|std|год|時間))?`;
+const HOUR_UNIT = '(?:hours?|hrs?|h|std|год|時間)';
+const HOURS = `(?:${NUMBER}${HOUR_UNIT})?`;
 const MINUTES = `(?:${NUMBER}(?:minutes?|mins?|m|хв|分|['’′]))?`;
 const SECONDS = `(?:${NUMBER}(?:seconds?|secs?|sek|seg|s|mp|сек|с|秒|["”]|′′)?)?`;
 const UNIT_FORMAT = new RegExp(`^${HOURS}${MINUTES}${SECONDS}$`);
+/** In `12h30`, the number without a unit counts minutes. */
+const HOURS_AND_MINUTES_FORMAT = new RegExp(`^${NUMBER}${HOUR_UNIT}${NUMBER}$`);
 const SHORT_CLOCK_FORMAT = /^()(\d+):([0-5]\d)(?:min)?$/;
 const LONG_CLOCK_FORMAT = /^(\d+):([0-5]\d):([0-5]\d)$/;
 /** `2.30` can mean 2.3 s or 2 min 30 s. */
@@ -26,6 +29,7 @@ export function parseDuration(text: string): number | undefined {
   const match =
     SHORT_CLOCK_FORMAT.exec(compactText) ??
     LONG_CLOCK_FORMAT.exec(compactText) ??
+    HOURS_AND_MINUTES_FORMAT.exec(compactText) ??
     UNIT_FORMAT.exec(compactText);
   if (!match) {
     return undefined;

@@ -1,5 +1,5 @@
 import { partition } from 'es-toolkit';
-import { groupByKey } from '../journal/groupByKey';
+import { groupByKey } from '../shared/groupByKey';
 import {
   comparePosts,
   type LoadedThread,

@@ -1,12 +1,10 @@
 import type { User } from '../auth/types';
+import { isVenueOwner } from '../venues/isVenueOwner';
 import type { Venue } from '../venues/types';
 import type { ThreadPost } from './types';
 
 export type PostContent = Pick<ThreadPost, 'venueId' | 'parentId' | 'body'>;
-export type PostAuthorship = Pick<
-  ThreadPost,
-  'authorId' | 'authorName' | 'isOwner'
->;
+type PostAuthorship = Pick<ThreadPost, 'authorId' | 'authorName' | 'isOwner'>;
 export type NewPostFields = Omit<ThreadPost, 'id' | 'createdAt' | 'updatedAt'>;
 
 /** An owner speaks as the venue in its thread, and as an ordinary user in every other. */
@@ -14,7 +12,7 @@ export function resolveAuthorship(
   user: Pick<User, 'id' | 'displayName'>,
   venue: Pick<Venue, 'name' | 'ownerIds'>,
 ): PostAuthorship {
-  const isOwner = venue.ownerIds.includes(user.id);
+  const isOwner = isVenueOwner(venue, user.id);
   return {
     authorId: user.id,
     authorName: isOwner ? venue.name : user.displayName,

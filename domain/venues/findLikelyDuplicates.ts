@@ -1,7 +1,7 @@
 import { intersection } from 'es-toolkit';
 import { splitNameWords } from '../map/nameKeys';
-import { sortByDistance } from '../map/sortByDistance';
 import { computeDistanceMeters, type Coordinates } from '../shared/coordinates';
+import { sortByDistance } from '../shared/sortByDistance';
 import type { Venue } from './types';
 
 export const SIMILAR_NAME_RADIUS_METERS = 250;

@@ -1,5 +1,4 @@
 import {
-  orderBy,
   collection,
   limit,
   query,
@@ -10,7 +9,7 @@ import type { OwnerClaim } from '../../domain/business/claims';
 import type { VenueStatistics } from '../../domain/business/statistics';
 import type { CodeReplacement } from '../../domain/business/venueCode';
 import type { VenueSecret } from '../../domain/checkIn/types';
-import type { BarItem } from '../../domain/venues/types';
+import type { BarItem, Venue } from '../../domain/venues/types';
 import { callFunction } from './callFunction';
 import type { FirebaseClient } from './firebaseClient';
 import {
@@ -18,6 +17,8 @@ import {
   listenToQuery,
   type LiveObserver,
 } from './listeners';
+import { MAX_DISJUNCTION_COUNT } from './reads';
+import { queryBarItems } from './venues';
 
 const MAX_RECENT_BAR_ITEM_COUNT = 8;
 
@@ -53,17 +54,30 @@ export function listenToClaim(
 
 /** The `sinceAt` of an inactive item is when it left the bar. */
 export function listenToRecentBarItems(
-  { firestore }: FirebaseClient,
+  client: FirebaseClient,
   venueId: string,
   observer: LiveObserver<BarItem[]>,
 ): Unsubscribe {
   return listenToQuery(
     query(
-      collection(firestore, 'barItems'),
-      where('venueId', '==', venueId),
-      where('active', '==', false),
-      orderBy('sinceAt', 'desc'),
+      queryBarItems(client, { venueId, active: false }),
       limit(MAX_RECENT_BAR_ITEM_COUNT),
+    ),
+    observer,
+  );
+}
+
+/** The limit lets one `in` filter cover all of an owner's venues. */
+export function listenToOwnedVenues(
+  client: FirebaseClient,
+  userId: string,
+  observer: LiveObserver<Venue[]>,
+): Unsubscribe {
+  return listenToQuery(
+    query(
+      collection(client.firestore, 'venues'),
+      where('ownerIds', 'array-contains', userId),
+      limit(MAX_DISJUNCTION_COUNT),
     ),
     observer,
   );

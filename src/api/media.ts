@@ -1,4 +1,3 @@
-import { TimeoutError, withTimeout } from 'es-toolkit';
 import {
   Bytes,
   deleteDoc,
@@ -10,17 +9,14 @@ import { v4 as createUuid } from 'uuid';
 import { formatMediaUrl, parseMediaId } from '../../domain/media/media';
 import type { MediaStore } from '../services/mediaStore';
 import { AppError } from '../utils/errors';
+import { runWithTimeout } from '../utils/runWithTimeout';
 import type { FirebaseClient } from './firebaseClient';
 
 const WRITE_TIMEOUT_MS = 60_000;
 
 /** Without a connection, the SDK's writes never settle. */
 async function writeWithTimeout(write: () => Promise<void>): Promise<void> {
-  try {
-    await withTimeout(write, WRITE_TIMEOUT_MS);
-  } catch (error) {
-    throw error instanceof TimeoutError ? new AppError('timeout') : error;
-  }
+  await runWithTimeout(write, WRITE_TIMEOUT_MS);
 }
 
 /** Keeps images in `media/{id}`. `functionsUrl` is the address under which `serveMedia` runs. */

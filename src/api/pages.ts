@@ -19,6 +19,21 @@ export interface Page<Item> {
   hasMore: boolean;
 }
 
+/** Selects the newest `maxCount` documents of `baseQuery` that are older than `cursor`. */
+export function queryNewestFirst(
+  baseQuery: Query,
+  maxCount: number,
+  cursor?: PageItem,
+): Query {
+  return query(
+    baseQuery,
+    orderBy('createdAt', 'desc'),
+    orderBy(documentId(), 'desc'),
+    ...(cursor ? [startAfter(new Date(cursor.createdAt), cursor.id)] : []),
+    limit(maxCount),
+  );
+}
+
 /** Fetches the newest `pageSize` documents of `baseQuery` that are older than `lastItem`. */
 export async function fetchPage<Item extends PageItem>(
   baseQuery: Query,
@@ -26,15 +41,7 @@ export async function fetchPage<Item extends PageItem>(
   lastItem?: PageItem,
 ): Promise<Page<Item>> {
   const items = await fetchDocuments<Item>(
-    query(
-      baseQuery,
-      orderBy('createdAt', 'desc'),
-      orderBy(documentId(), 'desc'),
-      ...(lastItem
-        ? [startAfter(new Date(lastItem.createdAt), lastItem.id)]
-        : []),
-      limit(pageSize + 1),
-    ),
+    queryNewestFirst(baseQuery, pageSize + 1, lastItem),
   );
   return { items: items.slice(0, pageSize), hasMore: items.length > pageSize };
 }

@@ -1,4 +1,3 @@
-import { chunk } from 'es-toolkit';
 import {
   collection,
   documentId,
@@ -10,10 +9,9 @@ import type { MilesEvent } from '../../domain/miles/types';
 import type { CuratedCityStamp } from '../../domain/passport/types';
 import type { FirebaseClient } from './firebaseClient';
 import { fetchPage, type Page, type PageItem } from './pages';
-import { fetchDocuments } from './reads';
+import { fetchDocuments, fetchInChunks } from './reads';
 
 const MILES_PAGE_SIZE = 25;
-const MAX_IN_FILTER_SIZE = 30;
 
 export function fetchMilesEvents(
   client: FirebaseClient,
@@ -27,20 +25,17 @@ export function fetchMilesEvents(
   return fetchPage(events, MILES_PAGE_SIZE, lastItem);
 }
 
-export async function fetchCuratedStamps(
+export function fetchCuratedStamps(
   client: FirebaseClient,
   citySlugs: string[],
 ): Promise<CuratedCityStamp[]> {
-  const pages = await Promise.all(
-    chunk(citySlugs, MAX_IN_FILTER_SIZE).map(slugs =>
-      fetchDocuments<CuratedCityStamp>(
-        query(
-          collection(client.firestore, 'cityStamps'),
-          where(documentId(), 'in', slugs),
-          limit(slugs.length),
-        ),
+  return fetchInChunks(citySlugs, slugs =>
+    fetchDocuments(
+      query(
+        collection(client.firestore, 'cityStamps'),
+        where(documentId(), 'in', slugs),
+        limit(slugs.length),
       ),
     ),
   );
-  return pages.flat();
 }

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import {
   doc,
   getDocFromServer,
@@ -7,7 +8,11 @@ import {
   type QuerySnapshot,
 } from 'firebase/firestore';
 import { decodeDocument } from '../../domain/shared/documentTimes';
+import { getErrorReason } from '../utils/errors';
 import type { FirebaseClient } from './firebaseClient';
+
+/** Firestore's limit for the values of an `in` or `array-contains-any` filter. */
+export const MAX_DISJUNCTION_COUNT = 30;
 
 /** Returns null for a missing document and for a tombstone. */
 export function decodeSnapshot<Document>(
@@ -36,9 +41,35 @@ export async function fetchDocument<Document>(
   );
 }
 
+/** Also returns null for a document that the rules hide from the user. */
+export async function fetchReadableDocument<Document>(
+  client: FirebaseClient,
+  path: string,
+): Promise<Document | null> {
+  try {
+    return await fetchDocument<Document>(client, path);
+  } catch (error) {
+    if (getErrorReason(error) === 'forbidden') {
+      return null;
+    }
+    throw error;
+  }
+}
+
 /** Rejects when the server is unreachable, where `getDocs` would resolve with an empty list. */
 export async function fetchDocuments<Document>(
   query: Query,
 ): Promise<Document[]> {
   return decodeQuerySnapshot<Document>(await getDocsFromServer(query));
+}
+
+/** Splits `values` into chunks that fit one `in` or `array-contains-any` filter, and concatenates the results. */
+export async function fetchInChunks<Document>(
+  values: string[],
+  fetchChunk: (chunkValues: string[]) => Promise<Document[]>,
+): Promise<Document[]> {
+  const results = await Promise.all(
+    chunk(values, MAX_DISJUNCTION_COUNT).map(fetchChunk),
+  );
+  return results.flat();
 }

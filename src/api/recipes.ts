@@ -1,4 +1,3 @@
-import { chunk } from 'es-toolkit';
 import {
   collection,
   limit,
@@ -16,17 +15,19 @@ import {
   type Recipe,
 } from '../../domain/recipes/types';
 import type { Venue } from '../../domain/venues/types';
-import { getErrorReason } from '../utils/errors';
 import type { FirebaseClient } from './firebaseClient';
-import { fetchDocument, fetchDocuments } from './reads';
+import {
+  fetchDocument,
+  fetchDocuments,
+  fetchInChunks,
+  fetchReadableDocument,
+} from './reads';
 import type { WritePreparer } from './writes';
 
 export const MAX_OWN_RECIPE_COUNT = 300;
 /** Per author type, so that new community recipes never displace the other two types. */
 const FEED_PAGE_SIZE = 20;
 const MAX_RESULT_COUNT = 100;
-/** Firestore's limit for the values of an `in` filter. */
-const MAX_IN_VALUE_COUNT = 30;
 
 export type RecipeScope =
   | { kind: 'feed'; methods: BrewMethod[] | null }
@@ -35,7 +36,7 @@ export type RecipeScope =
   | { kind: 'shared'; userId: string }
   | { kind: 'venue'; venueId: string };
 
-export interface FeedCursor {
+interface FeedCursor {
   authorType: AuthorType;
   /** Exclusive upper bound of `createdAt`; null for the first page. */
   createdBefore: number | null;
@@ -106,15 +107,12 @@ async function fetchSharedRecipes(
     client,
     `friendLists/${userId}`,
   );
-  const results = await Promise.all(
-    chunk(friendList?.friendIds ?? [], MAX_IN_VALUE_COUNT).map(authorIds =>
-      fetchNewestRecipes(client, [
-        where('visibility', '==', 'friends'),
-        where('authorId', 'in', authorIds),
-      ]),
-    ),
+  return fetchInChunks(friendList?.friendIds ?? [], authorIds =>
+    fetchNewestRecipes(client, [
+      where('visibility', '==', 'friends'),
+      where('authorId', 'in', authorIds),
+    ]),
   );
-  return results.flat();
 }
 
 export function fetchRecipes(
@@ -153,18 +151,11 @@ export function fetchRecipes(
 }
 
 /** Returns null for a recipe that is missing or hidden from the user; the rules refuse both alike. */
-export async function fetchRecipe(
+export function fetchRecipe(
   client: FirebaseClient,
   recipeId: string,
 ): Promise<Recipe | null> {
-  try {
-    return await fetchDocument<Recipe>(client, `recipes/${recipeId}`);
-  } catch (error) {
-    if (getErrorReason(error) === 'forbidden') {
-      return null;
-    }
-    throw error;
-  }
+  return fetchReadableDocument(client, `recipes/${recipeId}`);
 }
 
 /** The rules require the current name, which can change while a new recipe waits in the queue. */

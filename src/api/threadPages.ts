@@ -1,11 +1,7 @@
 import {
   collection,
-  documentId,
   getDocsFromServer,
-  limit,
-  orderBy,
   query,
-  startAfter,
   waitForPendingWrites,
   where,
   type Query,
@@ -17,9 +13,9 @@ import type {
   ThreadFilter,
 } from '../../domain/threads/loadedThread';
 import type { ThreadPost } from '../../domain/threads/types';
-import { getErrorReason } from '../utils/errors';
 import type { FirebaseClient } from './firebaseClient';
-import { decodeQuerySnapshot, fetchDocument } from './reads';
+import { queryNewestFirst } from './pages';
+import { decodeQuerySnapshot, fetchReadableDocument } from './reads';
 
 export const THREAD_PAGE_SIZE = 15;
 const REPLY_PAGE_SIZE = 20;
@@ -52,24 +48,18 @@ function queryReplies(client: FirebaseClient, postId: string): Query {
   );
 }
 
-async function fetchPage(
+async function fetchPostPage(
   postsQuery: Query,
   pageSize: number,
   cursor?: PostCursor,
 ): Promise<PostPage> {
   const snapshot = await getDocsFromServer(
-    query(
-      postsQuery,
-      orderBy('createdAt', 'desc'),
-      orderBy(documentId(), 'desc'),
-      ...(cursor ? [startAfter(new Date(cursor.createdAt), cursor.id)] : []),
-      limit(pageSize),
-    ),
+    queryNewestFirst(postsQuery, pageSize, cursor),
   );
   // The SDK overlays an unacknowledged write, which has the phone's time and may yet be refused.
   if (snapshot.metadata.hasPendingWrites) {
     await waitForPendingWrites(postsQuery.firestore);
-    return fetchPage(postsQuery, pageSize, cursor);
+    return fetchPostPage(postsQuery, pageSize, cursor);
   }
   const posts = decodeQuerySnapshot<ThreadPost>(snapshot);
   const lastPost = posts[pageSize - 1];
@@ -89,7 +79,7 @@ async function addOwnerReplies(
     posts
       .filter(post => post.ownerReplyCount > 0)
       .map(post =>
-        fetchPage(
+        fetchPostPage(
           query(queryReplies(client, post.id), where('isOwner', '==', true)),
           PRELOADED_OWNER_REPLY_COUNT,
         ),
@@ -108,7 +98,7 @@ export async function fetchThreadPage(
     filter === 'answered'
       ? [where('answerStatus', '==', 'answered')]
       : [where('parentId', '==', null), where('isListed', '==', true)];
-  const page = await fetchPage(
+  const page = await fetchPostPage(
     queryVisiblePosts(client, where('venueId', '==', venueId), ...constraints),
     pageSize,
     cursor,
@@ -121,21 +111,14 @@ export function fetchReplyPage(
   postId: string,
   cursor?: PostCursor,
 ): Promise<PostPage> {
-  return fetchPage(queryReplies(client, postId), REPLY_PAGE_SIZE, cursor);
+  return fetchPostPage(queryReplies(client, postId), REPLY_PAGE_SIZE, cursor);
 }
 
-async function fetchReadablePost(
+function fetchReadablePost(
   client: FirebaseClient,
   postId: string,
 ): Promise<ThreadPost | null> {
-  try {
-    return await fetchDocument<ThreadPost>(client, `threadPosts/${postId}`);
-  } catch (error) {
-    if (getErrorReason(error) === 'forbidden') {
-      return null;
-    }
-    throw error;
-  }
+  return fetchReadableDocument(client, `threadPosts/${postId}`);
 }
 
 /** Fetches a post with its parent and the owner replies. Returns none when the post is hidden or deleted. */

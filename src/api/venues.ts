@@ -1,10 +1,11 @@
-import { chunk, omit, uniqBy } from 'es-toolkit';
+import { omit, uniqBy } from 'es-toolkit';
 import {
   collection,
   limit,
   orderBy,
   query,
   where,
+  type Query,
   type QueryConstraint,
   type Unsubscribe,
 } from 'firebase/firestore';
@@ -23,10 +24,8 @@ import {
   listenToQuery,
   type LiveObserver,
 } from './listeners';
-import { fetchDocuments } from './reads';
+import { fetchDocuments, fetchInChunks } from './reads';
 
-/** Firestore's limit for `array-contains-any`. */
-const MAX_DISJUNCTION_COUNT = 30;
 const MAX_SEARCH_RESULT_COUNT = 20;
 export const MAX_BEAN_VENUE_COUNT = 100;
 const MAX_SUGGESTION_COUNT = 100;
@@ -54,16 +53,14 @@ export async function fetchVenuesWithAny(
   values: string[],
   maxCount: number,
 ): Promise<Venue[]> {
-  const venueLists = await Promise.all(
-    chunk(values, MAX_DISJUNCTION_COUNT).map(queryValues =>
-      fetchVettedVenues(
-        client,
-        where(field, 'array-contains-any', queryValues),
-        limit(maxCount),
-      ),
+  const venues = await fetchInChunks(values, chunkValues =>
+    fetchVettedVenues(
+      client,
+      where(field, 'array-contains-any', chunkValues),
+      limit(maxCount),
     ),
   );
-  return uniqBy(venueLists.flat(), venue => venue.id);
+  return uniqBy(venues, venue => venue.id);
 }
 
 export function fetchBeanVenues(
@@ -98,17 +95,26 @@ export function listenToVenue(
   return listenToDocument(client, `venues/${venueId}`, observer);
 }
 
-export function listenToBarItems(
+export function queryBarItems(
   { firestore }: FirebaseClient,
+  { venueId, active }: Pick<BarItem, 'venueId' | 'active'>,
+): Query {
+  return query(
+    collection(firestore, 'barItems'),
+    where('venueId', '==', venueId),
+    where('active', '==', active),
+    orderBy('sinceAt', 'desc'),
+  );
+}
+
+export function listenToBarItems(
+  client: FirebaseClient,
   venueId: string,
   observer: LiveObserver<BarItem[]>,
 ): Unsubscribe {
   return listenToQuery(
     query(
-      collection(firestore, 'barItems'),
-      where('venueId', '==', venueId),
-      where('active', '==', true),
-      orderBy('sinceAt', 'desc'),
+      queryBarItems(client, { venueId, active: true }),
       limit(MAX_BAR_ITEM_COUNT),
     ),
     observer,

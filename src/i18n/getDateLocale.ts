@@ -1,4 +1,4 @@
-import type { Locale } from 'date-fns';
+import type { Locale } from 'date-fns/locale';
 import type { Language } from '../../domain/shared/languages';
 import { getLocaleTag } from './deviceLocale';
 

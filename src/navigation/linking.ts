@@ -1,8 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { LINK_PREFIX } from '../../domain/shared/links';
 import { stackRoutes, tabRoutes, type NamedRoute } from './routeLists';
 import type { RootStackParamList } from './types';
-
-export const LINK_PREFIX = 'peaberry://';
 
 function getPathsByName(routes: NamedRoute[]): Record<string, string> {
   return Object.fromEntries(

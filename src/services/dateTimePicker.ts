@@ -5,8 +5,6 @@ export interface DateTimePickerProps {
   mode: 'date' | 'time';
   title: string;
   value: Date;
-  minimumDate?: Date;
-  maximumDate?: Date;
   /** An IANA name. Defaults to the device's time zone. */
   timeZone?: string;
   onConfirm: (value: Date) => void;

@@ -17,6 +17,8 @@ export interface MapViewHandle {
   showViewport: (viewport: Viewport) => void;
 }
 
+export const NO_MAP_INSETS = { top: 0, bottom: 0 };
+
 export interface MapViewProps {
   ref?: Ref<MapViewHandle>;
   initialViewport: Viewport;

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
-import { LINK_PREFIX } from '../../../src/navigation/linking';
+import { LINK_PREFIX } from '../../../domain/shared/links';
 import { createBean } from '../../support/beanFactories';
 import {
   createVenueWithCode,

@@ -5,7 +5,7 @@ import {
 } from '../../../domain/journal/entryChanges';
 import {
   createEntryFilter,
-  NO_JOURNAL_FILTERS,
+  EMPTY_JOURNAL_FILTERS,
 } from '../../../domain/journal/filterEntries';
 import { buildJournalCsv } from '../../../domain/journal/journalCsv';
 import { computeJournalOverview } from '../../../domain/journal/journalOverview';
@@ -32,7 +32,7 @@ describe('createEntryFilter', () => {
     { method: 'chemex' as const },
     { rating: 5 },
   ])('filters by %j', filters => {
-    expect(filterEntries({ ...NO_JOURNAL_FILTERS, ...filters })).toEqual([
+    expect(filterEntries({ ...EMPTY_JOURNAL_FILTERS, ...filters })).toEqual([
       expectedEntry,
     ]);
   });

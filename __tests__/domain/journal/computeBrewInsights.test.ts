@@ -129,6 +129,17 @@ describe('findings', () => {
     expect(computeBrewInsights(entries).findings).toEqual([]);
   });
 
+  it('compares the settings of one grinder whose name is spelled two ways', () => {
+    const entries = buildContrast(
+      { grinder: 'JX-Pro', grindSetting: '4' },
+      { grinder: 'jx pro', grindSetting: '24' },
+    );
+
+    expect(computeBrewInsights(entries).findings).toMatchObject([
+      { parameter: 'grind' },
+    ]);
+  });
+
   it('ignores parameters that were not recorded', () => {
     const entries = buildContrast(
       {},

@@ -44,6 +44,9 @@ describe('parseDuration', () => {
     ['2,5 min', 150],
     ['1:02:30', 3750],
     ['12 h', 43200],
+    ['12h30', 45000],
+    ['1 h 30 s', 3630],
+    ['2 min 30', 150],
     ['27.5', 28],
   ])('parses %j as %d s', (text, expected) => {
     expect(parseDuration(text)).toBe(expected);

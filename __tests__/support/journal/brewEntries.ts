@@ -1,4 +1,5 @@
-import { format, subDays } from 'date-fns';
+import { format } from 'date-fns/format';
+import { subDays } from 'date-fns/subDays';
 import type { User } from '../../../domain/auth/types';
 import type { BrewEntry } from '../../../domain/journal/types';
 import type { LocalDate } from '../../../domain/shared/localDate';

@@ -1,25 +1,17 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { mapValues } from 'es-toolkit';
 import { computePostAggregates } from '../../../domain/threads/computePostAggregates';
 import {
   buildNewPost,
   resolveAuthorship,
 } from '../../../domain/threads/newPost';
 import type { ThreadPost } from '../../../domain/threads/types';
-import { COMMUNITY_MEMBERS } from '../communityMembers';
-import { TEST_LOGINS } from '../testLogins';
+import { DISPLAY_NAMES } from '../displayNames';
 import { getSeedVenue } from '../venues/seedVenueList';
 import {
   THREAD_SCRIPTS,
   type ConversationScript,
   type PostScript,
-  type SeedAuthorId,
 } from './threadScripts';
-
-const DISPLAY_NAMES: Record<SeedAuthorId, string> = {
-  ...COMMUNITY_MEMBERS,
-  ...mapValues(TEST_LOGINS, login => login.displayName),
-};
 
 function buildPost(
   [authorId, ageHours, body, overrides]: PostScript,

@@ -1,11 +1,8 @@
 import type { ThreadPost } from '../../../domain/threads/types';
-import type { CommunityMemberId } from '../communityMembers';
-import type { TestLoginId } from '../testLogins';
-
-export type SeedAuthorId = CommunityMemberId | TestLoginId;
+import type { SeedUserId } from '../displayNames';
 
 export type PostScript = [
-  authorId: SeedAuthorId,
+  authorId: SeedUserId,
   ageHours: number,
   body: string,
   overrides?: Partial<

@@ -12,7 +12,7 @@ const FOREST = '#2F6646';
 const FESTIVE_COLORS = [CHERRY, '#F0B429', FOREST, '#EE8B52', '#9C3764'];
 const CRUST_COLORS = ['#8A5A1E', '#5E3A28', '#A8502F'];
 
-function Steam({ x, y }: { x: number; y: number }) {
+function SteamWisp({ x, y }: { x: number; y: number }) {
   return (
     <Path
       d={`M${x} ${y}c-9-11 9-17 0-30`}
@@ -35,8 +35,8 @@ function CuppingScene() {
           />
           <Ellipse cy={106} rx={40} ry={11} fill={CREAM} />
           <Ellipse cy={106} rx={34} ry={7.5} fill={crustColor} />
-          <Steam x={-14} y={86} />
-          <Steam x={6} y={80} />
+          <SteamWisp x={-14} y={86} />
+          <SteamWisp x={6} y={80} />
         </G>
       ))}
       <Path
@@ -92,7 +92,7 @@ function WorkshopScene() {
         stroke={CREAM}
         strokeWidth={4}
       />
-      <Steam x={76} y={120} />
+      <SteamWisp x={76} y={120} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import type {
   CodeChallenge,
   SentCode,
 } from '../../hooks/auth/useCodeChallenge';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/time/useNow';
 import { ErrorBanner } from '../shell/ErrorBanner';
 import { Button } from '../ui/Button';
 import { Stack } from '../ui/Stack';

@@ -12,11 +12,11 @@ import { ResourceView } from '../shell/ResourceView';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { ListSkeleton } from '../ui/ListSkeleton';
+import { NoSearchResults } from '../ui/NoSearchResults';
 import { OptionRow } from '../ui/OptionRow';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
 import { BeanArtwork } from './BeanArtwork';
-import { NoSearchResults } from './NoSearchResults';
 
 interface BeanPickerProps {
   /** The picker calls `onClose` itself, before `onSelect` or `onAddBean`. */

@@ -18,10 +18,10 @@ import { FLAVOR_FAMILY_COLORS } from '../../theme/colors';
 import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
+import { NoSearchResults } from '../ui/NoSearchResults';
 import { SearchField } from '../ui/SearchField';
 import { Stack } from '../ui/Stack';
 import { FlavorFamilySection } from './FlavorFamilySection';
-import { NoSearchResults } from './NoSearchResults';
 import { SelectedNoteChips } from './SelectedNoteChips';
 
 interface FlavorNotePickerProps {

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { BEAN_ORIGINS, type BeanOrigin } from '../../../domain/beans/origins';
 import { normalizeSearchText } from '../../../domain/shared/normalizeSearchText';
 import { useOriginOptions } from '../../hooks/beans/useOriginOptions';
+import { NoSearchResults } from '../ui/NoSearchResults';
 import { OptionRow } from '../ui/OptionRow';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
-import { NoSearchResults } from './NoSearchResults';
 
 interface OriginPickerSheetProps {
   isOpen: boolean;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { STAMP_INKS, type StampInk } from '../../../domain/passport/types';
 import { useStampColors } from '../artwork/stamps/stampInks';
+import { SwatchGrid } from '../forms/SwatchGrid';
 import { ColorDot } from '../ui/ColorDot';
-import { SwatchGrid } from './SwatchGrid';
 
 function InkSwatch({ ink }: { ink: StampInk }) {
   return <ColorDot color={useStampColors(ink).inkColor} size={34} />;

@@ -1,28 +1,20 @@
-import { xor } from 'es-toolkit';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { VisitRating } from '../../../domain/checkIn/schemas';
 import { VISIT_HIGHLIGHTS } from '../../../domain/checkIn/types';
-import { Chip } from '../ui/Chip';
-import { ChipRow } from '../ui/ChipRow';
-import { Field } from '../ui/Field';
+import { MultiChoiceChips } from '../forms/MultiChoiceChips';
 
 export function HighlightField({ control }: { control: Control<VisitRating> }) {
   const { t } = useTranslation('checkIn');
   const { field } = useController({ control, name: 'highlights' });
 
   return (
-    <Field label={t('rate.highlights')}>
-      <ChipRow isWrapping>
-        {VISIT_HIGHLIGHTS.map(highlight => (
-          <Chip
-            key={highlight}
-            label={t(`highlights.${highlight}`)}
-            isSelected={field.value.includes(highlight)}
-            onPress={() => field.onChange(xor(field.value, [highlight]))}
-          />
-        ))}
-      </ChipRow>
-    </Field>
+    <MultiChoiceChips
+      label={t('rate.highlights')}
+      options={VISIT_HIGHLIGHTS}
+      getOptionLabel={highlight => t(`highlights.${highlight}`)}
+      value={field.value}
+      onChange={field.onChange}
+    />
   );
 }

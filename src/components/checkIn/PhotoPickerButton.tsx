@@ -2,7 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePickPhoto } from '../../hooks/checkIn/usePickPhoto';
+import { usePickPhoto } from '../../hooks/device/usePickPhoto';
 import type { PickedImage } from '../../services/imagePicker';
 import { ActionSheet } from '../ui/ActionSheet';
 import { Button } from '../ui/Button';

@@ -1,7 +1,7 @@
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
-import { useQrCamera } from '../../hooks/checkIn/useQrCamera';
+import { useQrCamera } from '../../hooks/device/useQrCamera';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { ErrorBanner } from '../shell/ErrorBanner';
 import { AppText } from '../ui/AppText';

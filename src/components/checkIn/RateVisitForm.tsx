@@ -17,10 +17,10 @@ import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Sheet } from '../ui/Sheet';
 import { Stack } from '../ui/Stack';
-import { DrunkBeanField } from './DrunkBeanField';
 import { HighlightField } from './HighlightField';
 import { PhotoField } from './PhotoField';
 import { ScoreField } from './ScoreField';
+import { VisitBeanField } from './VisitBeanField';
 
 interface RateVisitFormProps {
   venue: Venue;
@@ -70,7 +70,7 @@ export function RateVisitForm({ venue, visitId }: RateVisitFormProps) {
         </Row>
       </Stack>
       <HighlightField control={form.control} />
-      <DrunkBeanField {...form.drunkBean} />
+      <VisitBeanField {...form.visitBean} />
       <FormTextField
         control={form.control}
         name="comment"

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { sortBy } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import type { VenueCity } from '../../../domain/map/types';
-import { useCuratedStamps } from '../../hooks/curation/useCuratedStamps';
+import { useCuratedStamps } from '../../hooks/passport/useCuratedStamps';
 import { SPACING } from '../../theme/metrics';
 import { PassportStamp } from '../passport/PassportStamp';
-import { ThreeColumnGrid } from '../passport/ThreeColumnGrid';
 import { useGridStampSize } from '../passport/useGridStampSize';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { ThreeColumnGrid } from '../ui/ThreeColumnGrid';
 import { Touchable } from '../ui/Touchable';
 
 export function CityStampGrid({ cities }: { cities: VenueCity[] }) {

@@ -11,12 +11,11 @@ import {
   type Coordinates,
 } from '../../../domain/shared/coordinates';
 import { useServices } from '../../context/ServicesContext';
-import type { MapMarker } from '../../services/mapView';
+import { NO_MAP_INSETS, type MapMarker } from '../../services/mapView';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import type { Tone } from '../../theme/tones';
 import { MapPin } from '../map/MapPin';
 
-const NO_INSETS = { top: 0, bottom: 0 };
 /** The preview spans this many times the distance between its two pins. */
 const SPAN_RATIO = 3;
 
@@ -60,7 +59,7 @@ export function LocationPreview({
           position,
           Math.max(STREET_SPAN_METERS, SPAN_RATIO * distanceMeters),
         )}
-        insets={NO_INSETS}
+        insets={NO_MAP_INSETS}
         markers={compact([
           previousPosition &&
             buildMarker(

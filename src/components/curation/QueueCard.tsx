@@ -4,8 +4,8 @@ import type { Venue } from '../../../domain/venues/types';
 import { useVenue } from '../../hooks/venues/useVenue';
 import { joinDetails } from '../../utils/joinDetails';
 import { ResourceView } from '../shell/ResourceView';
-import { ContextLink } from '../threads/ContextLink';
 import { Card } from '../ui/Card';
+import { ContextLink } from '../ui/ContextLink';
 import { ListSkeleton } from '../ui/ListSkeleton';
 
 interface QueueCardProps {

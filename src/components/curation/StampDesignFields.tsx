@@ -12,7 +12,7 @@ import { CityStamp } from '../artwork/CityStamp';
 import { ORNAMENT_SHAPES } from '../artwork/stamps/stampFrames';
 import { useStampColors } from '../artwork/stamps/stampInks';
 import { InkPicker } from '../business/InkPicker';
-import { SwatchGrid } from '../business/SwatchGrid';
+import { SwatchGrid } from '../forms/SwatchGrid';
 
 const THUMBNAIL_SIZE = 64;
 /** Null is the skyline that is generated for the city. */

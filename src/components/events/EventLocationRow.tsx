@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { CoffeeEvent } from '../../../domain/events/types';
+import { useExternalLinks } from '../../hooks/device/useExternalLinks';
 import { useDistanceText } from '../../hooks/map/useDistanceText';
-import { useExternalLinks } from '../../hooks/venues/useExternalLinks';
 import { useVenue } from '../../hooks/venues/useVenue';
 import { joinDetails } from '../../utils/joinDetails';
 import { IconTile } from '../ui/IconTile';

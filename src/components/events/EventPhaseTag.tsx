@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { getEventPhase } from '../../../domain/events/eventSchedule';
 import type { EventSummary } from '../../../domain/events/types';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/time/useNow';
 import { Tag } from '../ui/Tag';
 
 const PHASE_TONES = {

@@ -1,4 +1,3 @@
-import { clamp } from 'es-toolkit';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
@@ -19,24 +18,15 @@ const PART_ICONS = { date: CalendarDays, time: Clock };
 interface DateTimeFieldProps extends FieldProps {
   mode: Part | 'dateTime';
   value: number;
-  /** Receives a value between `minimum` and `maximum`. */
   onChange: (value: number) => void;
-  minimum?: number;
-  maximum?: number;
   /** An IANA name. Defaults to the device's time zone. */
   timeZone?: string;
-}
-
-function createOptionalDate(timeMs: number | undefined): Date | undefined {
-  return timeMs === undefined ? undefined : new Date(timeMs);
 }
 
 export function DateTimeField({
   mode,
   value,
   onChange,
-  minimum,
-  maximum,
   timeZone,
   ...fieldProps
 }: DateTimeFieldProps) {
@@ -49,8 +39,7 @@ export function DateTimeField({
 
   function handleConfirm(date: Date) {
     setOpenPart(null);
-    // Android's time dialog has no limits, and a new date keeps the previous time of day.
-    onChange(clamp(date.getTime(), minimum ?? -Infinity, maximum ?? Infinity));
+    onChange(date.getTime());
   }
 
   return (
@@ -78,8 +67,6 @@ export function DateTimeField({
           mode={openPart}
           title={label}
           value={new Date(value)}
-          minimumDate={createOptionalDate(minimum)}
-          maximumDate={createOptionalDate(maximum)}
           timeZone={timeZone}
           onConfirm={handleConfirm}
           onCancel={() => setOpenPart(null)}

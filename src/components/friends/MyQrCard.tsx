@@ -5,9 +5,9 @@ import { useFriendQr } from '../../hooks/friends/useFriendQr';
 import { ResourceView } from '../shell/ResourceView';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { QrCode } from '../ui/QrCode';
 import { Skeleton } from '../ui/Skeleton';
 import { Stack } from '../ui/Stack';
-import { QrCode } from './QrCode';
 
 const QR_SIZE = 196;
 

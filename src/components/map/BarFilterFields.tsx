@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { countVenuesByOffering } from '../../../domain/map/countVenuesByOffering';
 import type { VenueFilter } from '../../../domain/map/venueFilter';
 import type { Venue } from '../../../domain/venues/types';
-import { useCatalogBeans } from '../../hooks/venues/useCatalogBeans';
+import { useCatalogBeans } from '../../hooks/beans/useCatalogBeans';
 import { BeanArtwork } from '../beans/BeanArtwork';
 import { FilterOptionField } from './FilterOptionField';
 

@@ -1,8 +1,8 @@
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useTranslation } from 'react-i18next';
-import { sortByDistance } from '../../../domain/map/sortByDistance';
 import type { City, VenueCity } from '../../../domain/map/types';
 import type { Coordinates } from '../../../domain/shared/coordinates';
+import { sortByDistance } from '../../../domain/shared/sortByDistance';
 import type { Venue } from '../../../domain/venues/types';
 import { useErrorMessage } from '../../hooks/i18n/useErrorMessage';
 import { useMapSearch } from '../../hooks/map/useMapSearch';

@@ -11,6 +11,7 @@ import {
 } from '../../../domain/map/viewport';
 import { useServices } from '../../context/ServicesContext';
 import type { MapCamera } from '../../hooks/map/useMapCamera';
+import { NO_MAP_INSETS } from '../../services/mapView';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { AppText } from '../ui/AppText';
@@ -19,7 +20,6 @@ import { Stack } from '../ui/Stack';
 import { CityPickerSheet } from './CityPickerSheet';
 
 const PIN_SIZE = 48;
-const NO_INSETS = { top: 0, bottom: 0 };
 
 /** Fills its parent with a map that moves under a fixed pin. The position is the camera's centre. */
 export function PositionPicker({ camera }: { camera: MapCamera }) {
@@ -36,7 +36,7 @@ export function PositionPicker({ camera }: { camera: MapCamera }) {
         {t('movePin')}
       </AppText>
       <View style={styles.frame}>
-        <MapView {...camera.mapProps} insets={NO_INSETS} markers={[]} />
+        <MapView {...camera.mapProps} insets={NO_MAP_INSETS} markers={[]} />
         <View style={styles.pin}>
           <MapPinIcon
             size={PIN_SIZE}

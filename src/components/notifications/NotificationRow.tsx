@@ -38,7 +38,7 @@ const TILE_BY_KIND: Record<NotificationKind, { icon: LucideIcon; tone: Tone }> =
     ownershipRevoked: { icon: Store, tone: 'neutral' },
   };
 
-function renderPicture(notification: UserNotification) {
+function renderArtwork(notification: UserNotification) {
   if ('authorId' in notification && !notification.isOwner) {
     return (
       <Avatar
@@ -76,7 +76,7 @@ export function NotificationRow({
       {isFirstInSection && <SectionHeader title={t(section)} />}
       <Card onPress={() => linkTo(`/${getNotificationPath(notification)}`)}>
         <Row gap="md" align="flex-start">
-          {renderPicture(notification)}
+          {renderArtwork(notification)}
           <Stack gap="xs" isExpanded>
             <AppText variant="labelLarge">{title}</AppText>
             <AppText>{body}</AppText>

@@ -11,8 +11,8 @@ import { SectionHeader } from '../ui/SectionHeader';
 import { Sheet } from '../ui/Sheet';
 import { Stack } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
+import { ThreeColumnGrid } from '../ui/ThreeColumnGrid';
 import { CaptionedArtwork } from './CaptionedArtwork';
-import { ThreeColumnGrid } from './ThreeColumnGrid';
 
 const UNEARNED_SIZE_RATIO = 0.7;
 

@@ -10,9 +10,9 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Stack } from '../ui/Stack';
+import { ThreeColumnGrid } from '../ui/ThreeColumnGrid';
 import { CityVenueTile } from './CityVenueTile';
 import { PassportStamp } from './PassportStamp';
-import { ThreeColumnGrid } from './ThreeColumnGrid';
 
 /** Each tile reads its venue, so tiles are revealed in pages. */
 const VENUES_PER_PAGE = 9;

@@ -8,9 +8,9 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { ThreeColumnGrid } from '../ui/ThreeColumnGrid';
 import { Touchable } from '../ui/Touchable';
 import { PassportStamp } from './PassportStamp';
-import { ThreeColumnGrid } from './ThreeColumnGrid';
 import { useGridStampSize } from './useGridStampSize';
 
 const STAMPS_PER_PAGE = 12;

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks/auth/useSession';
 import { useGearForm } from '../../hooks/recipes/useGearForm';
+import { GrinderField } from '../brewing/GrinderField';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Stack } from '../ui/Stack';
 import { BrewerPicker } from './BrewerPicker';
-import { GrinderField } from './GrinderField';
 
 /** Asks a guest, or a user without gear, for their gear. Renders nothing for other users. */
 export function GearPrompt() {

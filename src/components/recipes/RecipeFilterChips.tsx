@@ -8,9 +8,9 @@ import {
   type AuthorType,
 } from '../../../domain/recipes/types';
 import type { RecipeBrowser } from '../../hooks/recipes/useRecipeBrowser';
-import { PickerChip } from '../journal/PickerChip';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
+import { PickerChip } from '../ui/PickerChip';
 import { AUTHOR_TYPE_ICONS } from './recipeIcons';
 
 const FILTER_NAMES: RecipeFilterName[] = ['gear', 'grinder', 'taste'];

@@ -17,10 +17,10 @@ import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { ContextLink } from '../ui/ContextLink';
 import { Row } from '../ui/Row';
 import { Tag } from '../ui/Tag';
 import { TitleBlock } from '../ui/TitleBlock';
-import { ContextLink } from './ContextLink';
 import { POST_AVATAR_SIZE } from './PostLayout';
 import { REPORT_REASON_ICONS } from './reportReasonIcons';
 

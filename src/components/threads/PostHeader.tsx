@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { ThreadPost } from '../../../domain/threads/types';
 import { useUserId } from '../../hooks/auth/useUserId';
 import { useFormatters } from '../../hooks/i18n/useFormatters';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/time/useNow';
 import { SPACING } from '../../theme/metrics';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../ui/AppText';

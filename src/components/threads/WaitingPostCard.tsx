@@ -5,8 +5,8 @@ import { useDismissWaitingPost } from '../../hooks/threads/useDismissWaitingPost
 import type { WaitingPost } from '../../hooks/threads/useWaitingPosts';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { ContextLink } from '../ui/ContextLink';
 import { Row } from '../ui/Row';
-import { ContextLink } from './ContextLink';
 import { PostContent } from './PostContent';
 import { PostLayout } from './PostLayout';
 

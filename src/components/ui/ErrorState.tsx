@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
-  title?: string;
   /** What happened, in the user's words. */
   message: string;
   onRetry: () => void;
@@ -12,19 +11,17 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({
-  title,
   message,
   onRetry,
   isOffline,
   isCompact,
 }: ErrorStateProps) {
   const { t } = useTranslation('common');
-  const defaultTitle = isOffline ? t('offlineTitle') : t('errorTitle');
 
   return (
     <EmptyState
       illustration={isOffline ? 'offline' : 'error'}
-      title={title ?? defaultTitle}
+      title={t(isOffline ? 'offlineTitle' : 'errorTitle')}
       message={message}
       action={{ label: t('retry'), icon: RefreshCw, onPress: onRetry }}
       isCompact={isCompact}

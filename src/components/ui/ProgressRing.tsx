@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import type { ColorRole } from '../../theme/colors';
 import { useAppTheme } from '../../theme/useAppTheme';
-import { TRACK_OPACITY, getProgressAccessibility } from './progressTrack';
+import { TRACK_OPACITY } from './progressTrack';
 
 interface ProgressRingProps {
   /** From 0 to 1. */
@@ -13,7 +13,6 @@ interface ProgressRingProps {
   color?: ColorRole;
   /** Overrides `color` on a surface that does not follow the theme. */
   strokeColor?: string;
-  accessibilityLabel?: string;
   /** Centred inside the ring. */
   children?: ReactNode;
 }
@@ -24,7 +23,6 @@ export function ProgressRing({
   strokeWidth = 4,
   color = 'tertiary',
   strokeColor,
-  accessibilityLabel,
   children,
 }: ProgressRingProps) {
   const { colors } = useAppTheme();
@@ -40,10 +38,7 @@ export function ProgressRing({
   };
 
   return (
-    <View
-      {...getProgressAccessibility(progress, accessibilityLabel)}
-      style={[styles.ring, { width: size, height: size }]}
-    >
+    <View style={[styles.ring, { width: size, height: size }]}>
       <View style={styles.drawing}>
         <Svg width={size} height={size}>
           <Circle {...circleProps} strokeOpacity={TRACK_OPACITY} />

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MAX_SCORE } from '../../../domain/matching/formulaScore';
 import { AppText } from './AppText';
 import { ProgressRing } from './ProgressRing';
 
-const MAX_SCORE = 100;
 const MIN_GREEN_SCORE = 60;
 
 interface ScoreRingProps {

@@ -16,7 +16,6 @@ interface SelectFieldProps extends FieldProps {
   icon?: LucideIcon;
   leading?: ReactNode;
   onPress: () => void;
-  isDisabled?: boolean;
 }
 
 /** Looks like a text field and opens a picker. */
@@ -26,7 +25,6 @@ export function SelectField({
   icon,
   leading,
   onPress,
-  isDisabled,
   ...fieldProps
 }: SelectFieldProps) {
   const fieldStyles = useFieldStyles();
@@ -37,13 +35,8 @@ export function SelectField({
       <Touchable
         aria-label={fieldProps.label}
         aria-valuetext={text}
-        disabled={isDisabled}
         onPress={() => onPress()}
-        style={[
-          fieldStyles.box,
-          !!fieldProps.error && fieldStyles.invalid,
-          isDisabled && fieldStyles.disabled,
-        ]}
+        style={[fieldStyles.box, !!fieldProps.error && fieldStyles.invalid]}
       >
         {icon && <Icon icon={icon} color="onSurfaceVariant" />}
         {leading}

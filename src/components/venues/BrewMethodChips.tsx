@@ -1,12 +1,9 @@
-import { xor } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import {
   BREW_METHODS,
   type BrewMethod,
 } from '../../../domain/brewing/brewMethods';
-import { Chip } from '../ui/Chip';
-import { ChipRow } from '../ui/ChipRow';
-import { Field } from '../ui/Field';
+import { MultiChoiceChips } from '../forms/MultiChoiceChips';
 
 interface BrewMethodChipsProps {
   value: BrewMethod[];
@@ -16,17 +13,12 @@ interface BrewMethodChipsProps {
 export function BrewMethodChips({ value, onChange }: BrewMethodChipsProps) {
   const { t } = useTranslation(['venues', 'brewing']);
   return (
-    <Field label={t('fields.brewMethods')}>
-      <ChipRow isWrapping>
-        {BREW_METHODS.map(method => (
-          <Chip
-            key={method}
-            label={t(`brewing:methods.${method}`)}
-            isSelected={value.includes(method)}
-            onPress={() => onChange(xor(value, [method]))}
-          />
-        ))}
-      </ChipRow>
-    </Field>
+    <MultiChoiceChips
+      label={t('fields.brewMethods')}
+      options={BREW_METHODS}
+      getOptionLabel={method => t(`brewing:methods.${method}`)}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

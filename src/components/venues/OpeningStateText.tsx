@@ -1,6 +1,6 @@
 import { getOpeningState } from '../../../domain/venues/openingHours';
 import type { Venue } from '../../../domain/venues/types';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/time/useNow';
 import { useOpeningHoursText } from '../../hooks/venues/useOpeningHoursText';
 import { AppText, type AppTextProps } from '../ui/AppText';
 

@@ -4,7 +4,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Venue } from '../../../domain/venues/types';
-import { useExternalLinks } from '../../hooks/venues/useExternalLinks';
+import { useExternalLinks } from '../../hooks/device/useExternalLinks';
 import { BrewMethodTile } from '../artwork/BrewMethodTile';
 import { AppText } from '../ui/AppText';
 import { ChipRow } from '../ui/ChipRow';

@@ -7,7 +7,7 @@ import {
   sortIntervals,
 } from '../../../domain/venues/openingHours';
 import type { Venue } from '../../../domain/venues/types';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/time/useNow';
 import { useOpeningHoursText } from '../../hooks/venues/useOpeningHoursText';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';

@@ -53,5 +53,9 @@ export function useCodeSignIn(channel: CodeChannel, initialRecipient: string) {
   const submitForm = form.handleSubmit(({ recipient }) =>
     challenge.sending.run(recipient),
   );
-  return { form, challenge, sendCode: () => submitForm() };
+  return {
+    form,
+    challenge,
+    submission: { ...challenge.sending, run: () => submitForm() },
+  };
 }

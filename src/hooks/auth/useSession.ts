@@ -18,8 +18,11 @@ interface Session {
 
 export function useSession(): Session {
   const userId = useUserId();
-  const query = useWatchUserQuery(userId ?? skipToken);
-  const resource = useOverlaidDocument(useLiveRead(query), 'users', userId);
+  const resource = useOverlaidDocument(
+    useLiveRead(useWatchUserQuery(userId ?? skipToken)),
+    'users',
+    userId,
+  );
   const user = (userId && resource.data) || undefined;
 
   return {

@@ -6,12 +6,14 @@ import type { Venue } from '../../../domain/venues/types';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { AppError } from '../../utils/errors';
 import { useAction } from '../useAction';
+import { useOfferUndo } from '../useOfferUndo';
 import { useBarItems } from '../venues/useBarItems';
 import { useVenueWriter } from './useVenueWriter';
 
 export function useBarActions(venue: Venue) {
-  const { t } = useTranslation(['business', 'common']);
+  const { t } = useTranslation('business');
   const { showSnackbar } = useSnackbar();
+  const offerUndo = useOfferUndo();
   const { saveBarItem } = useVenueWriter(venue);
   const activeItems = useBarItems(venue.id).data ?? [];
 
@@ -34,13 +36,9 @@ export function useBarActions(venue: Venue) {
 
   const removeAction = useAction(async (bean: Bean, method: BrewMethod) => {
     await saveBarItem(bean, method, false);
-    showSnackbar({
-      message: t('bar.removed', { name: bean.name }),
-      action: {
-        label: t('common:undo'),
-        onPress: () => undoAction.run(bean, method),
-      },
-    });
+    offerUndo(t('bar.removed', { name: bean.name }), () =>
+      undoAction.run(bean, method),
+    );
   });
 
   return { addAction, removeAction };

@@ -1,15 +1,14 @@
 import { orderBy } from 'es-toolkit';
 import type { Bean } from '../../../domain/beans/types';
 import { useWatchRecentBarItemsQuery } from '../../store/business/businessApi';
+import { useCatalogBeans } from '../beans/useCatalogBeans';
 import { useLiveRead } from '../data/useLiveRead';
 import { useOverlaidList } from '../data/useOverlay';
 import { useBarEntries, type BarEntry } from '../venues/useBarEntries';
-import { useCatalogBeans } from '../venues/useCatalogBeans';
 
 function useRecentBarEntries(venueId: string, beans: Bean[]): BarEntry[] {
-  const query = useWatchRecentBarItemsQuery(venueId);
   const { data: barItems = [] } = useOverlaidList(
-    useLiveRead(query),
+    useLiveRead(useWatchRecentBarItemsQuery(venueId)),
     'barItems',
   );
   const inactiveItems = barItems.filter(

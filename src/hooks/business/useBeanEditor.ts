@@ -8,9 +8,9 @@ import {
   findDuplicateBean,
 } from '../../../domain/business/catalogBean';
 import type { Venue } from '../../../domain/venues/types';
+import { useCatalogBeans } from '../beans/useCatalogBeans';
 import { useFormSubmission } from '../forms/useFormSubmission';
 import { useSchemaForm } from '../forms/useSchemaForm';
-import { useCatalogBeans } from '../venues/useCatalogBeans';
 import { useVenueWriter } from './useVenueWriter';
 
 export interface BeanEditorOptions {

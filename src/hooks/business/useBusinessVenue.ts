@@ -5,7 +5,7 @@ import {
 } from '../../store/business/businessSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useOverlaidList } from '../data/useOverlay';
-import { useOwnedVenues } from '../threads/useOwnedVenues';
+import { useOwnedVenues } from './useOwnedVenues';
 
 export function useSelectBusinessVenue(): (venueId: string) => void {
   const dispatch = useAppDispatch();

@@ -21,7 +21,7 @@ export function useClaimForm(venue: Venue, user: User) {
     message: '',
   });
 
-  function fileClaim(details: ClaimDetails): Promise<void> {
+  function submitClaim(details: ClaimDetails): Promise<void> {
     const claim = buildClaim(user.id, venue.id, details);
     return enqueueWrite({
       collection: 'ownerClaims',
@@ -36,7 +36,7 @@ export function useClaimForm(venue: Venue, user: User) {
     });
   }
 
-  const submission = useFormSubmission(form, fileClaim, {
+  const submission = useFormSubmission(form, submitClaim, {
     successMessage: t('venues:suggest.sent'),
   });
 

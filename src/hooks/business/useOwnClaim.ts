@@ -10,8 +10,7 @@ import { useOverlaidDocument } from '../data/useOverlay';
 export function useOwnClaim(venueId: string): Overlaid<OwnerClaim> | undefined {
   const userId = useUserId();
   const claimId = userId && getClaimId(userId, venueId);
-  const query = useWatchClaimQuery(claimId ?? skipToken);
-  const resource = useLiveRead(query);
+  const resource = useLiveRead(useWatchClaimQuery(claimId ?? skipToken));
 
   return (
     useOverlaidDocument(resource, 'ownerClaims', claimId).data ?? undefined

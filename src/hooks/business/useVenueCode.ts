@@ -10,8 +10,7 @@ import { useLiveRead } from '../data/useLiveRead';
 /** Derives the venue's current code on the phone. `data` is null when the venue has no secret. */
 export function useVenueCode(venueId: string): Resource<VenueCode | null> {
   const { crypto } = useServices();
-  const query = useWatchVenueSecretQuery(venueId);
-  const secret = useLiveRead(query);
+  const secret = useLiveRead(useWatchVenueSecretQuery(venueId));
 
   return {
     ...secret,

@@ -7,6 +7,7 @@ import {
 import { getEventLocation } from '../../../domain/events/schemas';
 import type { CoffeeEvent, EventDetails } from '../../../domain/events/types';
 import { getBarItemId } from '../../../domain/venues/barItems';
+import { isVenueOwner } from '../../../domain/venues/isVenueOwner';
 import type { Venue } from '../../../domain/venues/types';
 import { useUserId } from '../auth/useUserId';
 import { useCuratorCall } from '../curation/useCuratorCall';
@@ -96,7 +97,5 @@ export function useVenueWriter(venue: Venue): VenueWriter {
   const ownerWriter = useOwnerWriter(venue);
   const curatorWriter = useCuratorWriter(venue.id);
 
-  return userId && venue.ownerIds.includes(userId)
-    ? ownerWriter
-    : curatorWriter;
+  return isVenueOwner(venue, userId) ? ownerWriter : curatorWriter;
 }

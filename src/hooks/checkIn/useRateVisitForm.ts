@@ -6,6 +6,7 @@ import {
   visitRatingSchema,
   type VisitRating,
 } from '../../../domain/checkIn/schemas';
+import { isVenueOwner } from '../../../domain/venues/isVenueOwner';
 import type { Venue } from '../../../domain/venues/types';
 import { sendVisitRating } from '../../api/checkIn';
 import type { PickedImage } from '../../services/imagePicker';
@@ -17,9 +18,9 @@ import { useSyncedCollection } from '../data/useSyncedCollection';
 import { useDiscardGuard } from '../forms/useDiscardGuard';
 import { useSchemaForm } from '../forms/useSchemaForm';
 import { useAction } from '../useAction';
-import { useDrunkBean } from './useDrunkBean';
 import { useReplaceScreen } from './useReplaceScreen';
 import { useSendCheckIn, VISIT_COLLECTIONS } from './useSendCheckIn';
+import { useVisitBean } from './useVisitBean';
 
 const EMPTY_RATING: VisitRating = { score: 0, highlights: [], comment: '' };
 
@@ -27,7 +28,7 @@ const EMPTY_RATING: VisitRating = { score: 0, highlights: [], comment: '' };
 export function useRateVisitForm(venue: Venue, visitId: string | undefined) {
   const userId = useUserId();
   const form = useSchemaForm(visitRatingSchema, EMPTY_RATING);
-  const drunkBean = useDrunkBean(
+  const visitBean = useVisitBean(
     venue,
     useWatch({ control: form.control, name: 'score' }),
   );
@@ -47,7 +48,7 @@ export function useRateVisitForm(venue: Venue, visitId: string | undefined) {
       const result = visitId
         ? await rateVisit({ requestId, visitId, rating })
         : await sendCheckIn({ requestId, venueId: venue.id, rating });
-      await drunkBean.saveRating();
+      await visitBean.saveRating();
       allowLeaving();
       replaceScreen('StampResult', { result, photo });
     }),
@@ -61,13 +62,13 @@ export function useRateVisitForm(venue: Venue, visitId: string | undefined) {
 
   return {
     control: form.control,
-    drunkBean,
+    visitBean,
     photo,
     setPhoto,
     audience: predictRatingAudience({
       visits: visits.filter(visit => visit.venueId === venue.id),
       visitId,
-      isOwner: userId !== null && venue.ownerIds.includes(userId),
+      isOwner: isVenueOwner(venue, userId),
       now: Date.now(),
     }),
     scoreError: form.formState.errors.score,

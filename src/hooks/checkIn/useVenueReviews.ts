@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { VenueReview } from '../../../domain/checkIn/types';
 import { fetchVenueReviews } from '../../api/checkIn';
-import { useVenueReviewsQuery } from '../../store/checkIn/checkInApi';
+import { useGetVenueReviewsQuery } from '../../store/checkIn/checkInApi';
 import { usePagedRead, type PagedResource } from '../data/usePagedRead';
 import { useServerCall } from '../data/useServerCall';
 import { useStoredRead } from '../data/useStoredRead';
@@ -12,7 +12,7 @@ export function useVenueReviews(venueId: string): PagedResource<VenueReview> {
   const { blockedUserIds } = useBlockedUsers();
   const fetchReviews = useServerCall(fetchVenueReviews);
   const reviews = usePagedRead(
-    useStoredRead(useVenueReviewsQuery(venueId)),
+    useStoredRead(useGetVenueReviewsQuery(venueId)),
     lastReview => fetchReviews(venueId, lastReview),
   );
 

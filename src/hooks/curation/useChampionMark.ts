@@ -1,7 +1,7 @@
 import { isPublicRecipe, type Recipe } from '../../../domain/recipes/types';
+import { useIsCurator } from '../auth/useIsCurator';
 import { useAction } from '../useAction';
 import { useCuratorCall } from './useCuratorCall';
-import { useIsCurator } from './useCuratorQueues';
 
 export function useChampionMark(recipe: Recipe) {
   const sendMark = useCuratorCall('setChampionRecipe', ['recipes']);

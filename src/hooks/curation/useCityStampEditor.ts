@@ -9,7 +9,7 @@ import type {
 } from '../../../domain/passport/types';
 import { useServices } from '../../context/ServicesContext';
 import type { PickedImage } from '../../services/imagePicker';
-import { usePickPhoto } from '../checkIn/usePickPhoto';
+import { usePickPhoto } from '../device/usePickPhoto';
 import { useFormSubmission } from '../forms/useFormSubmission';
 import { useLiveSchemaForm } from '../forms/useLiveSchemaForm';
 import { useCuratorCall } from './useCuratorCall';

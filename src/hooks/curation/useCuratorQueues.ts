@@ -8,14 +8,10 @@ import {
   useWatchEditQueueQuery,
   useWatchVenueQueueQuery,
 } from '../../store/curation/curationApi';
-import { useSession } from '../auth/useSession';
+import { useIsCurator } from '../auth/useIsCurator';
 import type { Resource } from '../data/resource';
 import { useLiveRead } from '../data/useLiveRead';
 import { useModerationCases } from '../threads/useModerationCases';
-
-export function useIsCurator(): boolean {
-  return useSession().user?.role === 'curator';
-}
 
 export function useVenueQueue(): Resource<Venue[]> {
   return useLiveRead(

@@ -12,3 +12,21 @@ export interface TimedResource<Value> extends Resource<Value> {
   /** The phone's time of the read that produced `data`. */
   readAt: number;
 }
+
+/** Returns a resource of `data` that reports the first error of `sources` and refreshes them all. */
+export function combineResources<Value>(
+  sources: Resource<unknown>[],
+  data: Value | undefined,
+): Resource<Value> {
+  return {
+    data,
+    errorReason: sources.find(source => source.errorReason)?.errorReason,
+    refresh: () => refreshResources(sources),
+  };
+}
+
+export async function refreshResources(
+  resources: Resource<unknown>[],
+): Promise<void> {
+  await Promise.all(resources.map(resource => resource.refresh()));
+}

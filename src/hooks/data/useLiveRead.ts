@@ -1,9 +1,15 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { reconnectFirestore } from '../../api/connection';
 import { useServices } from '../../context/ServicesContext';
 import type { LiveRead } from '../../store/reads/defineLiveRead';
 import { useIsOnline } from '../device/useIsOnline';
 import type { TimedResource } from './resource';
+import { useTimedResource } from './useTimedResource';
+
+/** This named type and the `NoInfer` below let TypeScript infer `Value` from a nested query hook call. */
+interface LiveQuery<Value> {
+  currentData?: LiveRead<Value>;
+}
 
 /**
  * Turns the query hook result of a `defineLiveRead` endpoint into a resource.
@@ -11,9 +17,7 @@ import type { TimedResource } from './resource';
  */
 export function useLiveRead<Value>({
   currentData,
-}: {
-  currentData?: LiveRead<Value>;
-}): TimedResource<Value> {
+}: LiveQuery<Value>): TimedResource<NoInfer<Value>> {
   const { firebase } = useServices();
   const isOnline = useIsOnline();
   const errorReason = isOnline
@@ -26,11 +30,5 @@ export function useLiveRead<Value>({
     }
   }, [errorReason, firebase]);
 
-  // A stored copy must not outlast the user's access to it.
-  const data = errorReason === 'forbidden' ? undefined : currentData?.value;
-  const readAt = currentData?.readAt ?? 0;
-  return useMemo(
-    () => ({ data, errorReason, refresh, readAt }),
-    [data, errorReason, refresh, readAt],
-  );
+  return useTimedResource(currentData, errorReason, refresh);
 }

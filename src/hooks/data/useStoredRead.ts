@@ -1,7 +1,8 @@
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect } from 'react';
 import type { StoredRead } from '../../store/reads/defineStoredRead';
 import { getErrorReason } from '../../utils/errors';
 import type { TimedResource } from './resource';
+import { useTimedResource } from './useTimedResource';
 
 interface StoredQuery<Value> {
   currentData?: StoredRead<Value>;
@@ -30,11 +31,5 @@ export function useStoredRead<Value>(
     }
   }, [currentData, refresh]);
 
-  // A stored copy must not outlast the user's access to it.
-  const data = errorReason === 'forbidden' ? undefined : currentData?.value;
-  const readAt = currentData?.readAt ?? 0;
-  return useMemo(
-    () => ({ data, errorReason, refresh, readAt }),
-    [data, errorReason, refresh, readAt],
-  );
+  return useTimedResource(currentData, errorReason, refresh);
 }

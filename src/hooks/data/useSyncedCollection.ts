@@ -14,9 +14,7 @@ import { selectReplica } from '../../store/sync/syncSlice';
 import type { Overlaid } from '../../store/writeQueue/overlay';
 import type { Resource } from './resource';
 
-export interface SyncedResource<Document> extends Resource<
-  Overlaid<Document>[]
-> {
+interface SyncedResource<Document> extends Resource<Overlaid<Document>[]> {
   /** False while `data` holds only the first stored partitions or the first pages of the first sync. */
   isComplete: boolean;
 }

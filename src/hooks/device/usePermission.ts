@@ -8,7 +8,7 @@ import { selectPermission } from '../../store/device/deviceSlice';
 import { requestPermission } from '../../store/device/deviceThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
-export interface Permission {
+interface Permission {
   /** Undefined until the first check. It is checked again when the app returns from Settings. */
   status: PermissionStatus | undefined;
   request(): Promise<PermissionStatus>;

@@ -1,15 +1,15 @@
 import { omit } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { DialInAttempt } from '../../../domain/dialIn/types';
-import { useSnackbar } from '../../context/SnackbarContext';
 import type { Overlaid } from '../../store/writeQueue/overlay';
 import { useEnqueueWrite } from '../data/useEnqueueWrite';
 import { useAction } from '../useAction';
+import { useOfferUndo } from '../useOfferUndo';
 import { useShotLabels } from './useShotLabels';
 
 export function useAttemptWrites() {
-  const { t } = useTranslation(['dialIn', 'common']);
-  const { showSnackbar } = useSnackbar();
+  const { t } = useTranslation('dialIn');
+  const offerUndo = useOfferUndo();
   const { formatAmounts } = useShotLabels();
   const enqueueWrite = useEnqueueWrite();
 
@@ -32,13 +32,7 @@ export function useAttemptWrites() {
   const restoreAction = useAction(saveAttempt);
   const deleteAction = useAction(async (attempt: DialInAttempt) => {
     await enqueueWrite({ ...buildWriteTarget(attempt), operation: 'delete' });
-    showSnackbar({
-      message: t('deleted'),
-      action: {
-        label: t('common:undo'),
-        onPress: () => restoreAction.run(attempt),
-      },
-    });
+    offerUndo(t('deleted'), () => restoreAction.run(attempt));
   });
 
   return { saveAttempt, deleteAttempt: deleteAction.run };

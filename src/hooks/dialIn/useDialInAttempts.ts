@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import type { DialInAttempt } from '../../../domain/dialIn/types';
-import { useListDialInAttemptsQuery } from '../../store/dialIn/dialInApi';
+import { useGetDialInAttemptsQuery } from '../../store/dialIn/dialInApi';
 import type { Overlaid } from '../../store/writeQueue/overlay';
 import { useUserId } from '../auth/useUserId';
 import type { Resource } from '../data/resource';
@@ -14,7 +14,7 @@ export function useDialInAttempts(
   beanId: string | null,
 ): Resource<Overlaid<DialInAttempt>[]> {
   const userId = useUserId();
-  const query = useListDialInAttemptsQuery(
+  const query = useGetDialInAttemptsQuery(
     userId ? { userId, beanId } : skipToken,
   );
   const resource = useOverlaidList(useStoredRead(query), 'dialIns');

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { computeBrewRatio } from '../../../domain/brewing/brewRatio';
 import {
   suggestDialIn,
   TARGET_RATIO,
   TARGET_TIME_RANGE_S,
 } from '../../../domain/dialIn/suggestDialIn';
 import type { Shot } from '../../../domain/dialIn/types';
-import { computeBrewRatio } from '../../../domain/journal/brewRatio';
 import { useFormatters } from '../i18n/useFormatters';
 
 export function useShotLabels() {

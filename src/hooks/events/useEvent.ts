@@ -19,9 +19,7 @@ export function useEvent(eventId: string): Resource<CoffeeEvent | null> {
 /** Follows an event, starting from the copy that its list row has read. */
 export function useLiveEvent(eventId: string): Resource<CoffeeEvent | null> {
   const rowEvent = useEvent(eventId);
-  const liveEvent = useLiveRead<CoffeeEvent | null>(
-    useWatchEventQuery(eventId),
-  );
+  const liveEvent = useLiveRead(useWatchEventQuery(eventId));
   return liveEvent.data === undefined
     ? { ...liveEvent, data: rowEvent.data }
     : liveEvent;

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import { partitionEventsByDistance } from '../../../domain/events/selectEvents';
 import type { EventKind, EventSummary } from '../../../domain/events/types';
-import type { Resource } from '../data/resource';
+import { combineResources, type Resource } from '../data/resource';
 import { useReferencePosition } from '../map/useReferencePosition';
 import { useEventInterests } from './useEventInterests';
 import { useEventSummaries } from './useEventSummaries';
@@ -68,11 +68,8 @@ export function useEventList(
   if (scope === 'nearMe') {
     return { ...summaries, data: events && buildNearMeRows(events) };
   }
-  return {
-    data: events && buildInterestedRows(events),
-    errorReason: summaries.errorReason ?? interests.errorReason,
-    async refresh() {
-      await Promise.all([summaries.refresh(), interests.refresh()]);
-    },
-  };
+  return combineResources(
+    [summaries, interests],
+    events && buildInterestedRows(events),
+  );
 }

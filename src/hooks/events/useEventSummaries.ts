@@ -3,7 +3,7 @@ import type { EventSummary } from '../../../domain/events/types';
 import { useGetEventSummariesQuery } from '../../store/events/eventsApi';
 import type { Resource } from '../data/resource';
 import { useStoredRead } from '../data/useStoredRead';
-import { useNow } from '../useNow';
+import { useNow } from '../time/useNow';
 
 /** Returns the summary of every event that has not ended, including cancelled ones. */
 export function useEventSummaries(): Resource<EventSummary[]> {

@@ -5,7 +5,7 @@ import type { Overlaid } from '../../store/writeQueue/overlay';
 import type { Resource } from '../data/resource';
 import { useOverlaidList } from '../data/useOverlay';
 import { useStoredRead } from '../data/useStoredRead';
-import { useNow } from '../useNow';
+import { useNow } from '../time/useNow';
 
 /**
  * Returns a venue's events that have not ended, including cancelled ones, by start time.

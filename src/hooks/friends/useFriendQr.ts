@@ -5,5 +5,5 @@ import { useStoredRead } from '../data/useStoredRead';
 
 /** Reads the signed-in user's QR content. Its stored copy can be shown offline. */
 export function useFriendQr(): Resource<FriendQr> {
-  return useStoredRead<FriendQr>(useGetFriendQrQuery());
+  return useStoredRead(useGetFriendQrQuery());
 }

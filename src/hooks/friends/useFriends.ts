@@ -1,8 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
-import type { Friend, FriendList } from '../../../domain/friends/types';
-import { normalizeSearchText } from '../../../domain/shared/normalizeSearchText';
+import type { Friend } from '../../../domain/friends/types';
+import { sortByText } from '../../../domain/shared/sortByText';
 import { useWatchFriendListQuery } from '../../store/friends/friendsApi';
 import { useUserId } from '../auth/useUserId';
 import type { Resource } from '../data/resource';
@@ -11,7 +10,7 @@ import { useBlockedUsers } from '../threads/useBlockedUsers';
 
 /** Follows the signed-in user's friends, ordered by name. A queued block hides a friend at once. */
 export function useFriends(): Resource<Friend[]> {
-  const resource = useLiveRead<FriendList | null>(
+  const resource = useLiveRead(
     useWatchFriendListQuery(useUserId() ?? skipToken),
   );
   const { blockedUserIds } = useBlockedUsers();
@@ -19,13 +18,10 @@ export function useFriends(): Resource<Friend[]> {
     if (resource.data === undefined) {
       return undefined;
     }
-    const sortableFriends = (resource.data?.friends ?? [])
-      .filter(friend => !blockedUserIds.has(friend.userId))
-      .map(friend => ({
-        ...friend,
-        sortKey: normalizeSearchText(friend.displayName),
-      }));
-    return sortBy(sortableFriends, ['sortKey']);
+    const unblockedFriends = (resource.data?.friends ?? []).filter(
+      friend => !blockedUserIds.has(friend.userId),
+    );
+    return sortByText(unblockedFriends, friend => friend.displayName);
   }, [resource.data, blockedUserIds]);
   return { ...resource, data: friends };
 }

@@ -1,9 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import type { FriendScan } from '../../../domain/friends/types';
 import { useWatchFriendScansQuery } from '../../store/friends/friendsApi';
 import { useUserId } from '../auth/useUserId';
 import { useLiveRead } from '../data/useLiveRead';
-import { useNow } from '../useNow';
+import { useNow } from '../time/useNow';
 
 export interface PendingFriend {
   userId: string;
@@ -17,8 +16,7 @@ export function usePendingFriends(): PendingFriend[] {
   const userId = useUserId();
   const now = useNow();
   const scans =
-    useLiveRead<FriendScan[]>(useWatchFriendScansQuery(userId ?? skipToken))
-      .data ?? [];
+    useLiveRead(useWatchFriendScansQuery(userId ?? skipToken)).data ?? [];
 
   return scans
     .filter(scan => scan.expiresAt > now)

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BrewMethod } from '../../../domain/brewing/brewMethods';
-import { computeBrewRatio } from '../../../domain/journal/brewRatio';
+import { computeBrewRatio } from '../../../domain/brewing/brewRatio';
 import type { BrewField } from '../../../domain/journal/entryChanges';
 import type { BrewParameter } from '../../../domain/journal/insightTypes';
 import type { BrewSetup, BrewTime } from '../../../domain/journal/types';

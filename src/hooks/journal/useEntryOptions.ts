@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { groupByKey } from '../../../domain/journal/groupByKey';
 import type { BrewEntry } from '../../../domain/journal/types';
+import { groupByKey } from '../../../domain/shared/groupByKey';
 import { useBrewLabels } from './useBrewLabels';
 
 /** Returns picker options for the beans or the methods in `entries`, the most recently brewed first. */

@@ -1,10 +1,10 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import {
   createEntryFilter,
-  NO_JOURNAL_FILTERS,
+  EMPTY_JOURNAL_FILTERS,
   type JournalFilters,
 } from '../../../domain/journal/filterEntries';
-import { groupByKey } from '../../../domain/journal/groupByKey';
+import { groupByKey } from '../../../domain/shared/groupByKey';
 import type { LocalDate } from '../../../domain/shared/localDate';
 import type { JournalEntry } from '../../store/journal/brewEntries';
 import { useBrewLabels } from './useBrewLabels';
@@ -22,7 +22,7 @@ export function useJournalFilters(
 ) {
   const { getMethodLabel } = useBrewLabels();
   const [filters, setFilters] = useState({
-    ...NO_JOURNAL_FILTERS,
+    ...EMPTY_JOURNAL_FILTERS,
     beanId,
     method,
   });
@@ -44,6 +44,6 @@ export function useJournalFilters(
     rows,
     updateFilters: (changes: Partial<JournalFilters>) =>
       setFilters({ ...filters, ...changes }),
-    clearFilters: () => setFilters(NO_JOURNAL_FILTERS),
+    clearFilters: () => setFilters(EMPTY_JOURNAL_FILTERS),
   };
 }

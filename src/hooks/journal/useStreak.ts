@@ -5,7 +5,7 @@ import {
 } from '../../../domain/journal/streak';
 import type { BrewEntry } from '../../../domain/journal/types';
 import type { LocalDate } from '../../../domain/shared/localDate';
-import { useToday } from './useToday';
+import { useToday } from '../time/useToday';
 
 export interface StreakStatus {
   today: LocalDate;

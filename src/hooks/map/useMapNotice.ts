@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useTranslation } from 'react-i18next';
-import { sortByDistance } from '../../../domain/map/sortByDistance';
 import type { VenueCity } from '../../../domain/map/types';
 import type { VenueCell } from '../../../domain/map/venueAreas';
 import { zoomViewport } from '../../../domain/map/zoomViewport';
 import { computeDistanceMeters } from '../../../domain/shared/coordinates';
+import { sortByDistance } from '../../../domain/shared/sortByDistance';
 import type { StateIllustrationName } from '../../components/artwork/StateIllustration';
 import type { ButtonAction } from '../../components/ui/Button';
 import { usePermission } from '../device/usePermission';

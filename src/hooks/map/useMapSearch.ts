@@ -1,33 +1,22 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { partition, uniqBy } from 'es-toolkit';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { searchCities } from '../../../domain/map/cities';
-import { sortByDistance } from '../../../domain/map/sortByDistance';
 import type { VenueCity } from '../../../domain/map/types';
 import type { Coordinates } from '../../../domain/shared/coordinates';
+import { sortByDistance } from '../../../domain/shared/sortByDistance';
 import {
   getNameSearchPrefix,
   listNameSearchKeys,
 } from '../../../domain/venues/queryFields';
 import { useGetVenuesByNameQuery } from '../../store/venues/venuesApi';
 import { useStoredRead } from '../data/useStoredRead';
+import { useDebouncedValue } from '../time/useDebouncedValue';
 import { useVenueCaches } from './useVenueCaches';
 
 const MAX_CITY_COUNT = 5;
 const MAX_VENUE_COUNT = 20;
-const TYPING_PAUSE_MS = 250;
-
-function useDebouncedValue<Value>(value: Value): Value {
-  const [debouncedValue, setDebouncedValue] = useState(value);
-  useEffect(() => {
-    const timeoutId = setTimeout(
-      () => setDebouncedValue(value),
-      TYPING_PAUSE_MS,
-    );
-    return () => clearTimeout(timeoutId);
-  }, [value]);
-  return debouncedValue;
-}
+const DEBOUNCE_DELAY_MS = 250;
 
 /** Cities and the venues on the phone answer at once; the server then adds venues from anywhere. */
 export function useMapSearch(
@@ -36,7 +25,7 @@ export function useMapSearch(
   listedCities: VenueCity[],
 ) {
   const namePrefix = getNameSearchPrefix(searchText);
-  const queriedPrefix = useDebouncedValue(namePrefix);
+  const queriedPrefix = useDebouncedValue(namePrefix, DEBOUNCE_DELAY_MS);
   const serverVenues = useStoredRead(
     useGetVenuesByNameQuery(
       namePrefix && queriedPrefix === namePrefix ? namePrefix : skipToken,

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { sortByDistance } from '../../../domain/map/sortByDistance';
 import type { Viewport } from '../../../domain/map/types';
 import { countVenues } from '../../../domain/map/venueAreas';
 import type { ViewportContent } from '../../../domain/map/venueCache';
@@ -8,10 +7,11 @@ import {
   type VenueFilter,
 } from '../../../domain/map/venueFilter';
 import { containsPoint } from '../../../domain/map/viewport';
+import { sortByDistance } from '../../../domain/shared/sortByDistance';
 import type { Venue } from '../../../domain/venues/types';
+import { useCatalogBeans } from '../beans/useCatalogBeans';
 import type { Resource } from '../data/resource';
-import { useNow } from '../useNow';
-import { useCatalogBeans } from '../venues/useCatalogBeans';
+import { useNow } from '../time/useNow';
 import { useViewportContent } from './useViewportContent';
 
 export interface MapVenues {

@@ -6,7 +6,7 @@ import { useSyncedCollection } from '../data/useSyncedCollection';
 import { useNearbyVenues } from '../venues/useNearbyVenues';
 
 export const LAB_VIEWS = ['all', 'nearby', 'wanted', 'rated'] as const;
-export type LabView = (typeof LAB_VIEWS)[number];
+type LabView = (typeof LAB_VIEWS)[number];
 
 /** What a view shows under a bean's name. */
 export interface ViewDetail {

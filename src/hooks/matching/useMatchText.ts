@@ -33,7 +33,7 @@ export function useMatchText() {
   }
 
   /** `Your kind of acidity and sweetness.` */
-  function nameClosestAttributes({
+  function describeClosestAttributes({
     fit,
     closestAttributes,
   }: MatchExplanation): string {
@@ -50,14 +50,14 @@ export function useMatchText() {
       ? t(`why.${fit}Descriptors`, {
           descriptors: describeTaste(bean, closestAttributes),
         })
-      : nameClosestAttributes(explanation);
+      : describeClosestAttributes(explanation);
   }
 
   /** The short form, for a list row. */
   function summarizeMatch(explanation: MatchExplanation): string {
     const { sharedNotes } = explanation;
     return compact([
-      nameClosestAttributes(explanation),
+      describeClosestAttributes(explanation),
       sharedNotes.length > 0 &&
         t('why.shares', { notes: formatNotes(sharedNotes) }),
     ]).join(' ');

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import type { AnyBean } from '../../../domain/beans/types';
 import { useServices } from '../../context/ServicesContext';
-import { useSnackbar } from '../../context/SnackbarContext';
 import { useAction } from '../useAction';
+import { useOfferUndo } from '../useOfferUndo';
 import { useRateBean } from './useRateBean';
 
 /** Adds feedback to rating writes: a haptic tick on a save, and Undo on a removal. */
 export function useRatingActions() {
-  const { t } = useTranslation(['matching', 'common']);
+  const { t } = useTranslation('matching');
   const { haptics } = useServices();
-  const { showSnackbar } = useSnackbar();
+  const offerUndo = useOfferUndo();
   const rateBean = useRateBean();
   const undoAction = useAction(rateBean);
 
@@ -20,13 +20,7 @@ export function useRatingActions() {
     },
     async removeRating(bean: AnyBean, currentScore: number) {
       await rateBean(bean, null);
-      showSnackbar({
-        message: t('rating.removed'),
-        action: {
-          label: t('common:undo'),
-          onPress: () => undoAction.run(bean, currentScore),
-        },
-      });
+      offerUndo(t('rating.removed'), () => undoAction.run(bean, currentScore));
     },
   };
 }

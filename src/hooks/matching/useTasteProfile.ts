@@ -4,7 +4,7 @@ import { BEAN_RATINGS, TASTE_PROFILES } from '../../store/matching/collections';
 import { selectTasteProfile } from '../../store/matching/selectors';
 import { useSession } from '../auth/useSession';
 import { useBeanCatalog } from '../beans/useBeanCatalog';
-import type { Resource } from '../data/resource';
+import { combineResources, type Resource } from '../data/resource';
 import { useSyncedCollection } from '../data/useSyncedCollection';
 
 interface TasteProfileState {
@@ -31,17 +31,9 @@ export function useTasteProfile(): TasteProfileState {
   return {
     profile,
     isOn: profile !== null && user?.tasteProfileOn !== false,
-    resource: {
-      data: catalog.data && isProfileReady ? profile : undefined,
-      errorReason:
-        catalog.errorReason ?? answers.errorReason ?? ratings.errorReason,
-      async refresh() {
-        await Promise.all([
-          catalog.refresh(),
-          answers.refresh(),
-          ratings.refresh(),
-        ]);
-      },
-    },
+    resource: combineResources(
+      [catalog, answers, ratings],
+      catalog.data && isProfileReady ? profile : undefined,
+    ),
   };
 }

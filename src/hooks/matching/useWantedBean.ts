@@ -9,12 +9,14 @@ import { useSyncedCollection } from '../data/useSyncedCollection';
 import { useFormatters } from '../i18n/useFormatters';
 import { useNotificationPermission } from '../notifications/useNotificationPermission';
 import { useAction } from '../useAction';
+import { useOfferUndo } from '../useOfferUndo';
 import { useWriteUserBeanDocument } from './useWriteUserBeanDocument';
 
 export function useWantedBean(bean: Bean) {
-  const { t } = useTranslation(['matching', 'common']);
+  const { t } = useTranslation('matching');
   const { formatDistance } = useFormatters();
   const { showSnackbar } = useSnackbar();
+  const offerUndo = useOfferUndo();
   const { offerNotifications } = useNotificationPermission();
   const wantedBean = useSyncedCollection(WANTED_BEANS).data?.find(
     ({ beanId }) => beanId === bean.id,
@@ -46,13 +48,7 @@ export function useWantedBean(bean: Bean) {
 
   const removeAction = useAction(async (currentRadiusKm: number) => {
     await writeFields(null);
-    showSnackbar({
-      message: t('want.removed'),
-      action: {
-        label: t('common:undo'),
-        onPress: () => radiusAction.run(currentRadiusKm),
-      },
-    });
+    offerUndo(t('want.removed'), () => radiusAction.run(currentRadiusKm));
   });
 
   return {

@@ -1,7 +1,7 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { LINK_PREFIX } from '../../../domain/shared/links';
 import { useServices } from '../../context/ServicesContext';
-import { LINK_PREFIX } from '../../navigation/linking';
 import type { NotificationPress } from '../../services/localNotifications';
 import { useUserId } from '../auth/useUserId';
 import { useLatestCallback } from '../useLatestCallback';

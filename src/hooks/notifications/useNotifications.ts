@@ -17,7 +17,7 @@ export function useNotifications({
   const userId = useUserId();
   const { blockedUserIds } = useBlockedUsers();
   const resource = useOverlaidList(
-    useLiveRead<UserNotification[]>(
+    useLiveRead(
       useWatchNotificationsQuery(userId ? { userId, isUnreadOnly } : skipToken),
     ),
     'notifications',

@@ -17,7 +17,7 @@ export function usePushMessagesEffect(): void {
   const userId = useUserId();
   const language = useLanguage();
   const isAppActive = useIsAppActive();
-  const receivedIds = useRef<string[]>([]);
+  const receivedIdsRef = useRef<string[]>([]);
 
   const handleMessage = useLatestCallback((message: UserNotification) => {
     const isThreadInView =
@@ -28,7 +28,7 @@ export function usePushMessagesEffect(): void {
         params: { venueId: message.venueId },
       });
     if (!isThreadInView) {
-      receivedIds.current.push(message.id);
+      receivedIdsRef.current.push(message.id);
       showNotificationOnce(services, message, language).catch(
         crashReporter.reportError,
       );
@@ -38,7 +38,7 @@ export function usePushMessagesEffect(): void {
   useEffect(() => {
     if (!userId) {
       localNotifications
-        .cancel(receivedIds.current.splice(0))
+        .cancel(receivedIdsRef.current.splice(0))
         .catch(crashReporter.reportError);
       return undefined;
     }

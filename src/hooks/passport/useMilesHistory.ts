@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useRef } from 'react';
 import type { MilesEvent } from '../../../domain/miles/types';
 import { fetchMilesEvents } from '../../api/passport';
-import { useMilesEventsQuery } from '../../store/passport/passportApi';
+import { useGetMilesEventsQuery } from '../../store/passport/passportApi';
 import { useSession } from '../auth/useSession';
 import { usePagedRead, type PagedResource } from '../data/usePagedRead';
 import { useServerCall } from '../data/useServerCall';
@@ -12,7 +12,7 @@ import { useStoredRead } from '../data/useStoredRead';
 export function useMilesHistory(): PagedResource<MilesEvent> {
   const { userId, user } = useSession();
   const fetchEvents = useServerCall(fetchMilesEvents);
-  const firstPage = useStoredRead(useMilesEventsQuery(userId ?? skipToken));
+  const firstPage = useStoredRead(useGetMilesEventsQuery(userId ?? skipToken));
   const { refresh } = firstPage;
   const miles = user?.miles;
   const previousMilesRef = useRef(miles);

@@ -3,7 +3,7 @@ import type { MilesEvent } from '../../../domain/miles/types';
 import type { EarnedStamp } from '../../../domain/passport/types';
 import { VISITS } from '../../store/passport/collections';
 import { useSession } from '../auth/useSession';
-import type { Resource } from '../data/resource';
+import { refreshResources, type Resource } from '../data/resource';
 import { useSyncedCollection } from '../data/useSyncedCollection';
 import { useMilesHistory } from './useMilesHistory';
 import { usePassportStamps } from './usePassportStamps';
@@ -28,12 +28,6 @@ export function usePassport(): Resource<Passport> {
     data: user &&
       stamps.data && { user, earnedStamps: stamps.data, recentEvents },
     errorReason: stamps.errorReason ?? userResource.errorReason,
-    async refresh() {
-      await Promise.all(
-        [userResource, stamps, history, visits].map(resource =>
-          resource.refresh(),
-        ),
-      );
-    },
+    refresh: () => refreshResources([userResource, stamps, history, visits]),
   };
 }

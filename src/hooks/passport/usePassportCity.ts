@@ -6,7 +6,7 @@ import {
 import type { EarnedStamp } from '../../../domain/passport/types';
 import { VISITS } from '../../store/passport/collections';
 import { useUserId } from '../auth/useUserId';
-import type { Resource } from '../data/resource';
+import { combineResources, type Resource } from '../data/resource';
 import { useSyncedCollection } from '../data/useSyncedCollection';
 import { usePassportStamps } from './usePassportStamps';
 
@@ -34,11 +34,5 @@ export function usePassportCity(
       : null;
   }, [stamps.data, visits.data, citySlug]);
 
-  return {
-    data: isGuest ? null : city,
-    errorReason: stamps.errorReason ?? visits.errorReason,
-    async refresh() {
-      await Promise.all([stamps.refresh(), visits.refresh()]);
-    },
-  };
+  return combineResources([stamps, visits], isGuest ? null : city);
 }

@@ -3,8 +3,8 @@ import { keyBy, orderBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import type { EarnedStamp } from '../../../domain/passport/types';
 import { STAMPS } from '../../store/passport/collections';
-import { useCuratedStampsQuery } from '../../store/passport/passportApi';
-import type { Resource } from '../data/resource';
+import { useGetCuratedStampsQuery } from '../../store/passport/passportApi';
+import { refreshResources, type Resource } from '../data/resource';
 import { useStoredRead } from '../data/useStoredRead';
 import { useSyncedCollection } from '../data/useSyncedCollection';
 
@@ -13,7 +13,7 @@ export function usePassportStamps(): Resource<EarnedStamp[]> {
   const stamps = useSyncedCollection(STAMPS);
   const citySlugs = stamps.data?.map(stamp => stamp.citySlug).sort();
   const curatedStamps = useStoredRead(
-    useCuratedStampsQuery(citySlugs ?? skipToken),
+    useGetCuratedStampsQuery(citySlugs ?? skipToken),
   );
 
   const data = useMemo(() => {
@@ -33,8 +33,6 @@ export function usePassportStamps(): Resource<EarnedStamp[]> {
   return {
     data,
     errorReason: stamps.errorReason,
-    async refresh() {
-      await Promise.all([stamps.refresh(), curatedStamps.refresh()]);
-    },
+    refresh: () => refreshResources([stamps, curatedStamps]),
   };
 }

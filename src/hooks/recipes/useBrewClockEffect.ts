@@ -9,7 +9,7 @@ import {
 import { useIsAppActive } from '../device/useIsAppActive';
 
 /** A step that ended longer ago than this ended while the app was away, and gets no haptic. */
-const MAX_CUE_DELAY_MS = 2000;
+const MAX_HAPTIC_DELAY_MS = 2000;
 
 /** Advances the brew at each step's end and plays the haptic, whichever screen is open. */
 export function useBrewClockEffect(): void {
@@ -28,7 +28,7 @@ export function useBrewClockEffect(): void {
       () => {
         // A timer can fire slightly before the wall clock reaches its deadline.
         const now = Math.max(Date.now(), endsAt);
-        if (now - endsAt <= MAX_CUE_DELAY_MS) {
+        if (now - endsAt <= MAX_HAPTIC_DELAY_MS) {
           haptics.playFeedback('success');
         }
         dispatch(clockAdvanced(now));

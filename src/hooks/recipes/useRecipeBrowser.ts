@@ -13,6 +13,7 @@ import {
   recipeFiltersCleared,
   recipeFilterToggled,
 } from '../../store/recipes/recipeFiltersSlice';
+import { combineResources } from '../data/resource';
 import { useOwnRecipes } from './useOwnRecipes';
 import { usePublicRecipeSearch } from './usePublicRecipeSearch';
 import { useRecipeCriteria } from './useRecipeCriteria';
@@ -73,10 +74,6 @@ export function useRecipeBrowser(view: RecipeView) {
     dispatch(recipeFiltersCleared());
   }
 
-  async function refreshRecipes(): Promise<void> {
-    await Promise.all([source.refresh(), publicSearch.resource.refresh()]);
-  }
-
   return {
     view,
     activeCriteria,
@@ -85,11 +82,10 @@ export function useRecipeBrowser(view: RecipeView) {
     setSearchText,
     authorType,
     setAuthorType,
-    resource: {
-      data: source.data && recipes,
-      errorReason: source.errorReason ?? publicSearch.resource.errorReason,
-      refresh: refreshRecipes,
-    },
+    resource: combineResources(
+      [source, publicSearch.resource],
+      source.data && recipes,
+    ),
     hasFilters:
       isDiscoverView &&
       [authorType, ...Object.values(activeCriteria)].some(Boolean),

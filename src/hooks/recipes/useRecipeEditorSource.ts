@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { RecipeContent } from '../../../domain/recipes/types';
+import { isVenueOwner } from '../../../domain/venues/isVenueOwner';
 import type { Venue } from '../../../domain/venues/types';
 import { useUserId } from '../auth/useUserId';
 import type { Resource } from '../data/resource';
@@ -61,8 +62,7 @@ function useCurrentSource({
       ...DEFAULT_RECIPE_CONTENT,
       visibility: 'public',
     };
-    const isForbidden =
-      venue && !venue.ownerIds.some(ownerId => ownerId === userId);
+    const isForbidden = venue && !isVenueOwner(venue, userId);
     return {
       ...venueResource,
       data: isForbidden

@@ -4,7 +4,7 @@ import type { Brewer } from '../../../domain/brewing/brewers';
 import { listGearMethods } from '../../../domain/recipes/filterRecipes';
 import type { Recipe } from '../../../domain/recipes/types';
 import { fetchFeedPage, listNextCursors } from '../../api/recipes';
-import { useListRecipesQuery } from '../../store/recipes/recipesApi';
+import { useGetRecipesQuery } from '../../store/recipes/recipesApi';
 import { useOverlaidList } from '../data/useOverlay';
 import { useServerCall } from '../data/useServerCall';
 import { useStoredRead } from '../data/useStoredRead';
@@ -25,7 +25,7 @@ export function useRecipeFeed(gear: readonly Brewer[] | null) {
   const starterRecipes = useStarterRecipes();
   const isDiscoverable = useIsDiscoverable();
   const firstPage = useStoredRead(
-    useListRecipesQuery({ kind: 'feed', methods }),
+    useGetRecipesQuery({ kind: 'feed', methods }),
   );
   const fetchPage = useServerCall(fetchFeedPage);
   const [laterPagesByMethods, setLaterPagesByMethods] = useState<

@@ -3,7 +3,7 @@ import { orderBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import type { Recipe } from '../../../domain/recipes/types';
 import type { RecipeScope } from '../../api/recipes';
-import { useListRecipesQuery } from '../../store/recipes/recipesApi';
+import { useGetRecipesQuery } from '../../store/recipes/recipesApi';
 import type { Overlaid } from '../../store/writeQueue/overlay';
 import type { Resource } from '../data/resource';
 import { useOverlaidList } from '../data/useOverlay';
@@ -17,7 +17,7 @@ export function useRecipeList(
   isIncluded: (recipe: Recipe) => boolean,
 ): RecipeListResource {
   const resource = useOverlaidList(
-    useStoredRead(useListRecipesQuery(scope ?? skipToken)),
+    useStoredRead(useGetRecipesQuery(scope ?? skipToken)),
     'recipes',
   );
   const recipes = useMemo(

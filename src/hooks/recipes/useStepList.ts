@@ -1,11 +1,11 @@
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSnackbar } from '../../context/SnackbarContext';
+import { useOfferUndo } from '../useOfferUndo';
 import type { RecipeForm } from './recipeFormValues';
 
 export function useStepList(form: RecipeForm) {
-  const { t } = useTranslation(['recipes', 'common']);
-  const { showSnackbar } = useSnackbar();
+  const { t } = useTranslation('recipes');
+  const offerUndo = useOfferUndo();
   const { fields, append, insert, move, remove } = useFieldArray({
     control: form.control,
     name: 'steps',
@@ -14,13 +14,9 @@ export function useStepList(form: RecipeForm) {
   function removeStep(index: number): void {
     const step = { ...form.getValues(`steps.${index}`) };
     remove(index);
-    showSnackbar({
-      message: t('editor.stepRemoved'),
-      action: {
-        label: t('common:undo'),
-        onPress: () => insert(index, step, { shouldFocus: false }),
-      },
-    });
+    offerUndo(t('editor.stepRemoved'), () =>
+      insert(index, step, { shouldFocus: false }),
+    );
   }
 
   return {

@@ -13,7 +13,7 @@ export function useBlockedUsers(): {
 } {
   const userId = useUserId();
   const blocks = useOverlaidList(
-    useLiveRead<Block[]>(useWatchBlocksQuery(userId ?? skipToken)),
+    useLiveRead(useWatchBlocksQuery(userId ?? skipToken)),
     'blocks',
   );
   const blockedUserIds = useMemo(

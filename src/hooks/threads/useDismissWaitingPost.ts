@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { setPostWaiting } from '../../api/threads';
-import { useSnackbar } from '../../context/SnackbarContext';
 import { useServerCall } from '../data/useServerCall';
 import { useAction, type Action } from '../useAction';
+import { useOfferUndo } from '../useOfferUndo';
 
 export function useDismissWaitingPost(): Action<[postId: string]> {
-  const { t } = useTranslation(['threads', 'common']);
-  const { showSnackbar } = useSnackbar();
+  const { t } = useTranslation('threads');
+  const offerUndo = useOfferUndo();
   const sendWaitingChange = useServerCall(setPostWaiting);
   const undoAction = useAction((postId: string) =>
     sendWaitingChange({ postId, isWaiting: true }),
@@ -14,12 +14,6 @@ export function useDismissWaitingPost(): Action<[postId: string]> {
 
   return useAction(async (postId: string) => {
     await sendWaitingChange({ postId, isWaiting: false });
-    showSnackbar({
-      message: t('waiting.dismissed'),
-      action: {
-        label: t('common:undo'),
-        onPress: () => undoAction.run(postId),
-      },
-    });
+    offerUndo(t('waiting.dismissed'), () => undoAction.run(postId));
   });
 }

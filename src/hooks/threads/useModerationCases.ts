@@ -14,15 +14,11 @@ export function useModerationCases(
 ): Resource<ModerationCase[] | null> {
   const { userId, user, userResource } = useSession();
   const isCurator = user?.role === 'curator';
-  const cases = useLiveRead<ModerationCase[]>(
+  const cases = useLiveRead(
     useWatchModerationCasesQuery(isCurator ? status : skipToken),
   );
   const isRoleKnown = userId === null || user !== undefined;
   return isCurator
     ? cases
     : { ...userResource, data: isRoleKnown ? null : undefined };
-}
-
-export function useOpenReportCount(): number {
-  return useModerationCases('open').data?.length ?? 0;
 }

@@ -9,6 +9,7 @@ import {
 } from '../../../domain/threads/newPost';
 import { postBodySchema } from '../../../domain/threads/schemas';
 import type { ThreadPost } from '../../../domain/threads/types';
+import { isVenueOwner } from '../../../domain/venues/isVenueOwner';
 import type { Venue } from '../../../domain/venues/types';
 import { useRequireSignIn } from '../auth/useRequireSignIn';
 import { useUpdatePreferences } from '../auth/useUpdatePreferences';
@@ -42,7 +43,7 @@ export function usePostComposer({
   const updatePreferences = useUpdatePreferences();
   const getValidationMessage = useValidationMessage();
   const { offerNotifications } = useNotificationPermission();
-  const isOwner = userId !== null && venue.ownerIds.includes(userId);
+  const isOwner = isVenueOwner(venue, userId);
   const pauseMessage = usePostingPauseMessage(isOwner);
   const [isBlankRefused, setIsBlankRefused] = useState(false);
   const [isGuidelinesOpen, setIsGuidelinesOpen] = useState(false);

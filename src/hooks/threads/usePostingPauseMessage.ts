@@ -6,15 +6,16 @@ import { useWatchPostingPauseQuery } from '../../store/threads/threadsApi';
 import { useUserId } from '../auth/useUserId';
 import { useLiveRead } from '../data/useLiveRead';
 import { useFormatters } from '../i18n/useFormatters';
-import { useNow } from '../useNow';
+import { useNow } from '../time/useNow';
 
 /** Says for how long the user cannot post. Returns undefined when they can. */
 export function usePostingPauseMessage(isOwner: boolean): string | undefined {
   const { t } = useTranslation('threads');
   const { formatDate } = useFormatters();
   const now = useNow();
-  const pauseQuery = useWatchPostingPauseQuery(useUserId() ?? skipToken);
-  const pause = useLiveRead(pauseQuery).data;
+  const pause = useLiveRead(
+    useWatchPostingPauseQuery(useUserId() ?? skipToken),
+  ).data;
 
   if (!pause || pause.endsAt <= now) {
     return undefined;

@@ -20,12 +20,10 @@ export function useThread(request: ThreadRequest, linkedPostId?: string) {
   const { venueId, filter } = request;
   const userId = useUserId();
   const { blockedUserIds } = useBlockedUsers();
-  const threadQuery = useWatchThreadQuery(request);
-  const ownHiddenPostsQuery = useWatchOwnHiddenPostsQuery(
-    userId ? { venueId, userId } : skipToken,
-  );
-  const liveThread = useLiveRead(threadQuery);
-  const ownHiddenPosts = useLiveRead(ownHiddenPostsQuery).data;
+  const liveThread = useLiveRead(useWatchThreadQuery(request));
+  const ownHiddenPosts = useLiveRead(
+    useWatchOwnHiddenPostsQuery(userId ? { venueId, userId } : skipToken),
+  ).data;
   const pages = useThreadPages(request, liveThread, linkedPostId);
   const { olderCursor, replyCursors } = pages;
 

@@ -2,11 +2,11 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ThreadPost } from '../../../domain/threads/types';
 import type { Venue } from '../../../domain/venues/types';
 import { useWatchWaitingPostsQuery } from '../../store/threads/threadsApi';
+import { useOwnedVenues } from '../business/useOwnedVenues';
 import type { Resource } from '../data/resource';
 import { useLiveRead } from '../data/useLiveRead';
 import { useOverlaidList } from '../data/useOverlay';
 import { useBlockedUsers } from './useBlockedUsers';
-import { useOwnedVenues } from './useOwnedVenues';
 
 /** A committed reply counts as the answer for this long, while the trigger marks its parent answered. */
 const TRIGGER_DELAY_MS = 30000;
@@ -22,7 +22,7 @@ export function useWaitingPosts(): Resource<WaitingPost[]> {
   const ownedVenues = useOwnedVenues();
   const venues =
     ownedVenues.data?.filter(venue => venue.status === 'vetted') ?? [];
-  const livePosts = useLiveRead<ThreadPost[]>(
+  const livePosts = useLiveRead(
     useWatchWaitingPostsQuery(
       venues.length > 0 ? venues.map(venue => venue.id) : skipToken,
     ),

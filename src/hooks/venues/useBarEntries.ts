@@ -3,7 +3,7 @@ import { isPersonalBean, type Bean } from '../../../domain/beans/types';
 import type { BarItem } from '../../../domain/venues/types';
 import type { Overlaid } from '../../store/writeQueue/overlay';
 import { useBeanCatalog } from '../beans/useBeanCatalog';
-import type { Resource } from '../data/resource';
+import { refreshResources, type Resource } from '../data/resource';
 import { useLatestCallback } from '../useLatestCallback';
 import { useBarItems } from './useBarItems';
 
@@ -37,8 +37,6 @@ export function useBarEntries(venueId: string): Resource<BarEntry[]> {
     data: catalog.data && entries,
     errorReason:
       barItems.errorReason ?? (catalog.data ? undefined : catalog.errorReason),
-    async refresh() {
-      await Promise.all([barItems.refresh(), catalog.refresh()]);
-    },
+    refresh: () => refreshResources([barItems, catalog]),
   };
 }

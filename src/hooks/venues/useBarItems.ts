@@ -10,7 +10,7 @@ import { useOverlaidList } from '../data/useOverlay';
 /** Follows a venue's active bar items, newest first. */
 export function useBarItems(venueId: string): Resource<Overlaid<BarItem>[]> {
   const resource = useOverlaidList(
-    useLiveRead<BarItem[]>(useWatchBarItemsQuery(venueId)),
+    useLiveRead(useWatchBarItemsQuery(venueId)),
     'barItems',
   );
   return useMemo(() => {

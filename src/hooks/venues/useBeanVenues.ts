@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit';
-import { sortByDistance } from '../../../domain/map/sortByDistance';
 import { hasBeanOnBar } from '../../../domain/map/venueFilter';
+import { sortByDistance } from '../../../domain/shared/sortByDistance';
 import type { Venue } from '../../../domain/venues/types';
 import { MAX_BEAN_VENUE_COUNT } from '../../api/venues';
 import { useGetBeanVenuesQuery } from '../../store/venues/venuesApi';

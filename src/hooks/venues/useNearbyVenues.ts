@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import { sortByDistance } from '../../../domain/map/sortByDistance';
 import { containsPoint, createViewport } from '../../../domain/map/viewport';
+import { sortByDistance } from '../../../domain/shared/sortByDistance';
 import type { Venue } from '../../../domain/venues/types';
 import type { Resource } from '../data/resource';
 import { useReferencePosition } from '../map/useReferencePosition';

@@ -7,7 +7,7 @@ import {
 } from '../../store/venues/venuesApi';
 import type { Overlaid } from '../../store/writeQueue/overlay';
 import { useUserId } from '../auth/useUserId';
-import type { Resource } from '../data/resource';
+import { combineResources, type Resource } from '../data/resource';
 import { useOverlaidList } from '../data/useOverlay';
 import { useStoredRead } from '../data/useStoredRead';
 
@@ -26,13 +26,8 @@ export function useSuggestions(): Resource<Suggestion[]> {
   const isReadable =
     (venues.data && edits.data) || (errorReason && suggestions.length > 0);
 
-  return {
-    data: isReadable
-      ? orderBy(suggestions, ['createdAt'], ['desc'])
-      : undefined,
-    errorReason,
-    async refresh() {
-      await Promise.all([venues.refresh(), edits.refresh()]);
-    },
-  };
+  return combineResources(
+    [venues, edits],
+    isReadable ? orderBy(suggestions, ['createdAt'], ['desc']) : undefined,
+  );
 }

@@ -10,7 +10,7 @@ import { useVenueCaches } from '../map/useVenueCaches';
 /** Follows a venue. `data` is null when it does not exist or the user may not see it. */
 export function useVenue(venueId: string | null): Resource<Venue | null> {
   const resource = useOverlaidDocument(
-    useLiveRead<Venue | null>(useWatchVenueQuery(venueId ?? skipToken)),
+    useLiveRead(useWatchVenueQuery(venueId ?? skipToken)),
     'venues',
     venueId,
   );

@@ -6,6 +6,7 @@ import { PasswordResetScreen } from '../../screens/auth/PasswordResetScreen';
 import { SignInScreen } from '../../screens/auth/SignInScreen';
 import { SignUpScreen } from '../../screens/auth/SignUpScreen';
 import { WelcomeScreen } from '../../screens/auth/WelcomeScreen';
+import { MODAL_OPTIONS } from '../screenOptions';
 import type { RouteTable } from '../types';
 
 export type AuthParamList = {
@@ -32,7 +33,7 @@ export const authRoutes: RouteTable<AuthParamList> = {
     getComponent: () => SignInScreen,
     availability: 'guest',
     path: 'sign-in',
-    options: { animation: 'slide_from_bottom' },
+    options: MODAL_OPTIONS,
   },
   SignUp: { getComponent: () => SignUpScreen, availability: 'guest' },
   PasswordReset: {

@@ -12,6 +12,7 @@ import { VenueCodeScreen } from '../../screens/business/VenueCodeScreen';
 import { VenueDetailsScreen } from '../../screens/business/VenueDetailsScreen';
 import { VenueMarkScreen } from '../../screens/business/VenueMarkScreen';
 import { VenueRecipesScreen } from '../../screens/business/VenueRecipesScreen';
+import { MODAL_OPTIONS } from '../screenOptions';
 import type { RouteTable } from '../types';
 
 export type BusinessParamList = {
@@ -29,25 +30,26 @@ export type BusinessParamList = {
   CodeCheck: { venueName: string; code: VenueCode };
 };
 
-const options = { animation: 'slide_from_bottom' } as const;
-
 export const businessRoutes: RouteTable<BusinessParamList> = {
   Business: { getComponent: () => BusinessScreen, path: 'business' },
   ClaimVenue: {
     getComponent: () => ClaimVenueScreen,
     path: 'venue/:venueId/claim',
-    options,
+    options: MODAL_OPTIONS,
   },
   BarManager: {
     getComponent: () => BarManagerScreen,
     path: 'business/:venueId/bar',
   },
-  BeanEditor: { getComponent: () => BeanEditorScreen, options },
+  BeanEditor: { getComponent: () => BeanEditorScreen, options: MODAL_OPTIONS },
   EventManager: {
     getComponent: () => EventManagerScreen,
     path: 'business/:venueId/events',
   },
-  EventEditor: { getComponent: () => EventEditorScreen, options },
+  EventEditor: {
+    getComponent: () => EventEditorScreen,
+    options: MODAL_OPTIONS,
+  },
   VenueRecipes: {
     getComponent: () => VenueRecipesScreen,
     path: 'business/:venueId/recipes',
@@ -55,7 +57,7 @@ export const businessRoutes: RouteTable<BusinessParamList> = {
   VenueDetails: {
     getComponent: () => VenueDetailsScreen,
     path: 'business/:venueId/details',
-    options,
+    options: MODAL_OPTIONS,
   },
   VenueCode: {
     getComponent: () => VenueCodeScreen,
@@ -64,7 +66,7 @@ export const businessRoutes: RouteTable<BusinessParamList> = {
   VenueMark: {
     getComponent: () => VenueMarkScreen,
     path: 'business/:venueId/mark',
-    options,
+    options: MODAL_OPTIONS,
   },
-  CodeCheck: { getComponent: () => CodeCheckScreen, options },
+  CodeCheck: { getComponent: () => CodeCheckScreen, options: MODAL_OPTIONS },
 };

@@ -7,6 +7,7 @@ import { StampResultScreen } from '../../screens/checkIn/StampResultScreen';
 import { VenueReviewsScreen } from '../../screens/checkIn/VenueReviewsScreen';
 import { VisitVenuePickerScreen } from '../../screens/checkIn/VisitVenuePickerScreen';
 import type { PickedImage } from '../../services/imagePicker';
+import { MODAL_OPTIONS } from '../screenOptions';
 import type { RouteTable } from '../types';
 
 export type CheckInParamList = {
@@ -23,7 +24,7 @@ export const checkInRoutes: RouteTable<CheckInParamList> = {
   Scanner: {
     getComponent: () => ScannerScreen,
     path: 'scan',
-    options: { animation: 'slide_from_bottom' },
+    options: MODAL_OPTIONS,
   },
   CheckIn: {
     getComponent: () => CheckInScreen,
@@ -33,7 +34,7 @@ export const checkInRoutes: RouteTable<CheckInParamList> = {
   RateVisit: {
     getComponent: () => RateVisitScreen,
     path: 'venue/:venueId/rate',
-    options: { animation: 'slide_from_bottom' },
+    options: MODAL_OPTIONS,
   },
   VisitVenuePicker: {
     getComponent: () => VisitVenuePickerScreen,

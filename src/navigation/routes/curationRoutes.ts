@@ -10,6 +10,7 @@ import { FestivalsScreen } from '../../screens/curation/FestivalsScreen';
 import { ListedVenuesScreen } from '../../screens/curation/ListedVenuesScreen';
 import { VenueQueueScreen } from '../../screens/curation/VenueQueueScreen';
 import { VenueVettingScreen } from '../../screens/curation/VenueVettingScreen';
+import { MODAL_OPTIONS } from '../screenOptions';
 import type { RouteTable } from '../types';
 
 export type CurationParamList = {
@@ -25,8 +26,6 @@ export type CurationParamList = {
   CityStamps: undefined;
   CityStampEditor: { citySlug: string };
 };
-
-const options = { animation: 'slide_from_bottom' } as const;
 
 export const curationRoutes: RouteTable<CurationParamList> = {
   Curator: { getComponent: () => CuratorScreen, path: 'curator' },
@@ -47,14 +46,17 @@ export const curationRoutes: RouteTable<CurationParamList> = {
   VenueVetting: {
     getComponent: () => VenueVettingScreen,
     path: 'curator/venues/:venueId/listing',
-    options,
+    options: MODAL_OPTIONS,
   },
   Festivals: { getComponent: () => FestivalsScreen, path: 'curator/festivals' },
-  FestivalEditor: { getComponent: () => FestivalEditorScreen, options },
+  FestivalEditor: {
+    getComponent: () => FestivalEditorScreen,
+    options: MODAL_OPTIONS,
+  },
   CityStamps: { getComponent: () => CityStampsScreen, path: 'curator/stamps' },
   CityStampEditor: {
     getComponent: () => CityStampEditorScreen,
     path: 'curator/stamps/:citySlug',
-    options,
+    options: MODAL_OPTIONS,
   },
 };

@@ -2,6 +2,7 @@ import type { FriendQr } from '../../../domain/friends/friendQr';
 import { FriendLinkScreen } from '../../screens/friends/FriendLinkScreen';
 import { FriendScannerScreen } from '../../screens/friends/FriendScannerScreen';
 import { PeopleScreen } from '../../screens/friends/PeopleScreen';
+import { MODAL_OPTIONS } from '../screenOptions';
 import type { RouteTable } from '../types';
 
 export type FriendsParamList = {
@@ -15,7 +16,7 @@ export const friendsRoutes: RouteTable<FriendsParamList> = {
   FriendScanner: {
     getComponent: () => FriendScannerScreen,
     path: 'people/scan',
-    options: { animation: 'slide_from_bottom' },
+    options: MODAL_OPTIONS,
   },
   FriendLink: {
     getComponent: () => FriendLinkScreen,

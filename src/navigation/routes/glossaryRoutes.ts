@@ -2,6 +2,7 @@ import type { Language } from '../../../domain/shared/languages';
 import { EduScreen } from '../../screens/glossary/EduScreen';
 import { GlossaryEditorScreen } from '../../screens/glossary/GlossaryEditorScreen';
 import { GlossaryTermScreen } from '../../screens/glossary/GlossaryTermScreen';
+import { MODAL_OPTIONS } from '../screenOptions';
 import type { RouteTable } from '../types';
 
 export type GlossaryParamList = {
@@ -15,6 +16,6 @@ export const glossaryRoutes: RouteTable<GlossaryParamList> = {
   GlossaryTerm: { getComponent: () => GlossaryTermScreen, path: 'learn/:slug' },
   GlossaryEditor: {
     getComponent: () => GlossaryEditorScreen,
-    options: { animation: 'slide_from_bottom' },
+    options: MODAL_OPTIONS,
   },
 };

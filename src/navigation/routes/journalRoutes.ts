@@ -9,6 +9,7 @@ import { BrewInsightsScreen } from '../../screens/journal/BrewInsightsScreen';
 import { BrewScreen } from '../../screens/journal/BrewScreen';
 import { JournalScreen } from '../../screens/journal/JournalScreen';
 import { PersonalBeanEditorScreen } from '../../screens/journal/PersonalBeanEditorScreen';
+import { MODAL_OPTIONS } from '../screenOptions';
 import type { RouteTable } from '../types';
 
 export type JournalParamList = {
@@ -29,8 +30,6 @@ export type JournalParamList = {
     { beanId?: string; name?: string; isForBrew?: boolean } | undefined;
 };
 
-const EDITOR_OPTIONS = { animation: 'slide_from_bottom' } as const;
-
 export const journalRoutes: RouteTable<JournalParamList> = {
   Brew: { getComponent: () => BrewScreen, path: 'brew' },
   Journal: { getComponent: () => JournalScreen, path: 'journal' },
@@ -49,11 +48,11 @@ export const journalRoutes: RouteTable<JournalParamList> = {
   BrewEntryEditor: {
     getComponent: () => BrewEntryEditorScreen,
     path: 'journal/editor',
-    options: EDITOR_OPTIONS,
+    options: MODAL_OPTIONS,
   },
   PersonalBeanEditor: {
     getComponent: () => PersonalBeanEditorScreen,
     path: 'journal/bag',
-    options: EDITOR_OPTIONS,
+    options: MODAL_OPTIONS,
   },
 };

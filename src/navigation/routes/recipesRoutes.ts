@@ -5,6 +5,7 @@ import { RecipeEditorScreen } from '../../screens/recipes/RecipeEditorScreen';
 import { RecipePlayerScreen } from '../../screens/recipes/RecipePlayerScreen';
 import { RecipeScreen } from '../../screens/recipes/RecipeScreen';
 import { RecipesScreen } from '../../screens/recipes/RecipesScreen';
+import { MODAL_OPTIONS } from '../screenOptions';
 import type { RouteTable } from '../types';
 
 export type RecipesParamList = {
@@ -21,7 +22,7 @@ export const recipesRoutes: RouteTable<RecipesParamList> = {
   RecipeEditor: {
     getComponent: () => RecipeEditorScreen,
     path: 'recipe-editor',
-    options: { animation: 'slide_from_bottom' },
+    options: MODAL_OPTIONS,
   },
   RecipePlayer: { getComponent: () => RecipePlayerScreen, path: 'brewing' },
   Gear: { getComponent: () => GearScreen, path: 'gear' },

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AuthFormScreen } from '../../components/auth/AuthFormScreen';
 import { AuthIntro } from '../../components/auth/AuthIntro';
 import { CodeEntry } from '../../components/auth/CodeEntry';
 import {
@@ -6,7 +7,6 @@ import {
   PHONE_INPUT_PROPS,
 } from '../../components/auth/inputProps';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { ErrorBanner } from '../../components/shell/ErrorBanner';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -16,8 +16,8 @@ import type { ScreenProps } from '../../navigation/types';
 export function CodeSignInScreen({ route }: ScreenProps<'CodeSignIn'>) {
   const { t } = useTranslation(['auth', 'common']);
   const { channel, email = '' } = route.params;
-  const { form, challenge, sendCode } = useCodeSignIn(channel, email);
-  const { sentCode, code, sending, verification, discardCode } = challenge;
+  const { form, challenge, submission } = useCodeSignIn(channel, email);
+  const { sentCode, code, verification, discardCode } = challenge;
 
   if (sentCode) {
     return (
@@ -42,22 +42,12 @@ export function CodeSignInScreen({ route }: ScreenProps<'CodeSignIn'>) {
   }
 
   return (
-    <Screen
-      gap="lg"
-      header={<ScreenHeader />}
-      footer={
-        <Button
-          label={t('code.send')}
-          isBusy={sending.isRunning}
-          onPress={sendCode}
-        />
-      }
+    <AuthFormScreen
+      title={t('code.title')}
+      message={t(`code.message.${channel}`)}
+      submitLabel={t('code.send')}
+      submission={submission}
     >
-      <AuthIntro
-        title={t('code.title')}
-        message={t(`code.message.${channel}`)}
-      />
-      <ErrorBanner message={sending.errorMessage} onRetry={sendCode} />
       <FormTextField
         {...(channel === 'email' ? EMAIL_INPUT_PROPS : PHONE_INPUT_PROPS)}
         control={form.control}
@@ -65,8 +55,8 @@ export function CodeSignInScreen({ route }: ScreenProps<'CodeSignIn'>) {
         label={t(channel)}
         enterKeyHint="send"
         autoFocus
-        onSubmitEditing={sendCode}
+        onSubmitEditing={submission.run}
       />
-    </Screen>
+    </AuthFormScreen>
   );
 }

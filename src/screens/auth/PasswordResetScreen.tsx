@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AuthIntro } from '../../components/auth/AuthIntro';
+import { AuthFormScreen } from '../../components/auth/AuthFormScreen';
 import { EMAIL_INPUT_PROPS } from '../../components/auth/inputProps';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { ErrorBanner } from '../../components/shell/ErrorBanner';
-import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -35,19 +33,12 @@ export function PasswordResetScreen({ route }: ScreenProps<'PasswordReset'>) {
   }
 
   return (
-    <Screen
-      gap="lg"
-      header={<ScreenHeader />}
-      footer={
-        <Button
-          label={t('reset.action')}
-          isBusy={submission.isRunning}
-          onPress={submission.run}
-        />
-      }
+    <AuthFormScreen
+      title={t('reset.title')}
+      message={t('reset.message')}
+      submitLabel={t('reset.action')}
+      submission={submission}
     >
-      <AuthIntro title={t('reset.title')} message={t('reset.message')} />
-      <ErrorBanner message={submission.errorMessage} onRetry={submission.run} />
       <FormTextField
         {...EMAIL_INPUT_PROPS}
         control={form.control}
@@ -57,6 +48,6 @@ export function PasswordResetScreen({ route }: ScreenProps<'PasswordReset'>) {
         autoFocus
         onSubmitEditing={submission.run}
       />
-    </Screen>
+    </AuthFormScreen>
   );
 }

@@ -1,17 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { MIN_PASSWORD_LENGTH } from '../../../domain/auth/schemas';
 import { MAX_DISPLAY_NAME_LENGTH } from '../../../domain/shared/limits';
-import { AuthIntro } from '../../components/auth/AuthIntro';
+import { AuthFormScreen } from '../../components/auth/AuthFormScreen';
 import {
   EMAIL_INPUT_PROPS,
   NAME_INPUT_PROPS,
   PASSWORD_INPUT_PROPS,
 } from '../../components/auth/inputProps';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { ErrorBanner } from '../../components/shell/ErrorBanner';
-import { Button } from '../../components/ui/Button';
-import { Screen } from '../../components/ui/Screen';
-import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useSignUp } from '../../hooks/auth/useSignUp';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -20,19 +16,12 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
   const { form, submission } = useSignUp(route.params?.email ?? '');
 
   return (
-    <Screen
-      gap="lg"
-      header={<ScreenHeader />}
-      footer={
-        <Button
-          label={t('createAccount')}
-          isBusy={submission.isRunning}
-          onPress={submission.run}
-        />
-      }
+    <AuthFormScreen
+      title={t('signUp.title')}
+      message={t('signUp.message')}
+      submitLabel={t('createAccount')}
+      submission={submission}
     >
-      <AuthIntro title={t('signUp.title')} message={t('signUp.message')} />
-      <ErrorBanner message={submission.errorMessage} onRetry={submission.run} />
       <FormTextField
         {...NAME_INPUT_PROPS}
         control={form.control}
@@ -62,6 +51,6 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
         hint={t('signUp.passwordHint', { limit: MIN_PASSWORD_LENGTH })}
         onSubmitEditing={submission.run}
       />
-    </Screen>
+    </AuthFormScreen>
   );
 }

@@ -7,7 +7,7 @@ import { DetailSkeleton } from '../../components/ui/DetailSkeleton';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { useCuratedStamps } from '../../hooks/curation/useCuratedStamps';
+import { useCuratedStamps } from '../../hooks/passport/useCuratedStamps';
 import type { ScreenProps } from '../../navigation/types';
 
 export function CityStampEditorScreen({

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { NoSearchResults } from '../../components/beans/NoSearchResults';
 import { CuratorGate } from '../../components/curation/CuratorGate';
 import { ResourceList } from '../../components/shell/ResourceList';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { NoSearchResults } from '../../components/ui/NoSearchResults';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SearchField } from '../../components/ui/SearchField';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { DialInBeanField } from '../../components/dialIn/DialInBeanField';
 import { ShotFields } from '../../components/dialIn/ShotFields';
 import { ShotHistory } from '../../components/dialIn/ShotHistory';
-import { SuggestionCard } from '../../components/dialIn/SuggestionCard';
+import { ShotSuggestionCard } from '../../components/dialIn/ShotSuggestionCard';
 import { TargetCard } from '../../components/dialIn/TargetCard';
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import { ResourceView } from '../../components/shell/ResourceView';
@@ -43,7 +43,10 @@ export function DialInScreen() {
       <OfflineBanner />
       <DialInBeanField />
       {latestAttempt ? (
-        <SuggestionCard attempt={latestAttempt} shotNumber={attempts.length} />
+        <ShotSuggestionCard
+          attempt={latestAttempt}
+          shotNumber={attempts.length}
+        />
       ) : (
         <TargetCard />
       )}

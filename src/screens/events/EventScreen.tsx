@@ -12,9 +12,9 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { useExternalLinks } from '../../hooks/device/useExternalLinks';
 import { useLiveEvent } from '../../hooks/events/useEvent';
-import { useNow } from '../../hooks/useNow';
-import { useExternalLinks } from '../../hooks/venues/useExternalLinks';
+import { useNow } from '../../hooks/time/useNow';
 import type { ScreenProps } from '../../navigation/types';
 
 export function EventScreen({ route }: ScreenProps<'Event'>) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { GrinderField } from '../../components/brewing/GrinderField';
 import { BrewerPicker } from '../../components/recipes/BrewerPicker';
-import { GrinderField } from '../../components/recipes/GrinderField';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';

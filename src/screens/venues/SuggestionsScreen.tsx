@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { ListSkeleton } from '../../components/ui/ListSkeleton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { SuggestionCard } from '../../components/venues/SuggestionCard';
+import { VenueSuggestionCard } from '../../components/venues/VenueSuggestionCard';
 import { useUserId } from '../../hooks/auth/useUserId';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
 import { useSuggestions } from '../../hooks/venues/useSuggestions';
@@ -52,7 +52,10 @@ export function SuggestionsScreen() {
               <>
                 <OfflineBanner />
                 {suggestions.map(suggestion => (
-                  <SuggestionCard key={suggestion.id} suggestion={suggestion} />
+                  <VenueSuggestionCard
+                    key={suggestion.id}
+                    suggestion={suggestion}
+                  />
                 ))}
               </>
             )

@@ -7,8 +7,6 @@ import type { DateTimePickerProps } from '../dateTimePicker';
 export function NativeDateTimePicker({
   mode,
   value,
-  minimumDate,
-  maximumDate,
   timeZone,
   onConfirm,
   onCancel,
@@ -17,8 +15,6 @@ export function NativeDateTimePicker({
     DateTimePickerAndroid.open({
       mode,
       value,
-      minimumDate,
-      maximumDate,
       timeZoneName: timeZone,
       is24Hour: uses24HourClock(),
       onValueChange: (_event, date) => onConfirm(date),

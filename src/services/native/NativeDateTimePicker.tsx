@@ -14,8 +14,6 @@ export function NativeDateTimePicker({
   mode,
   title,
   value,
-  minimumDate,
-  maximumDate,
   timeZone,
   onConfirm,
   onCancel,
@@ -38,8 +36,6 @@ export function NativeDateTimePicker({
         mode={mode}
         display={mode === 'date' ? 'inline' : 'spinner'}
         value={selectedValue}
-        minimumDate={minimumDate}
-        maximumDate={maximumDate}
         timeZoneName={timeZone}
         locale={getLocaleTag(language)}
         themeVariant={isDark ? 'dark' : 'light'}

@@ -1,7 +1,7 @@
 import { addListener, isAnyOf } from '@reduxjs/toolkit';
-import { TimeoutError, withTimeout } from 'es-toolkit';
 import type { FirebaseClient } from '../../api/firebaseClient';
 import { AppError } from '../../utils/errors';
+import { runWithTimeout } from '../../utils/runWithTimeout';
 import { selectIsOnline } from '../device/deviceSlice';
 import type { AppThunk } from '../types';
 import { signInRefused } from './sessionListeners';
@@ -19,11 +19,7 @@ export function sendAuthRequest<Result>(
     if (!selectIsOnline(getState())) {
       throw new AppError('offline');
     }
-    try {
-      return await withTimeout(() => request(firebase), AUTH_TIMEOUT_MS);
-    } catch (error) {
-      throw error instanceof TimeoutError ? new AppError('timeout') : error;
-    }
+    return runWithTimeout(() => request(firebase), AUTH_TIMEOUT_MS);
   };
 }
 

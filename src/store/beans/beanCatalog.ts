@@ -1,8 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { sortBy } from 'es-toolkit';
 import { isFlavorNote } from '../../../domain/beans/flavorNotes';
 import type { AnyBean, Bean, PersonalBean } from '../../../domain/beans/types';
-import { normalizeSearchText } from '../../../domain/shared/normalizeSearchText';
+import { sortByText } from '../../../domain/shared/sortByText';
 import type { SyncedCollection } from '../sync/partitions';
 import { selectSyncedDocuments } from '../sync/selectSyncedDocuments';
 import type { RootState } from '../types';
@@ -29,15 +28,10 @@ function dropUnknownNotes(bean: AnyBean): AnyBean {
 export const selectBeans = createSelector(
   (state: RootState) => selectSyncedDocuments(state, CATALOG_BEANS),
   (state: RootState) => selectSyncedDocuments(state, PERSONAL_BEANS),
-  (catalogBeans, personalBeans): AnyBean[] => {
-    const entries = [...catalogBeans, ...personalBeans].map(bean => ({
-      bean,
-      sortKey: normalizeSearchText(bean.name),
-    }));
-    return sortBy(entries, ['sortKey']).map(({ bean }) =>
-      dropUnknownNotes(bean),
-    );
-  },
+  (catalogBeans, personalBeans): AnyBean[] =>
+    sortByText([...catalogBeans, ...personalBeans], bean => bean.name).map(
+      dropUnknownNotes,
+    ),
 );
 
 export const selectBeansById = createSelector(

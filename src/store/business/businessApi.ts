@@ -1,6 +1,7 @@
 import {
   fetchVenueStatistics,
   listenToClaim,
+  listenToOwnedVenues,
   listenToRecentBarItems,
   listenToVenueSecret,
 } from '../../api/business';
@@ -12,12 +13,14 @@ export const {
   useGetVenueStatisticsQuery,
   useWatchVenueSecretQuery,
   useWatchClaimQuery,
+  useWatchOwnedVenuesQuery,
   useWatchRecentBarItemsQuery,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
     getVenueStatistics: build.query(defineStoredRead(fetchVenueStatistics, [])),
     watchVenueSecret: build.query(defineLiveRead(listenToVenueSecret)),
     watchClaim: build.query(defineLiveRead(listenToClaim)),
+    watchOwnedVenues: build.query(defineLiveRead(listenToOwnedVenues)),
     watchRecentBarItems: build.query(defineLiveRead(listenToRecentBarItems)),
   }),
 });

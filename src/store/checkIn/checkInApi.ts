@@ -2,9 +2,9 @@ import { fetchVenueReviews } from '../../api/checkIn';
 import { baseApi } from '../baseApi';
 import { defineStoredRead } from '../reads/defineStoredRead';
 
-export const { useVenueReviewsQuery } = baseApi.injectEndpoints({
+export const { useGetVenueReviewsQuery } = baseApi.injectEndpoints({
   endpoints: build => ({
-    venueReviews: build.query(
+    getVenueReviews: build.query(
       defineStoredRead(fetchVenueReviews, ['venueReviews']),
     ),
   }),

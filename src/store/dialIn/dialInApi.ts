@@ -2,9 +2,9 @@ import { fetchDialInAttempts } from '../../api/dialIn';
 import { baseApi } from '../baseApi';
 import { defineStoredRead } from '../reads/defineStoredRead';
 
-export const { useListDialInAttemptsQuery } = baseApi.injectEndpoints({
+export const { useGetDialInAttemptsQuery } = baseApi.injectEndpoints({
   endpoints: build => ({
-    listDialInAttempts: build.query(
+    getDialInAttempts: build.query(
       defineStoredRead(fetchDialInAttempts, ['dialIns']),
     ),
   }),

@@ -1,12 +1,12 @@
 import { SETTING_BY_KIND } from '../../../domain/notifications/notificationSettings';
 import type { UserNotification } from '../../../domain/notifications/types';
 import type { Language } from '../../../domain/shared/languages';
+import { LINK_PREFIX } from '../../../domain/shared/links';
 import { fetchPushMessages } from '../../api/notifications';
 import { describeNotification } from '../../i18n/describeNotification';
 import { getDeviceLanguage } from '../../i18n/deviceLocale';
 import { getI18n } from '../../i18n/getI18n';
 import { getNotificationPath } from '../../navigation/getNotificationPath';
-import { LINK_PREFIX } from '../../navigation/linking';
 import type { Services } from '../../services/Services';
 import { createLocks } from '../createLocks';
 import { settingsSlice, type Settings } from '../settings/settingsSlice';

@@ -2,13 +2,13 @@ import { fetchCuratedStamps, fetchMilesEvents } from '../../api/passport';
 import { baseApi } from '../baseApi';
 import { defineStoredRead } from '../reads/defineStoredRead';
 
-export const { useMilesEventsQuery, useCuratedStampsQuery } =
+export const { useGetMilesEventsQuery, useGetCuratedStampsQuery } =
   baseApi.injectEndpoints({
     endpoints: build => ({
-      milesEvents: build.query(
+      getMilesEvents: build.query(
         defineStoredRead(fetchMilesEvents, ['milesEvents']),
       ),
-      curatedStamps: build.query(
+      getCuratedStamps: build.query(
         defineStoredRead(fetchCuratedStamps, ['cityStamps']),
       ),
     }),

@@ -12,7 +12,7 @@ export interface StoredCopy<Value> {
   readAt: number;
 }
 
-export interface CopyAddress {
+interface CopyAddress {
   userId: string | null;
   endpointName: string;
   argument: unknown;

@@ -7,12 +7,12 @@ import type { RootState } from '../types';
 
 const recipesApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    listRecipes: build.query(defineStoredRead(fetchRecipes, ['recipes'])),
+    getRecipes: build.query(defineStoredRead(fetchRecipes, ['recipes'])),
     getRecipe: build.query(defineStoredRead(fetchRecipe, ['recipes'])),
   }),
 });
 
-export const { useListRecipesQuery, useGetRecipeQuery } = recipesApi;
+export const { useGetRecipesQuery, useGetRecipeQuery } = recipesApi;
 
 /** Selects the most recently read list that contains the recipe. */
 export function selectListWithRecipe(
@@ -20,9 +20,9 @@ export function selectListWithRecipe(
   recipeId: string | null,
 ): StoredRead<Recipe[]> | undefined {
   const reads = recipesApi.util
-    .selectCachedArgsForQuery(state, 'listRecipes')
+    .selectCachedArgsForQuery(state, 'getRecipes')
     .flatMap(
-      scope => recipesApi.endpoints.listRecipes.select(scope)(state).data ?? [],
+      scope => recipesApi.endpoints.getRecipes.select(scope)(state).data ?? [],
     )
     .filter(read => read.value.some(recipe => recipe.id === recipeId));
   return maxBy(reads, read => read.readAt);

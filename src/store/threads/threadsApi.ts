@@ -1,4 +1,3 @@
-import { listenToOwnedVenues } from '../../api/ownedVenues';
 import { listenToThread } from '../../api/threadListener';
 import {
   listenToOwnHiddenPosts,
@@ -16,7 +15,6 @@ export const {
   useWatchThreadQuery,
   useWatchOwnHiddenPostsQuery,
   useWatchPostingPauseQuery,
-  useWatchOwnedVenuesQuery,
   useWatchWaitingPostsQuery,
   useWatchBlocksQuery,
   useWatchModerationCasesQuery,
@@ -25,7 +23,6 @@ export const {
     watchThread: build.query(defineLiveRead(listenToThread)),
     watchOwnHiddenPosts: build.query(defineLiveRead(listenToOwnHiddenPosts)),
     watchPostingPause: build.query(defineLiveRead(listenToPostingPause)),
-    watchOwnedVenues: build.query(defineLiveRead(listenToOwnedVenues)),
     watchWaitingPosts: build.query(defineLiveRead(listenToWaitingPosts)),
     watchBlocks: build.query(defineLiveRead(listenToBlocks)),
     watchModerationCases: build.query(defineLiveRead(listenToModerationCases)),

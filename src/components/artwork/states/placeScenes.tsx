@@ -1,7 +1,7 @@
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { PAINT } from '../artworkColors';
 import { Stroke } from '../Stroke';
-import { CoffeeBean, Cup, MapPin, Sparkle } from './sceneParts';
+import { CoffeeBean, Cup, BeanPin, Sparkle } from './sceneParts';
 
 export function MapScene() {
   return (
@@ -16,7 +16,7 @@ export function MapScene() {
       />
       <Stroke d="M42 138q26-26 50-14t66-44" color={PAINT.glass} width={8} />
       <Path d="M77 62l46 12v82l-46-12Z" fill={PAINT.shadow} opacity={0.07} />
-      <MapPin transform="translate(100 108) scale(1.05)" />
+      <BeanPin transform="translate(100 108) scale(1.05)" />
     </>
   );
 }
@@ -40,7 +40,7 @@ export function LocationScene() {
         fill={PAINT.blue}
         opacity={0.4}
       />
-      <MapPin transform="translate(100 145) scale(1.65)" />
+      <BeanPin transform="translate(100 145) scale(1.65)" />
       <Sparkle transform="translate(156 74)" />
       <Sparkle transform="translate(44 98) scale(0.7)" />
     </>

@@ -57,7 +57,7 @@ export function Steam({ transform, color = PAINT.wood }: PartProps) {
   );
 }
 
-export function MapPin({ transform, color = PAINT.cherry }: PartProps) {
+export function BeanPin({ transform, color = PAINT.cherry }: PartProps) {
   return (
     <G transform={transform}>
       <Path

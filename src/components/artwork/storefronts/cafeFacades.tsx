@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { PAINT } from '../artworkColors';
 import { Stroke } from '../Stroke';
-import { repeatShape, type FacadeProps } from './facade';
+import { repeatRelativePath, type FacadeProps } from './facade';
 
 const AWNING_STRIPE = 'h22v24a11 11 0 0 1-22 0Z';
 const ARCHED_WINDOW = 'v-24a14 14 0 0 1 28 0v24Z';
@@ -46,7 +46,7 @@ function AwningFacade({ wall, accent, interior }: FacadeProps) {
       <Rect x={88} y={24} width={214} height={192} fill={wall} />
       <Rect x={82} y={20} width={226} height={9} rx={3} fill={PAINT.espresso} />
       <Path
-        d={repeatShape(
+        d={repeatRelativePath(
           'a15 15 0 0 1 30 0v10a15 15 0 0 1-30 0Z',
           112,
           59,
@@ -57,9 +57,12 @@ function AwningFacade({ wall, accent, interior }: FacadeProps) {
         opacity={0.9}
       />
       <GroundFloor interior={interior} doorColor={PAINT.darkRoast} />
-      <Path d={repeatShape(AWNING_STRIPE, 85, 104, 44, 5)} fill={accent} />
       <Path
-        d={repeatShape(AWNING_STRIPE, 107, 104, 44, 5)}
+        d={repeatRelativePath(AWNING_STRIPE, 85, 104, 44, 5)}
+        fill={accent}
+      />
+      <Path
+        d={repeatRelativePath(AWNING_STRIPE, 107, 104, 44, 5)}
         fill={PAINT.cream}
       />
     </>
@@ -80,19 +83,25 @@ function GableFacade({ wall, trim, accent, interior }: FacadeProps) {
       />
       <Circle cx={195} cy={34} r={9} fill={PAINT.lamplight} />
       <Path
-        d={repeatShape(ARCHED_WINDOW, 131, 95, 50, 3)}
+        d={repeatRelativePath(ARCHED_WINDOW, 131, 95, 50, 3)}
         fill={PAINT.lamplight}
       />
       <Stroke
-        d={repeatShape('v38m-14-20h28', 145, 57, 50, 3)}
+        d={repeatRelativePath('v38m-14-20h28', 145, 57, 50, 3)}
         color={wall}
         width={2}
       />
       <Rect x={94} y={106} width={202} height={110} fill={trim} />
       <Rect x={88} y={102} width={214} height={5} rx={2} fill={PAINT.cream} />
       <GroundFloor interior={interior} doorColor={accent} />
-      <Path d={repeatShape('h16l-8 14Z', 97, 108, 40, 5)} fill={accent} />
-      <Path d={repeatShape('h16l-8 14Z', 117, 108, 40, 5)} fill={PAINT.cream} />
+      <Path
+        d={repeatRelativePath('h16l-8 14Z', 97, 108, 40, 5)}
+        fill={accent}
+      />
+      <Path
+        d={repeatRelativePath('h16l-8 14Z', 117, 108, 40, 5)}
+        fill={PAINT.cream}
+      />
     </>
   );
 }
@@ -103,18 +112,18 @@ function BalconyFacade({ wall, trim, accent, interior }: FacadeProps) {
       <Rect x={88} y={28} width={214} height={188} fill={wall} />
       <Path d="M80 32L96 14H294L310 32Z" fill={PAINT.terracotta} />
       <Stroke
-        d={repeatShape('v12', 104, 17, 14, 14)}
+        d={repeatRelativePath('v12', 104, 17, 14, 14)}
         color={PAINT.darkRoast}
         width={1.5}
         opacity={0.3}
       />
-      <Path d={repeatShape('h46v48h-46Z', 104, 44, 68, 3)} fill={trim} />
+      <Path d={repeatRelativePath('h46v48h-46Z', 104, 44, 68, 3)} fill={trim} />
       <Path
-        d={repeatShape('h24v48h-24Z', 115, 44, 68, 3)}
+        d={repeatRelativePath('h24v48h-24Z', 115, 44, 68, 3)}
         fill={PAINT.lamplight}
       />
       <Path
-        d={repeatShape(
+        d={repeatRelativePath(
           'a7 7 0 0 1 11-5a8 8 0 0 1 14 0a7 7 0 0 1 11 5Z',
           109,
           78,
@@ -124,7 +133,7 @@ function BalconyFacade({ wall, trim, accent, interior }: FacadeProps) {
         fill={PAINT.leaf}
       />
       <Stroke
-        d={`M99 78H291${repeatShape('v16', 99, 78, 12, 17)}`}
+        d={`M99 78H291${repeatRelativePath('v16', 99, 78, 12, 17)}`}
         color={PAINT.cream}
         width={2}
       />
@@ -151,23 +160,26 @@ function MansardFacade({ wall, trim, accent, interior }: FacadeProps) {
       <Rect x={258} y={8} width={16} height={18} fill={PAINT.terracotta} />
       <Path d="M84 56L102 18H288L306 56Z" fill={PAINT.charcoal} />
       <Path
-        d={repeatShape('v-12a9 9 0 0 1 18 0v12Z', 128, 49, 58, 3)}
+        d={repeatRelativePath('v-12a9 9 0 0 1 18 0v12Z', 128, 49, 58, 3)}
         fill={PAINT.lamplight}
       />
       <Rect x={88} y={56} width={214} height={160} fill={wall} />
       <Rect x={82} y={53} width={226} height={5} rx={2} fill={PAINT.cream} />
       <Path
-        d={repeatShape('h26v26h-26Z', 107, 66, 50, 4)}
+        d={repeatRelativePath('h26v26h-26Z', 107, 66, 50, 4)}
         fill={PAINT.lamplight}
       />
-      <Path d={repeatShape('h32l-2 7h-28Z', 104, 87, 50, 4)} fill={accent} />
+      <Path
+        d={repeatRelativePath('h32l-2 7h-28Z', 104, 87, 50, 4)}
+        fill={accent}
+      />
       <Rect x={88} y={101} width={214} height={115} fill={trim} />
       <Rect x={140} y={106} width={110} height={16} rx={8} fill={PAINT.cream} />
       <Stroke d="M156 114h22m34 0h22" color={trim} width={3} />
       <Path d="M188 110h14v3a7 6 0 0 1-14 0Z" fill={accent} />
       <GroundFloor interior={interior} doorColor={wall} />
       <Stroke
-        d={repeatShape('h34v8h-34Z', 105, 200, 41, 3)}
+        d={repeatRelativePath('h34v8h-34Z', 105, 200, 41, 3)}
         color={PAINT.cream}
         width={1.5}
         opacity={0.3}
@@ -203,7 +215,7 @@ function TerraceFacade({ wall, trim, accent, interior }: FacadeProps) {
       <Stroke d="M270 69a4 4 0 0 1 0 8" color={accent} width={2.5} />
       <Rect x={88} y={106} width={214} height={110} fill={PAINT.coffee} />
       <Stroke
-        d={repeatShape('v106', 96, 108, 9, 23)}
+        d={repeatRelativePath('v106', 96, 108, 9, 23)}
         color={PAINT.espresso}
         width={1.2}
         opacity={0.25}
@@ -211,11 +223,11 @@ function TerraceFacade({ wall, trim, accent, interior }: FacadeProps) {
       <GroundFloor interior={interior} doorColor={trim} />
       <Rect x={80} y={101} width={230} height={8} rx={2} fill={trim} />
       <Stroke
-        d={repeatShape('q15 12 30 0', 90, 109, 30, 7)}
+        d={repeatRelativePath('q15 12 30 0', 90, 109, 30, 7)}
         color={PAINT.darkRoast}
         width={1.2}
       />
-      <Path d={repeatShape(BULB, 105, 115, 30, 7)} fill={PAINT.cream} />
+      <Path d={repeatRelativePath(BULB, 105, 115, 30, 7)} fill={PAINT.cream} />
     </>
   );
 }

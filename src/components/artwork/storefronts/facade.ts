@@ -7,7 +7,7 @@ export interface FacadeProps extends StorefrontPalette {
 }
 
 /** Repeats the relative path `shape` at `count` positions, `stepX` apart. */
-export function repeatShape(
+export function repeatRelativePath(
   shape: string,
   x: number,
   y: number,

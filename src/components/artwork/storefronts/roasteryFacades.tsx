@@ -1,7 +1,7 @@
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { PAINT } from '../artworkColors';
 import { Stroke } from '../Stroke';
-import { repeatShape, type FacadeProps } from './facade';
+import { repeatRelativePath, type FacadeProps } from './facade';
 
 function Chimney({ color }: { color: string }) {
   return (
@@ -43,11 +43,11 @@ function SawtoothFacade({ wall, trim, accent, interior }: FacadeProps) {
         width={5}
       />
       <Path
-        d={repeatShape('h48v26h-48Z', 102, 76, 69, 3)}
+        d={repeatRelativePath('h48v26h-48Z', 102, 76, 69, 3)}
         fill={PAINT.lamplight}
       />
       <Stroke
-        d={repeatShape('h48m-32-13v26m16-26v26', 102, 89, 69, 3)}
+        d={repeatRelativePath('h48m-32-13v26m16-26v26', 102, 89, 69, 3)}
         color={trim}
         width={2}
       />
@@ -73,7 +73,7 @@ function WarehouseFacade({ wall, trim, accent, interior }: FacadeProps) {
         opacity={0.2}
       />
       <Path
-        d={repeatShape('v-16a12 12 0 0 1 24 0v16Z', 126, 102, 114, 2)}
+        d={repeatRelativePath('v-16a12 12 0 0 1 24 0v16Z', 126, 102, 114, 2)}
         fill={PAINT.lamplight}
       />
       <Circle cx={195} cy={74} r={25} fill={PAINT.cream} />

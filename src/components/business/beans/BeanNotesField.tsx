@@ -3,21 +3,19 @@ import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { MAX_BEAN_NOTE_COUNT } from '../../../../domain/beans/types';
 import type { BeanForm } from '../../../hooks/business/useBeanEditor';
 import { usePastedNotes } from '../../../hooks/business/usePastedNotes';
 import { useValidationMessage } from '../../../hooks/forms/useValidationMessage';
 import { useFormatters } from '../../../hooks/i18n/useFormatters';
-import { FlavorNotePicker } from '../../beans/FlavorNotePicker';
+import { FlavorNoteSheet } from '../../beans/FlavorNoteSheet';
 import { SelectedNoteChips } from '../../beans/SelectedNoteChips';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { Sheet } from '../../ui/Sheet';
 import { Stack } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
 
 export function BeanNotesField({ form }: { form: BeanForm }) {
-  const { t } = useTranslation(['business', 'beans', 'common']);
+  const { t } = useTranslation(['business', 'beans']);
   const { formatList } = useFormatters();
   const getValidationMessage = useValidationMessage();
   const { field, fieldState } = useController({
@@ -29,7 +27,6 @@ export function BeanNotesField({ form }: { form: BeanForm }) {
     field.onChange,
   );
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const closePicker = () => setIsPickerOpen(false);
   const label = t('beans:notes');
 
   return (
@@ -61,19 +58,12 @@ export function BeanNotesField({ form }: { form: BeanForm }) {
         label={t('bean.pickNotes')}
         onPress={() => setIsPickerOpen(true)}
       />
-      <Sheet
-        isTall
+      <FlavorNoteSheet
         isOpen={isPickerOpen}
-        onClose={closePicker}
-        title={label}
-        footer={<Button label={t('common:done')} onPress={closePicker} />}
-      >
-        <FlavorNotePicker
-          value={field.value}
-          onChange={field.onChange}
-          maxCount={MAX_BEAN_NOTE_COUNT}
-        />
-      </Sheet>
+        onClose={() => setIsPickerOpen(false)}
+        value={field.value}
+        onChange={field.onChange}
+      />
     </Stack>
   );
 }

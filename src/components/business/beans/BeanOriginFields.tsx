@@ -6,7 +6,7 @@ import { useBeanLabels } from '../../../hooks/beans/useBeanLabels';
 import type { BeanForm } from '../../../hooks/business/useBeanEditor';
 import { useValidationMessage } from '../../../hooks/forms/useValidationMessage';
 import { OriginPickerSheet } from '../../beans/OriginPickerSheet';
-import { ChoiceChips } from '../../journal/editor/ChoiceChips';
+import { ChoiceChips } from '../../forms/ChoiceChips';
 import { SelectField } from '../../ui/SelectField';
 
 export function BeanOriginFields({ form: { control } }: { form: BeanForm }) {

@@ -7,15 +7,15 @@ import {
   type VenueCode,
 } from '../../../../domain/checkIn/qrPayload';
 import type { Venue } from '../../../../domain/venues/types';
-import { useCuratedStamps } from '../../../hooks/curation/useCuratedStamps';
+import { useCuratedStamps } from '../../../hooks/passport/useCuratedStamps';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 import { ThemeProvider } from '../../../theme/ThemeProvider';
 import { Logo } from '../../artwork/Logo';
 import { PASSPORT_COVER_COLOR } from '../../artwork/stamps/stampInks';
-import { QrCode } from '../../friends/QrCode';
 import { PassportStamp } from '../../passport/PassportStamp';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
+import { QrCode } from '../../ui/QrCode';
 import { Row } from '../../ui/Row';
 
 const MAX_CARD_WIDTH = 320;

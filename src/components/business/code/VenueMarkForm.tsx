@@ -5,11 +5,11 @@ import type { Venue } from '../../../../domain/venues/types';
 import { useVenueMarkForm } from '../../../hooks/business/useVenueForms';
 import { VenueStampMark } from '../../artwork/VenueStampMark';
 import { FormScreen } from '../../forms/FormScreen';
+import { SwatchGrid } from '../../forms/SwatchGrid';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Stack } from '../../ui/Stack';
 import { InkPicker } from '../InkPicker';
-import { SwatchGrid } from '../SwatchGrid';
 
 export function VenueMarkForm({ venue }: { venue: Venue }) {
   const { t } = useTranslation('business');

@@ -7,6 +7,7 @@ import {
   useBrewEntryEditor,
   type BrewEditorOptions,
 } from '../../../hooks/journal/useBrewEntryEditor';
+import { MethodField } from '../../brewing/MethodField';
 import { DateTimeField } from '../../forms/DateTimeField';
 import { FormTextField } from '../../forms/FormTextField';
 import { ErrorBanner } from '../../shell/ErrorBanner';
@@ -16,7 +17,6 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { BeanField } from './BeanField';
 import { BrewParameterFields } from './BrewParameterFields';
 import { CupRatingCard } from './CupRatingCard';
-import { MethodField } from './MethodField';
 import { RecipeField } from './RecipeField';
 
 interface BrewEntryFormProps extends BrewEditorOptions {

@@ -1,27 +1,21 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  BEAN_PROCESSES,
-  MAX_BEAN_NOTE_COUNT,
-  ROAST_LEVELS,
-} from '../../../../domain/beans/types';
+import { BEAN_PROCESSES, ROAST_LEVELS } from '../../../../domain/beans/types';
 import { useBeanLabels } from '../../../hooks/beans/useBeanLabels';
 import type { PersonalBeanFormState } from '../../../hooks/journal/usePersonalBeanEditor';
 import { joinDetails } from '../../../utils/joinDetails';
-import { FlavorNotePicker } from '../../beans/FlavorNotePicker';
+import { FlavorNoteSheet } from '../../beans/FlavorNoteSheet';
 import { OriginPickerSheet } from '../../beans/OriginPickerSheet';
-import { Button } from '../../ui/Button';
+import { ChoiceChips } from '../../forms/ChoiceChips';
 import { SelectField } from '../../ui/SelectField';
-import { Sheet } from '../../ui/Sheet';
-import { ChoiceChips } from './ChoiceChips';
 
 export function PersonalBeanTraitFields({
   form: { control },
 }: {
   form: PersonalBeanFormState;
 }) {
-  const { t } = useTranslation(['beans', 'journal', 'common']);
+  const { t } = useTranslation(['beans', 'journal']);
   const { getOriginName, getProcessName, getRoastName, getNoteName } =
     useBeanLabels();
   const [openPicker, setOpenPicker] = useState<'origin' | 'notes' | null>(null);
@@ -65,19 +59,12 @@ export function PersonalBeanTraitFields({
         value={origin.value}
         onSelect={origin.onChange}
       />
-      <Sheet
+      <FlavorNoteSheet
         isOpen={openPicker === 'notes'}
         onClose={closePicker}
-        title={t('notes')}
-        footer={<Button label={t('common:done')} onPress={closePicker} />}
-        isTall
-      >
-        <FlavorNotePicker
-          value={notes.value}
-          onChange={notes.onChange}
-          maxCount={MAX_BEAN_NOTE_COUNT}
-        />
-      </Sheet>
+        value={notes.value}
+        onChange={notes.onChange}
+      />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { MAX_RATING } from '../../../../domain/journal/schemas';
+import { MAX_RATING } from '../../../../domain/shared/limits';
 
 /** All lengths are in view box units. */
 export const CHART = {

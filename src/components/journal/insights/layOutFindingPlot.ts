@@ -1,9 +1,9 @@
 import { range, uniq } from 'es-toolkit';
-import { groupByKey } from '../../../../domain/journal/groupByKey';
 import type {
   Finding,
   ParameterLevel,
 } from '../../../../domain/journal/insightTypes';
+import { groupByKey } from '../../../../domain/shared/groupByKey';
 import { scaleFraction, scaleRating } from './chartLayout';
 
 const DOT_RADIUS = 5.5;

@@ -3,10 +3,10 @@ import type { JournalFilters } from '../../../../domain/journal/filterEntries';
 import type { BrewEntry } from '../../../../domain/journal/types';
 import { useEntryOptions } from '../../../hooks/journal/useEntryOptions';
 import { ChipRow } from '../../ui/ChipRow';
+import { PickerChip } from '../../ui/PickerChip';
 import { SearchField } from '../../ui/SearchField';
 import { Stack } from '../../ui/Stack';
 import { STAR_SCORES } from '../../ui/StarShape';
-import { PickerChip } from '../PickerChip';
 
 interface JournalFilterBarProps {
   entries: BrewEntry[];

@@ -10,7 +10,7 @@ import {
   type InitialJournalFilters,
   type JournalRow,
 } from '../../../hooks/journal/useJournalFilters';
-import { useToday } from '../../../hooks/journal/useToday';
+import { useToday } from '../../../hooks/time/useToday';
 import { SPACING } from '../../../theme/metrics';
 import { OfflineBanner } from '../../shell/OfflineBanner';
 import { AppText } from '../../ui/AppText';

@@ -6,13 +6,13 @@ import { computeTotalSeconds } from '../../../../domain/recipes/recipeAmounts';
 import { useFormatters } from '../../../hooks/i18n/useFormatters';
 import type { RecipeScaling } from '../../../hooks/recipes/useScaledRecipe';
 import { SPACING } from '../../../theme/metrics';
+import { GramsField } from '../../brewing/GramsField';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
-import { GramsField } from '../GramsField';
 import { RecipeStats } from '../RecipeStats';
 
 const DOSE_STEP_G = 1;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { RecipeForm } from '../../../hooks/recipes/recipeFormValues';
 import { useLinkedAmounts } from '../../../hooks/recipes/useLinkedAmounts';
 import { useRecipeLabels } from '../../../hooks/recipes/useRecipeLabels';
+import { GramsField } from '../../brewing/GramsField';
 import { FormTextField } from '../../forms/FormTextField';
 import { Row } from '../../ui/Row';
-import { GramsField } from '../GramsField';
 
 export function AmountFields({ form }: { form: RecipeForm }) {
   const { t } = useTranslation(['recipes', 'journal']);

@@ -2,10 +2,10 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { GRIND_SIZES } from '../../../../domain/recipes/types';
 import type { RecipeForm } from '../../../hooks/recipes/recipeFormValues';
+import { GrinderField } from '../../brewing/GrinderField';
 import { FormTextField } from '../../forms/FormTextField';
+import { OptionField } from '../../forms/OptionField';
 import { Row } from '../../ui/Row';
-import { GrinderField } from '../GrinderField';
-import { OptionField } from './OptionField';
 
 export function GrindFields({ form: { control } }: { form: RecipeForm }) {
   const { t } = useTranslation('recipes');

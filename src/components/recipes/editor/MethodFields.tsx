@@ -1,14 +1,12 @@
-import { intersection, xor } from 'es-toolkit';
+import { intersection } from 'es-toolkit';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BREWERS, type Brewer } from '../../../../domain/brewing/brewers';
 import type { BrewMethod } from '../../../../domain/brewing/brewMethods';
 import { listGearMethods } from '../../../../domain/recipes/filterRecipes';
 import type { RecipeForm } from '../../../hooks/recipes/recipeFormValues';
-import { MethodField } from '../../journal/editor/MethodField';
-import { Chip } from '../../ui/Chip';
-import { ChipRow } from '../../ui/ChipRow';
-import { Field } from '../../ui/Field';
+import { MethodField } from '../../brewing/MethodField';
+import { MultiChoiceChips } from '../../forms/MultiChoiceChips';
 
 function listMethodBrewers(method: BrewMethod): Brewer[] {
   return BREWERS.filter(brewer => listGearMethods([brewer]).includes(method));
@@ -29,18 +27,14 @@ export function MethodFields({ form: { control } }: { form: RecipeForm }) {
     <>
       <MethodField value={method.value} onSelect={selectMethod} />
       {brewers.length > 1 && (
-        <Field label={t('fields.gear')} hint={t('editor.gearHint')}>
-          <ChipRow isWrapping>
-            {brewers.map(brewer => (
-              <Chip
-                key={brewer}
-                label={t(`brewing:brewers.${brewer}`)}
-                isSelected={gear.value.includes(brewer)}
-                onPress={() => gear.onChange(xor(gear.value, [brewer]))}
-              />
-            ))}
-          </ChipRow>
-        </Field>
+        <MultiChoiceChips
+          label={t('fields.gear')}
+          hint={t('editor.gearHint')}
+          options={brewers}
+          getOptionLabel={brewer => t(`brewing:brewers.${brewer}`)}
+          value={gear.value}
+          onChange={gear.onChange}
+        />
       )}
     </>
   );

@@ -4,11 +4,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { MAX_STEP_TEXT_LENGTH } from '../../../../domain/recipes/recipeSchema';
 import type { RecipeForm } from '../../../hooks/recipes/recipeFormValues';
+import { GramsField } from '../../brewing/GramsField';
 import { FormTextField } from '../../forms/FormTextField';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
-import { GramsField } from '../GramsField';
 import { StepNumber } from '../StepNumber';
 
 interface StepEditorProps {

@@ -10,7 +10,7 @@ import {
 } from '../../../../domain/recipes/brewSession';
 import { computeTotalSeconds } from '../../../../domain/recipes/recipeAmounts';
 import { formatDuration } from '../../../../domain/shared/formatDuration';
-import { useTickingTime } from '../../../hooks/device/useTickingTime';
+import { useTickingTime } from '../../../hooks/time/useTickingTime';
 import { BrewMethodTile } from '../../artwork/BrewMethodTile';
 import { AppText } from '../../ui/AppText';
 import { Stack } from '../../ui/Stack';

@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { Venue } from '../../../domain/venues/types';
-import { useWatchOwnedVenuesQuery } from '../../store/threads/threadsApi';
+import { useWatchOwnedVenuesQuery } from '../../store/business/businessApi';
 import { useUserId } from '../auth/useUserId';
 import type { TimedResource } from '../data/resource';
 import { useLiveRead } from '../data/useLiveRead';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { isPersonalBean, type Bean } from '../../../domain/beans/types';
-import { useBeanCatalog } from '../beans/useBeanCatalog';
+import { useBeanCatalog } from './useBeanCatalog';
 
 /** Returns the public beans, which are the only ones that a venue can list. */
 export function useCatalogBeans(): Bean[] {

@@ -1,9 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/metrics';
-import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 /** The first line of a queue card: names where the content stands, and opens it there. */
 export function ContextLink({

@@ -22,12 +22,15 @@ const ACTION_ICONS: Record<DialInAction, LucideIcon> = {
   noChange: Check,
 };
 
-interface SuggestionCardProps {
+interface ShotSuggestionCardProps {
   attempt: DialInAttempt;
   shotNumber: number;
 }
 
-export function SuggestionCard({ attempt, shotNumber }: SuggestionCardProps) {
+export function ShotSuggestionCard({
+  attempt,
+  shotNumber,
+}: ShotSuggestionCardProps) {
   const { t } = useTranslation('dialIn');
   const navigation = useNavigation();
   const saveAction = useSaveShotToJournal(attempt);

@@ -5,10 +5,10 @@ import type { Venue } from '../../../domain/venues/types';
 import { useBeanCatalog } from '../beans/useBeanCatalog';
 import { useRateBean } from '../matching/useRateBean';
 
-export type DrunkBean = ReturnType<typeof useDrunkBean>;
+export type VisitBean = ReturnType<typeof useVisitBean>;
 
 /** Holds the answer to "What did you drink?". The bean's score follows `visitScore` until it is set. */
-export function useDrunkBean(venue: Venue, visitScore: number) {
+export function useVisitBean(venue: Venue, visitScore: number) {
   const { beansById } = useBeanCatalog();
   const rateBean = useRateBean();
   const [selectedBean, setSelectedBean] = useState<AnyBean | null>(null);

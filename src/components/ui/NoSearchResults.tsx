@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../ui/EmptyState';
+import { EmptyState } from './EmptyState';
 
 export function NoSearchResults({ onClear }: { onClear: () => void }) {
   const { t } = useTranslation('common');

@@ -1,6 +1,6 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
-import { useIsAppActive } from './useIsAppActive';
+import { useIsAppActive } from '../device/useIsAppActive';
 
 /** Returns the current time, updated at each whole second after `originAt`. Null stops the updates. */
 export function useTickingTime(originAt: number | null): number {

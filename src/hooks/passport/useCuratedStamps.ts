@@ -1,5 +1,5 @@
 import type { CuratedCityStamp } from '../../../domain/passport/types';
-import { useCuratedStampsQuery } from '../../store/passport/passportApi';
+import { useGetCuratedStampsQuery } from '../../store/passport/passportApi';
 import type { Resource } from '../data/resource';
 import { useStoredRead } from '../data/useStoredRead';
 
@@ -7,5 +7,5 @@ import { useStoredRead } from '../data/useStoredRead';
 export function useCuratedStamps(
   citySlugs: string[],
 ): Resource<CuratedCityStamp[]> {
-  return useStoredRead(useCuratedStampsQuery(citySlugs));
+  return useStoredRead(useGetCuratedStampsQuery(citySlugs));
 }

@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import type { ScannerViewProps } from '../../services/scannerView';
-import { useIsAppActive } from '../device/useIsAppActive';
-import { usePermission } from '../device/usePermission';
 import { useLatestCallback } from '../useLatestCallback';
+import { useIsAppActive } from './useIsAppActive';
+import { usePermission } from './usePermission';
 
 /** Calls `onScan` once per distinct code for as long as the camera stays active. */
 export function useQrCamera(onScan: (text: string) => void, isPaused: boolean) {

@@ -1,4 +1,4 @@
-import { computeDistanceMeters, type Coordinates } from '../shared/coordinates';
+import { computeDistanceMeters, type Coordinates } from './coordinates';
 
 /** Returns a copy of `items`, from the nearest to `origin`. */
 export function sortByDistance<Item extends Coordinates>(

@@ -2,8 +2,10 @@ import { compact, union } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GRINDERS } from '../../../domain/brewing/grinders';
-import { normalizeGrinderName } from '../../../domain/recipes/filterRecipes';
+import {
+  GRINDERS,
+  normalizeGrinderName,
+} from '../../../domain/brewing/grinders';
 import { MAX_TITLE_LENGTH } from '../../../domain/shared/limits';
 import { ErrorBanner } from '../shell/ErrorBanner';
 import { OptionRow } from '../ui/OptionRow';

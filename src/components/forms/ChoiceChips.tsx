@@ -1,6 +1,6 @@
-import { Chip } from '../../ui/Chip';
-import { ChipRow } from '../../ui/ChipRow';
-import { Field } from '../../ui/Field';
+import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
+import { Field } from '../ui/Field';
 
 interface ChoiceChipsProps<Value> {
   label: string;

@@ -1,8 +1,8 @@
 import { useServices } from '../../context/ServicesContext';
 import type { ImageSource, PickedImage } from '../../services/imagePicker';
 import { AppError } from '../../utils/errors';
-import { usePermission } from '../device/usePermission';
 import { useAction } from '../useAction';
+import { usePermission } from './usePermission';
 
 /** Returns a function that opens the camera or the photo library. A cancellation calls nothing. */
 export function usePickPhoto(

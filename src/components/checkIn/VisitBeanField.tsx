@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { DrunkBean } from '../../hooks/checkIn/useDrunkBean';
+import type { VisitBean } from '../../hooks/checkIn/useVisitBean';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { BeanArtwork } from '../beans/BeanArtwork';
 import { AppText } from '../ui/AppText';
@@ -10,13 +10,13 @@ import { Stack } from '../ui/Stack';
 import { StarRatingInput } from '../ui/StarRatingInput';
 import { Touchable } from '../ui/Touchable';
 
-export function DrunkBeanField({
+export function VisitBeanField({
   beans,
   selectedBean,
   score,
   setScore,
   toggleBean,
-}: DrunkBean) {
+}: VisitBean) {
   const { t } = useTranslation('checkIn');
   const styles = useStyles();
 

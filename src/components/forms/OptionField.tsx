@@ -1,13 +1,15 @@
-import { useState } from 'react';
-import type { OptionContent } from '../../ui/OptionRow';
-import { OptionSheet } from '../../ui/OptionSheet';
-import { SelectField } from '../../ui/SelectField';
+import { useState, type ReactNode } from 'react';
+import type { OptionContent } from '../ui/OptionRow';
+import { OptionSheet } from '../ui/OptionSheet';
+import { SelectField } from '../ui/SelectField';
 
 interface OptionFieldProps<Value> {
   label: string;
   options: readonly (OptionContent & { value: Value })[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Replaces the selected option's `leading` in the closed field. */
+  leading?: ReactNode;
   isExpanded?: boolean;
 }
 
@@ -17,6 +19,7 @@ export function OptionField<Value extends string | null>({
   options,
   value,
   onChange,
+  leading,
   isExpanded,
 }: OptionFieldProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
@@ -27,7 +30,7 @@ export function OptionField<Value extends string | null>({
       <SelectField
         label={label}
         value={selectedOption?.label}
-        leading={selectedOption?.leading}
+        leading={leading ?? selectedOption?.leading}
         isExpanded={isExpanded}
         onPress={() => setIsOpen(true)}
       />

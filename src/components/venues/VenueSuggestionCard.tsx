@@ -26,7 +26,11 @@ const STATUS_TONES: Record<Suggestion['status'], Tone> = {
 };
 const LEADING_SIZE = 52;
 
-export function SuggestionCard({ suggestion }: { suggestion: Suggestion }) {
+export function VenueSuggestionCard({
+  suggestion,
+}: {
+  suggestion: Suggestion;
+}) {
   const { t } = useTranslation('venues');
   const navigation = useNavigation();
   const { formatRelativeTime } = useFormatters();

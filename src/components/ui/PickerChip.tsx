@@ -1,8 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { Chip } from '../ui/Chip';
-import type { OptionContent } from '../ui/OptionRow';
-import { OptionSheet } from '../ui/OptionSheet';
+import { Chip } from './Chip';
+import type { OptionContent } from './OptionRow';
+import { OptionSheet } from './OptionSheet';
 
 interface PickerChipProps<Value> {
   /** The sheet's title, and the chip's label while no option is chosen. */

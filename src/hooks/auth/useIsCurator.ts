@@ -1,0 +1,5 @@
+import { useSession } from './useSession';
+
+export function useIsCurator(): boolean {
+  return useSession().user?.role === 'curator';
+}

@@ -1,0 +1,1 @@
+export const MODAL_OPTIONS = { animation: 'slide_from_bottom' } as const;
