@@ -1,3 +1,5 @@
+// Comes first, because it registers the mocks that the other imports need.
+import { getLastArgument } from '../../support/mockNativeLibraries';
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import SystemDateTimePicker, {
   DateTimePickerAndroid,
@@ -25,7 +27,6 @@ import { NativeScannerView } from '../../../src/services/native/NativeScannerVie
 import { nativeViewCapture } from '../../../src/services/native/nativeViewCapture';
 import { useQrOutput as useAndroidQrOutput } from '../../../src/services/native/useQrOutput.android';
 import { fillField, pressButton } from '../../support/interactions';
-import { getLastArgument } from '../../support/mockNativeLibraries';
 
 describe('the scanner', () => {
   function renderScanner() {

@@ -70,6 +70,16 @@ it('saves a notification toggle', async () => {
   );
 });
 
+it('offers the system settings when notifications are denied', async () => {
+  const device = createFakeServices();
+  device.permissions.statuses.notifications = 'denied';
+  await launchApp({ user: await createUser(), device, path: 'settings' });
+
+  await pressButton(/Open settings/i);
+
+  expect(device.permissions.openSettingsCount).toBe(1);
+});
+
 it("exports the user's data as JSON", async () => {
   const { user, device } = await openSettings();
   await createBeanRating({

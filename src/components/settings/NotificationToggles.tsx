@@ -6,6 +6,7 @@ import { useUpdatePreferences } from '../../hooks/auth/useUpdatePreferences';
 import { usePermission } from '../../hooks/device/usePermission';
 import { useAction } from '../../hooks/useAction';
 import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
 import { SwitchRow } from '../ui/SwitchRow';
 
 const DRINKER_SETTING_NAMES = [

@@ -31,7 +31,7 @@ export function ProfileScreen() {
             </SkeletonGroup>
           }
         >
-          {user => <ProfileCard user={user} contact={contact} />}
+          {loadedUser => <ProfileCard user={loadedUser} contact={contact} />}
         </ResourceView>
       ) : (
         <Card isHero>

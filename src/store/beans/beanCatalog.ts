@@ -9,13 +9,11 @@ import type { RootState } from '../types';
 export const CATALOG_BEANS: SyncedCollection<Bean> = {
   name: 'beans',
   isPrivate: false,
-  getGroupName: () => 'all',
 };
 
 export const PERSONAL_BEANS: SyncedCollection<PersonalBean> = {
   name: 'personalBeans',
   isPrivate: true,
-  getGroupName: () => 'all',
 };
 
 /** A newer version of the app may have written notes that this one lacks. */

@@ -5,14 +5,15 @@ import type {
 } from '../../../domain/matching/types';
 import type { SyncedCollection, SyncedDocument } from '../sync/partitions';
 
-function definePrivateCollection<Document extends SyncedDocument>(
-  name: string,
-): SyncedCollection<Document> {
-  return { name, isPrivate: true, getGroupName: () => 'all' };
-}
-
-export const TASTE_PROFILES = definePrivateCollection<
-  TasteAnswers & SyncedDocument
->('tasteProfiles');
-export const BEAN_RATINGS = definePrivateCollection<BeanRating>('beanRatings');
-export const WANTED_BEANS = definePrivateCollection<WantedBean>('wanted');
+export const TASTE_PROFILES: SyncedCollection<TasteAnswers & SyncedDocument> = {
+  name: 'tasteProfiles',
+  isPrivate: true,
+};
+export const BEAN_RATINGS: SyncedCollection<BeanRating> = {
+  name: 'beanRatings',
+  isPrivate: true,
+};
+export const WANTED_BEANS: SyncedCollection<WantedBean> = {
+  name: 'wanted',
+  isPrivate: true,
+};

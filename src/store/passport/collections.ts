@@ -5,7 +5,6 @@ import type { SyncedCollection } from '../sync/partitions';
 export const STAMPS: SyncedCollection<Stamp> = {
   name: 'stamps',
   isPrivate: true,
-  getGroupName: () => 'all',
 };
 
 export const VISITS: SyncedCollection<Visit> = {

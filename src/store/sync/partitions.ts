@@ -2,6 +2,7 @@ import type { ChangePage } from '../../api/changes';
 
 /** With the field limits, this many documents stay under AsyncStorage's budget of 1 MB per value. */
 const MAX_PARTITION_SIZE = 100;
+const DEFAULT_GROUP_NAME = 'all';
 
 export interface SyncedDocument {
   id: string;
@@ -11,8 +12,8 @@ export interface SyncedCollection<Document extends SyncedDocument> {
   name: string;
   /** A private collection holds the documents whose `userId` is the signed-in user's. */
   isPrivate: boolean;
-  /** Documents of one group are stored together. The groups that sort last are loaded first. */
-  getGroupName(document: Document): string;
+  /** Splits a large collection into groups that are stored together. The groups that sort last are loaded first. */
+  getGroupName?(document: Document): string;
 }
 
 /** Documents by partition name, `<group name>/<index>`. Each partition is one stored value. */
@@ -37,7 +38,7 @@ export function computeChangedPartitions<Document extends SyncedDocument>(
     }
   }
   for (const document of page.documents) {
-    const groupName = collection.getGroupName(document);
+    const groupName = collection.getGroupName?.(document) ?? DEFAULT_GROUP_NAME;
     let index = 0;
     while (getPartition(`${groupName}/${index}`).length >= MAX_PARTITION_SIZE) {
       index += 1;

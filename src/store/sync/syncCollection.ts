@@ -31,7 +31,7 @@ import {
 
 /** These partitions fill the first screen while the others are still being read. */
 const FIRST_PARTITION_COUNT = 2;
-const FRESH_DURATION_MS = 30000;
+const MIN_SYNC_INTERVAL_MS = 30000;
 
 interface SyncRun {
   collection: SyncedCollection<SyncedDocument>;
@@ -186,7 +186,7 @@ export function syncCollectionIfDue<Document extends SyncedDocument>(
   return async (dispatch, getState) => {
     if (
       Date.now() - selectReplica(getState(), collection.name).requestedAt >
-      FRESH_DURATION_MS
+      MIN_SYNC_INTERVAL_MS
     ) {
       await dispatch(syncCollection(collection));
     }
