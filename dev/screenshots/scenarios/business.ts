@@ -86,6 +86,13 @@ export const scenarios: Scenario[] = [
       );
     },
   },
+  {
+    name: 'business-code-denied',
+    login,
+    path: CODE_PATH,
+    permissions: { camera: 'denied' },
+    steps: ({ pressText, t }) => pressText(t('business:code.verify')),
+  },
   { name: 'business-mark', login, path: 'business/lantern-room/mark' },
   {
     name: 'business-claim',

@@ -4,6 +4,14 @@ const login = 'curator';
 
 export const scenarios: Scenario[] = [
   { name: 'curation-home', login, path: 'curator' },
+  { name: 'curation-loading', login, path: 'curator', connection: 'stalled' },
+  { name: 'curation-error', login, path: 'curator', connection: 'failing' },
+  {
+    name: 'curation-offline',
+    login,
+    path: 'curator/claims',
+    steps: ({ setConnection }) => setConnection('offline'),
+  },
   { name: 'curation-no-access', login: 'new-drinker', path: 'curator' },
   { name: 'curation-submissions', login, path: 'curator/submissions' },
   {
@@ -34,6 +42,12 @@ export const scenarios: Scenario[] = [
   { name: 'curation-venue-owned', login, path: 'curator/venues/lantern-room' },
   { name: 'curation-stamps', login, path: 'curator/stamps' },
   { name: 'curation-stamp-editor', login, path: 'curator/stamps/prague-cz' },
+  {
+    name: 'curation-stamp-picture',
+    login,
+    path: 'curator/stamps/prague-cz',
+    steps: ({ pressText, t }) => pressText(t('curation:stamps.landmark')),
+  },
   {
     name: 'curation-stamp-artwork',
     login,

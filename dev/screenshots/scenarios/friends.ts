@@ -7,6 +7,8 @@ export const scenarios: Scenario[] = [
   { name: 'friends-people', path, login, height: 1450 },
   { name: 'friends-empty', path, login: 'new-drinker', height: 1050 },
   { name: 'friends-guest', path },
+  { name: 'friends-loading', path, login, connection: 'stalled' },
+  { name: 'friends-error', path, login, connection: 'failing' },
   {
     name: 'friends-offline',
     path,

@@ -42,11 +42,12 @@ export const scenarios: Scenario[] = [
     steps: ({ pressText }) => pressText('Comandante C40'),
   },
   { name: 'recipes-detail', path: RECIPE_PATH, login },
+  { name: 'recipes-detail-steps', path: RECIPE_PATH, height: 1600 },
   {
     name: 'recipes-detail-scaled',
     path: 'recipe/marta-guji-v60',
     login,
-    height: 1300,
+    height: 1500,
     steps: ({ fillField, t }) => fillField(t('recipes:fields.dose'), '18'),
   },
   {
@@ -86,4 +87,19 @@ export const scenarios: Scenario[] = [
       }
     },
   },
+  {
+    name: 'recipes-player-paused',
+    path: RECIPE_PATH,
+    async steps(actions) {
+      await playToSecondStep(actions);
+      await actions.pressText(actions.t('recipes:player.pause'));
+    },
+  },
+  {
+    name: 'recipes-player-small',
+    path: RECIPE_PATH,
+    height: 667,
+    steps: playToSecondStep,
+  },
+  { name: 'recipes-player-empty', path: 'brewing' },
 ];

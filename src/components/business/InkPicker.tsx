@@ -5,7 +5,7 @@ import { SwatchGrid } from '../forms/SwatchGrid';
 import { ColorDot } from '../ui/ColorDot';
 
 function InkSwatch({ ink }: { ink: StampInk }) {
-  return <ColorDot color={useStampColors(ink).inkColor} size={34} />;
+  return <ColorDot color={useStampColors(ink).inkColor} size={36} />;
 }
 
 export function InkPicker({
@@ -20,6 +20,7 @@ export function InkPicker({
   return (
     <SwatchGrid
       label={t('mark.ink')}
+      isRound
       columnCount={5}
       options={STAMP_INKS}
       getOptionLabel={ink => t(`inks.${ink}`)}

@@ -6,11 +6,13 @@ import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { OfflineBanner } from '../shell/OfflineBanner';
 import { ResourceView } from '../shell/ResourceView';
 import { Button, type ButtonAction } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
 import { ListSkeleton } from '../ui/ListSkeleton';
 import { PendingMark } from '../ui/PendingMark';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Stack } from '../ui/Stack';
+import { IntroCard, type IntroCardProps } from './IntroCard';
 
 interface ManagedListProps<Item> {
   title: string;
@@ -18,7 +20,9 @@ interface ManagedListProps<Item> {
   resource: Resource<(Item & { isPending?: boolean })[]>;
   addAction: ButtonAction;
   renderItem: (item: Item) => ReactNode;
-  emptyState: ReactNode;
+  emptyTitle: string;
+  /** Shown above the items, or in the empty state. */
+  intro: IntroCardProps;
 }
 
 /** A whole screen: a short list of the user's own items, and the button that adds one. */
@@ -28,7 +32,8 @@ export function ManagedList<Item extends { id: string }>({
   resource,
   addAction,
   renderItem,
-  emptyState,
+  emptyTitle,
+  intro,
 }: ManagedListProps<Item>) {
   const refreshProps = usePullToRefresh(resource);
   const isOnline = useIsOnline();
@@ -42,14 +47,19 @@ export function ManagedList<Item extends { id: string }>({
       <OfflineBanner />
       <ResourceView resource={resource} skeleton={<ListSkeleton />}>
         {items =>
-          items.length === 0
-            ? emptyState
-            : items.map(item => (
+          items.length === 0 ? (
+            <EmptyState {...intro} title={emptyTitle} />
+          ) : (
+            <>
+              <IntroCard {...intro} />
+              {items.map(item => (
                 <Stack key={item.id} gap="xs">
                   {renderItem(item)}
                   {item.isPending && !isOnline && <PendingMark />}
                 </Stack>
-              ))
+              ))}
+            </>
+          )
         }
       </ResourceView>
     </Screen>

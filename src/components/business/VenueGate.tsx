@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { VenueAccess } from '../../../domain/business/venueAccess';
@@ -19,6 +20,7 @@ interface VenueGateProps {
 /** Renders `children` for a user with `access` to the venue, and otherwise a screen that says why not. */
 export function VenueGate({ venueId, access, children }: VenueGateProps) {
   const { t } = useTranslation(['business', 'curation']);
+  const { navigate } = useNavigation();
   const resource = useManagedVenue(venueId, access);
 
   if (resource.data) {
@@ -33,6 +35,10 @@ export function VenueGate({ venueId, access, children }: VenueGateProps) {
             title={
               access === 'curator' ? t('curation:curatorsOnly') : t('noAccess')
             }
+            action={{
+              label: t('publicPage'),
+              onPress: () => navigate('Venue', { venueId }),
+            }}
           />
         )}
       </ResourceView>

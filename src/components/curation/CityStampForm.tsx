@@ -2,8 +2,9 @@ import { Image } from 'expo-image';
 import ImageUp from 'lucide-react-native/icons/image-up';
 import StampIcon from 'lucide-react-native/icons/stamp';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { MAX_STAMP_LABEL_LENGTH } from '../../../domain/curation/schemas';
 import type { City } from '../../../domain/map/types';
 import type { CuratedCityStamp } from '../../../domain/passport/types';
@@ -12,10 +13,15 @@ import { SPACING } from '../../theme/metrics';
 import { CityStamp } from '../artwork/CityStamp';
 import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';
-import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { Stack } from '../ui/Stack';
 import { StampDesignFields } from './StampDesignFields';
 
-const PREVIEW_SIZE = 184;
+const DESIGN_HEIGHT_RATIO = 0.18;
+/** Uploaded artwork has no design fields below it, so its preview is larger. */
+const ARTWORK_HEIGHT_RATIO = 0.3;
 /** Leaves room for the name field above the keyboard of a small phone. */
 const COMPACT_PREVIEW_SIZE = 88;
 
@@ -35,48 +41,45 @@ export function CityStampForm({ city, curatedStamp }: CityStampFormProps) {
     pickArtwork,
     removeArtwork,
   } = useCityStampEditor(city, curatedStamp);
+  const fullSize =
+    useSafeAreaFrame().height *
+    (artworkUri ? ARTWORK_HEIGHT_RATIO : DESIGN_HEIGHT_RATIO);
   const size = useKeyboardState(({ isVisible }) =>
-    isVisible ? COMPACT_PREVIEW_SIZE : PREVIEW_SIZE,
+    isVisible ? COMPACT_PREVIEW_SIZE : fullSize,
   );
 
   const preview = (
-    <View
-      accessible
-      role="img"
-      aria-label={t('passport:stampLabel', { city: city.name })}
-      style={styles.preview}
-    >
-      {artworkUri ? (
-        <Image
-          source={{ uri: artworkUri }}
-          contentFit="contain"
-          style={{ width: size, height: size }}
-        />
-      ) : (
-        <CityStamp citySlug={city.slug} design={design} size={size} />
-      )}
-    </View>
+    <Stack hasGutter style={styles.preview}>
+      <Card isHero padding="md">
+        <Stack
+          accessible
+          role="img"
+          aria-label={t('passport:stampLabel', { city: city.name })}
+          align="center"
+        >
+          {artworkUri ? (
+            <Image
+              source={{ uri: artworkUri }}
+              contentFit="contain"
+              style={{ width: size, height: size }}
+            />
+          ) : (
+            <CityStamp citySlug={city.slug} design={design} size={size} />
+          )}
+        </Stack>
+      </Card>
+    </Stack>
   );
 
   return (
     <FormScreen title={city.name} submission={submission} preview={preview}>
-      <Button
-        variant="outlined"
-        size="small"
-        icon={ImageUp}
-        label={t('stamps.upload')}
-        onPress={pickArtwork}
-      />
-      {artworkUri ? (
-        <Button
-          variant="tonal"
-          size="small"
-          icon={StampIcon}
-          label={t('stamps.removeArtwork')}
-          onPress={removeArtwork}
-        />
-      ) : (
+      {!artworkUri && (
         <>
+          <StampDesignFields
+            citySlug={city.slug}
+            design={design}
+            onChange={changeDesign}
+          />
           <FormTextField
             control={control}
             name="design.label"
@@ -84,17 +87,27 @@ export function CityStampForm({ city, curatedStamp }: CityStampFormProps) {
             autoCapitalize="words"
             characterLimit={MAX_STAMP_LABEL_LENGTH}
           />
-          <StampDesignFields
-            citySlug={city.slug}
-            design={design}
-            onChange={changeDesign}
-          />
         </>
       )}
+      <ListGroup>
+        <ListRow
+          icon={ImageUp}
+          title={t('stamps.upload')}
+          onPress={pickArtwork}
+        />
+        {!!artworkUri && (
+          <ListRow
+            icon={StampIcon}
+            title={t('stamps.removeArtwork')}
+            hasChevron={false}
+            onPress={removeArtwork}
+          />
+        )}
+      </ListGroup>
     </FormScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { alignItems: 'center', paddingBottom: SPACING.md },
+  preview: { paddingBottom: SPACING.md },
 });

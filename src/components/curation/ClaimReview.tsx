@@ -5,6 +5,7 @@ import type { OwnerClaim } from '../../../domain/business/claims';
 import type { Venue } from '../../../domain/venues/types';
 import { useClaimDecision } from '../../hooks/curation/useClaimDecision';
 import { useFormatters } from '../../hooks/i18n/useFormatters';
+import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Banner } from '../ui/Banner';
@@ -26,6 +27,7 @@ export function ClaimReview({
   const { t } = useTranslation('curation');
   const { formatRelativeTime } = useFormatters();
   const { approveAction, rejectClaim, revokeClaim } = useClaimDecision(claim);
+  const subject = joinDetails(claim.claimantName, venue.name);
 
   return (
     <>
@@ -59,7 +61,11 @@ export function ClaimReview({
             />
           )}
           <ButtonRow>
-            <ReasonButton label={t('reject')} onSubmit={rejectClaim} />
+            <ReasonButton
+              label={t('reject')}
+              subject={subject}
+              onSubmit={rejectClaim}
+            />
             <Button
               size="small"
               label={t('claims.approve')}
@@ -69,7 +75,11 @@ export function ClaimReview({
           </ButtonRow>
         </>
       ) : (
-        <ReasonButton label={t('claims.revoke')} onSubmit={revokeClaim} />
+        <ReasonButton
+          label={t('claims.revoke')}
+          subject={subject}
+          onSubmit={revokeClaim}
+        />
       )}
     </>
   );

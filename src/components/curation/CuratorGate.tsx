@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks/auth/useSession';
@@ -9,14 +10,22 @@ import { ScreenHeader } from '../ui/ScreenHeader';
 
 /** Renders `children`, a whole screen, for a curator, and otherwise a screen that says why not. */
 export function CuratorGate({ children }: PropsWithChildren) {
-  const { t } = useTranslation('curation');
+  const { t } = useTranslation(['curation', 'venues']);
+  const { navigate } = useNavigation();
   const { userId, user, userResource } = useSession();
 
   if (user?.role === 'curator') {
     return children;
   }
   const refusal = (
-    <EmptyState illustration="account" title={t('curatorsOnly')} />
+    <EmptyState
+      illustration="account"
+      title={t('curatorsOnly')}
+      action={{
+        label: t('venues:missing.action'),
+        onPress: () => navigate('Tabs', { screen: 'Map' }, { pop: true }),
+      }}
+    />
   );
 
   return (

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Venue, VenueEdit } from '../../../domain/venues/types';
 import { useEditDecision } from '../../hooks/curation/useEditDecision';
 import { useFormatters } from '../../hooks/i18n/useFormatters';
+import { joinDetails } from '../../utils/joinDetails';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { IconTile } from '../ui/IconTile';
@@ -16,6 +17,7 @@ export function EditReview({ edit, venue }: { edit: VenueEdit; venue: Venue }) {
   const { t } = useTranslation(['curation', 'venues']);
   const { formatRelativeTime } = useFormatters();
   const { acceptAction, rejectEdit } = useEditDecision(edit, venue);
+  const fieldLabel = t(`venues:fields.${edit.field}`);
 
   return (
     <>
@@ -26,13 +28,17 @@ export function EditReview({ edit, venue }: { edit: VenueEdit; venue: Venue }) {
           size={44}
         />
         <TitleBlock
-          title={t(`venues:fields.${edit.field}`)}
+          title={fieldLabel}
           subtitle={formatRelativeTime(edit.createdAt)}
         />
       </Row>
       <EditComparison edit={edit} venue={venue} />
       <ButtonRow>
-        <ReasonButton label={t('reject')} onSubmit={rejectEdit} />
+        <ReasonButton
+          label={t('reject')}
+          subject={joinDetails(venue.name, fieldLabel)}
+          onSubmit={rejectEdit}
+        />
         <Button
           size="small"
           label={t('edits.accept')}

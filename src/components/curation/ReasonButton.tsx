@@ -8,11 +8,14 @@ import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useAction } from '../../hooks/useAction';
 import { FormTextField } from '../forms/FormTextField';
 import { ErrorBanner } from '../shell/ErrorBanner';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 
 interface ReasonButtonProps {
   label: string;
+  /** Names the item, because the sheet covers it. */
+  subject: string;
   size?: 'large' | 'small';
   onSubmit: (reason: string) => Promise<void>;
 }
@@ -20,6 +23,7 @@ interface ReasonButtonProps {
 /** Asks for the reason of a rejection or a revocation. The typed text outlasts closing the sheet. */
 export function ReasonButton({
   label,
+  subject,
   size = 'small',
   onSubmit,
 }: ReasonButtonProps) {
@@ -58,6 +62,7 @@ export function ReasonButton({
           </>
         }
       >
+        <AppText variant="titleMedium">{subject}</AppText>
         <FormTextField
           control={control}
           name="reason"

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Path } from 'react-native-svg';
 import {
@@ -13,8 +13,10 @@ import { ORNAMENT_SHAPES } from '../artwork/stamps/stampFrames';
 import { useStampColors } from '../artwork/stamps/stampInks';
 import { InkPicker } from '../business/InkPicker';
 import { SwatchGrid } from '../forms/SwatchGrid';
+import { SegmentedControl } from '../ui/SegmentedControl';
 
-const THUMBNAIL_SIZE = 64;
+const THUMBNAIL_SIZE = 62;
+const TABS = ['frame', 'landmark', 'ornament'] as const;
 /** Null is the skyline that is generated for the city. */
 const LANDMARK_OPTIONS = [null, ...STAMP_LANDMARKS];
 
@@ -44,51 +46,70 @@ export function StampDesignFields({
   onChange,
 }: StampDesignFieldsProps) {
   const { t } = useTranslation(['curation', 'business']);
+  const [tab, setTab] = useState<(typeof TABS)[number]>('frame');
   const { inkColor } = useStampColors(ink);
   const thumbnailProps = { citySlug, frame, ink, ornament, landmark };
 
   return (
     <>
       <InkPicker value={ink} onChange={option => onChange({ ink: option })} />
-      <SwatchGrid
-        label={t('stamps.frame')}
-        columnCount={4}
-        options={STAMP_FRAMES}
-        getOptionLabel={(_, index) =>
-          t('stamps.option', { label: t('stamps.frame'), number: index + 1 })
-        }
-        renderOption={option => (
-          <StampThumbnail {...thumbnailProps} frame={option} />
-        )}
-        value={frame}
-        onChange={option => onChange({ frame: option })}
+      <SegmentedControl
+        options={TABS.map(value => ({ value, label: t(`stamps.${value}`) }))}
+        value={tab}
+        onChange={setTab}
       />
-      <SwatchGrid
-        label={t('stamps.ornament')}
-        columnCount={6}
-        options={STAMP_ORNAMENTS}
-        getOptionLabel={option => t(`business:emblems.${option}`)}
-        renderOption={option => (
-          <ArtworkCanvas width={28} viewBox="-4 -4 8 8">
-            <Path d={ORNAMENT_SHAPES[option]} fill={inkColor} />
-          </ArtworkCanvas>
-        )}
-        value={ornament}
-        onChange={option => onChange({ ornament: option })}
-      />
-      <SwatchGrid
-        label={t('stamps.landmark')}
-        columnCount={4}
-        options={LANDMARK_OPTIONS}
-        getOptionLabel={(_, index) =>
-          t('stamps.option', { label: t('stamps.landmark'), number: index + 1 })
-        }
-        renderOption={option => (
-          <StampThumbnail {...thumbnailProps} landmark={option} />
-        )}
-        value={landmark}
-        onChange={option => onChange({ landmark: option })}
-      />
+      {tab === 'frame' && (
+        <SwatchGrid
+          label={t('stamps.frame')}
+          isLabelHidden
+          columnCount={4}
+          options={STAMP_FRAMES}
+          getOptionLabel={(_, index) =>
+            t('stamps.option', { label: t('stamps.frame'), number: index + 1 })
+          }
+          renderOption={option => (
+            <StampThumbnail {...thumbnailProps} frame={option} />
+          )}
+          value={frame}
+          onChange={option => onChange({ frame: option })}
+        />
+      )}
+      {tab === 'ornament' && (
+        <SwatchGrid
+          label={t('stamps.ornament')}
+          isLabelHidden
+          isRound
+          columnCount={6}
+          options={STAMP_ORNAMENTS}
+          getOptionLabel={option => t(`business:emblems.${option}`)}
+          renderOption={option => (
+            <ArtworkCanvas width={36} viewBox="-5 -5 10 10">
+              <Path d={ORNAMENT_SHAPES[option]} fill={inkColor} />
+            </ArtworkCanvas>
+          )}
+          value={ornament}
+          onChange={option => onChange({ ornament: option })}
+        />
+      )}
+      {tab === 'landmark' && (
+        <SwatchGrid
+          label={t('stamps.landmark')}
+          isLabelHidden
+          columnCount={4}
+          options={LANDMARK_OPTIONS}
+          getOptionLabel={(_, index) =>
+            t('stamps.option', {
+              label: t('stamps.landmark'),
+              number: index + 1,
+            })
+          }
+          renderOption={option => (
+            <StampThumbnail {...thumbnailProps} landmark={option} />
+          )}
+          value={landmark}
+          onChange={option => onChange({ landmark: option })}
+        />
+      )}
     </>
   );
 }

@@ -35,6 +35,7 @@ export function VenueVettingForm({ venue }: { venue: Venue }) {
           <ReasonButton
             size="large"
             label={t('reject')}
+            subject={venue.name}
             onSubmit={rejectVenue}
           />
         )

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { Field } from '../ui/Field';
@@ -7,6 +8,9 @@ import { Touchable } from '../ui/Touchable';
 
 interface SwatchGridProps<Value> {
   label: string;
+  isLabelHidden?: boolean;
+  /** Draws the selection as a circle, for round options. */
+  isRound?: boolean;
   columnCount: number;
   options: readonly Value[];
   /** Names an option for screen readers. */
@@ -19,6 +23,8 @@ interface SwatchGridProps<Value> {
 /** A radio group whose options are pictures. */
 export function SwatchGrid<Value extends string | null>({
   label,
+  isLabelHidden,
+  isRound,
   columnCount,
   options,
   getOptionLabel,
@@ -31,7 +37,7 @@ export function SwatchGrid<Value extends string | null>({
   const width = `${Math.floor(1000 / columnCount) / 10}%` as const;
 
   return (
-    <Field label={label}>
+    <Field label={label} isLabelHidden={isLabelHidden}>
       <Row gap="none" isWrapping role="radiogroup" aria-label={label}>
         {options.map((option, index) => (
           <Touchable
@@ -40,13 +46,17 @@ export function SwatchGrid<Value extends string | null>({
             aria-label={getOptionLabel(option, index)}
             aria-checked={option === value}
             onPress={() => onChange(option)}
-            style={[
-              styles.swatch,
-              { width },
-              option === value && styles.selected,
-            ]}
+            style={[styles.cell, { width }]}
           >
-            {renderOption(option)}
+            <View
+              style={[
+                styles.swatch,
+                isRound && styles.round,
+                option === value && styles.selected,
+              ]}
+            >
+              {renderOption(option)}
+            </View>
           </Touchable>
         ))}
       </Row>
@@ -55,15 +65,19 @@ export function SwatchGrid<Value extends string | null>({
 }
 
 const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
-  swatch: {
+  cell: {
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.xxs,
+  },
+  swatch: {
+    padding: spacing.xxs,
     borderRadius: radius.field,
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  round: { borderRadius: radius.full },
   selected: {
     borderColor: colors.primary,
     backgroundColor: colors.surfaceContainerLowest,

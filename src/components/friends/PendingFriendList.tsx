@@ -23,17 +23,11 @@ function PendingFriendCard({ userId, displayName, direction }: PendingFriend) {
       padding="md"
     >
       <Row gap="md">
-        {direction === 'incoming' ? (
-          <IconTile
-            icon={ScanLine}
-            tone="primary"
-            variant="filled"
-            size={44}
-            isRound
-          />
-        ) : (
-          <IconTile icon={Hourglass} tone="neutral" size={44} isRound />
-        )}
+        <IconTile
+          icon={direction === 'incoming' ? ScanLine : Hourglass}
+          tone="neutral"
+          size={44}
+        />
         <TitleBlock title={displayName} subtitle={t(`waiting.${direction}`)} />
         <IconButton
           icon={X}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +17,7 @@ import { PullToRefresh } from '../ui/PullToRefresh';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Stack } from '../ui/Stack';
 import { useScreenContentInsets } from '../ui/useScreenContentInsets';
+import { VirtualList } from '../ui/VirtualList';
 import { FriendActionSheet } from './FriendActionSheet';
 import { FriendCodeActions } from './FriendCodeActions';
 import { MyQrCard } from './MyQrCard';
@@ -50,7 +50,7 @@ export function PeopleList() {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={friends.data ?? []}
         renderItem={renderFriend}
         keyExtractor={friend => friend.userId}

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { BrewMethod } from '../../../domain/brewing/brewMethods';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { BrewMethodTile } from '../artwork/BrewMethodTile';
@@ -7,13 +7,15 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
+const GRID_CELL_PERCENT = 28;
+
 interface GearOptionProps {
   label: string;
   /** Selects the illustration. */
   method: BrewMethod;
   role: 'checkbox' | 'radio';
   isSelected: boolean;
-  /** Takes a third of a wrapping row. */
+  /** Takes a third of a wrapping row, or more with large text. */
   isInGrid?: boolean;
   onPress: () => void;
 }
@@ -27,6 +29,8 @@ export function GearOption({
   onPress,
 }: GearOptionProps) {
   const styles = useStyles();
+  const flexBasis =
+    `${GRID_CELL_PERCENT * useWindowDimensions().fontScale}%` as const;
 
   return (
     <Touchable
@@ -35,7 +39,7 @@ export function GearOption({
       onPress={() => onPress()}
       style={[
         styles.option,
-        isInGrid ? styles.gridCell : styles.rowCell,
+        isInGrid ? [styles.gridCell, { flexBasis }] : styles.rowCell,
         isSelected && styles.selected,
       ]}
     >
@@ -63,16 +67,17 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surfaceContainerLowest,
   },
-  gridCell: { flexGrow: 1, flexBasis: '30%', paddingHorizontal: spacing.xs },
+  gridCell: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.xs },
   rowCell: { minWidth: 92, paddingHorizontal: spacing.md },
   selected: {
     borderColor: colors.primary,
+
     boxShadow: `0px 0px 0px 1px ${colors.primary}`,
   },
   checkMark: {
     position: 'absolute',
-    top: spacing.sm,
-    right: spacing.sm,
+    top: spacing.xs,
+    right: spacing.xs,
     padding: spacing.xs,
     borderRadius: radius.full,
     backgroundColor: colors.primary,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Recipe } from '../../../domain/recipes/types';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
 import { useIsOnline } from '../../hooks/device/useIsOnline';
@@ -13,6 +13,7 @@ import { ListSkeleton } from '../ui/ListSkeleton';
 import { PullToRefresh } from '../ui/PullToRefresh';
 import { Stack } from '../ui/Stack';
 import { useScreenContentInsets } from '../ui/useScreenContentInsets';
+import { VirtualList } from '../ui/VirtualList';
 import { EmptyRecipeList } from './EmptyRecipeList';
 import { GearPrompt } from './GearPrompt';
 import { RecipeFilterChips } from './RecipeFilterChips';
@@ -35,9 +36,8 @@ export function RecipeBrowserList({ browser }: { browser: RecipeBrowser }) {
   const isOnline = useIsOnline();
   const recipes = resource.data ?? [];
 
-  // FlashList 2.3 can throw "not enough layouts" while these rows load and the filters shorten them.
   return (
-    <FlatList
+    <VirtualList
       data={recipes}
       renderItem={renderRecipe}
       keyExtractor={recipe => recipe.id}

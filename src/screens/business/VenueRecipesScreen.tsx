@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ManagedList } from '../../components/business/ManagedList';
 import { VenueGate } from '../../components/business/VenueGate';
 import { RecipeListItem } from '../../components/recipes/RecipeListItem';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { useVenueRecipes } from '../../hooks/recipes/useVenueRecipes';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -25,13 +24,11 @@ export function VenueRecipesScreen({ route }: ScreenProps<'VenueRecipes'>) {
             onPress: () => navigate('RecipeEditor', { venueId }),
           }}
           renderItem={recipe => <RecipeListItem recipe={recipe} />}
-          emptyState={
-            <EmptyState
-              illustration="recipes"
-              title={t('recipes.emptyTitle')}
-              message={t('recipes.emptyMessage')}
-            />
-          }
+          emptyTitle={t('recipes.emptyTitle')}
+          intro={{
+            illustration: 'recipes',
+            message: t('recipes.emptyMessage'),
+          }}
         />
       )}
     </VenueGate>

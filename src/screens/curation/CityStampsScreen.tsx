@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IntroCard } from '../../components/business/IntroCard';
 import { CityStampGrid } from '../../components/curation/CityStampGrid';
 import { CuratorGate } from '../../components/curation/CuratorGate';
 import { CityPickerSheet } from '../../components/map/CityPickerSheet';
@@ -39,7 +40,10 @@ export function CityStampsScreen() {
         <ResourceView resource={resource} skeleton={<DetailSkeleton />}>
           {cities =>
             cities.length > 0 ? (
-              <CityStampGrid cities={cities} />
+              <>
+                <IntroCard illustration="passport" message={t('stamps.hint')} />
+                <CityStampGrid cities={cities} />
+              </>
             ) : (
               <EmptyState
                 illustration="passport"

@@ -4,6 +4,7 @@ import { GrinderField } from '../../components/brewing/GrinderField';
 import { BrewerPicker } from '../../components/recipes/BrewerPicker';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
+import { Field } from '../../components/ui/Field';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Stack } from '../../components/ui/Stack';
@@ -40,11 +41,13 @@ export function GearScreen() {
         <AppText isMuted>{t('gear.explanation')}</AppText>
       </Stack>
       <GrinderField value={form.grinder} onChange={form.selectGrinder} />
-      <BrewerPicker
-        selectedBrewers={form.gear}
-        onToggle={form.toggleBrewer}
-        isGrid
-      />
+      <Field label={t('fields.gear')}>
+        <BrewerPicker
+          selectedBrewers={form.gear}
+          onToggle={form.toggleBrewer}
+          isGrid
+        />
+      </Field>
     </Screen>
   );
 }

@@ -6,24 +6,26 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { usePlayer } from '../../hooks/recipes/usePlayer';
+import { ThemeProvider } from '../../theme/ThemeProvider';
 
 export function RecipePlayerScreen() {
   const { t } = useTranslation('recipes');
   const navigation = useNavigation();
   const { session, issueCommand, closeBrew, logBrew } = usePlayer();
 
-  if (session?.status === 'finished') {
-    return (
-      <BrewSummary session={session} onLog={logBrew} onClose={closeBrew} />
-    );
-  }
   if (session) {
     return (
-      <ActivePlayer
-        session={session}
-        onCommand={issueCommand}
-        onStop={closeBrew}
-      />
+      <ThemeProvider appearance="dark">
+        {session.status === 'finished' ? (
+          <BrewSummary session={session} onLog={logBrew} onClose={closeBrew} />
+        ) : (
+          <ActivePlayer
+            session={session}
+            onCommand={issueCommand}
+            onStop={closeBrew}
+          />
+        )}
+      </ThemeProvider>
     );
   }
   return (

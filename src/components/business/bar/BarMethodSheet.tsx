@@ -6,8 +6,13 @@ import {
   type BrewMethod,
 } from '../../../../domain/brewing/brewMethods';
 import type { Venue } from '../../../../domain/venues/types';
-import { BrewMethodTile } from '../../artwork/BrewMethodTile';
-import { OptionSheet } from '../../ui/OptionSheet';
+import { BeanArtwork } from '../../beans/BeanArtwork';
+import { GearOption } from '../../recipes/GearOption';
+import { Card } from '../../ui/Card';
+import { ChipRow } from '../../ui/ChipRow';
+import { Row } from '../../ui/Row';
+import { Sheet } from '../../ui/Sheet';
+import { TitleBlock } from '../../ui/TitleBlock';
 
 interface BarMethodSheetProps {
   venue: Venue;
@@ -28,18 +33,30 @@ export function BarMethodSheet({
 
   return (
     bean && (
-      <OptionSheet
-        isOpen
-        onClose={onClose}
-        title={t('bar.method')}
-        options={union(venue.brewMethods, BREW_METHODS).map(method => ({
-          value: method,
-          label: t(`brewing:methods.${method}`),
-          leading: <BrewMethodTile method={method} size={40} />,
-        }))}
-        value={undefined}
-        onSelect={method => onSelect(bean, method)}
-      />
+      <Sheet isOpen onClose={onClose} title={t('bar.method')}>
+        <Card tone="primary" padding="md">
+          <Row gap="md">
+            <BeanArtwork bean={bean} width={40} />
+            <TitleBlock title={bean.name} subtitle={bean.roasterName} />
+          </Row>
+        </Card>
+        <ChipRow isWrapping>
+          {union(venue.brewMethods, BREW_METHODS).map(method => (
+            <GearOption
+              key={method}
+              label={t(`brewing:methods.${method}`)}
+              method={method}
+              role="radio"
+              isSelected={false}
+              isInGrid
+              onPress={() => {
+                onClose();
+                onSelect(bean, method);
+              }}
+            />
+          ))}
+        </ChipRow>
+      </Sheet>
     )
   );
 }

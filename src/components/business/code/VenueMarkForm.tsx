@@ -36,6 +36,7 @@ export function VenueMarkForm({ venue }: { venue: Venue }) {
       <InkPicker value={ink.value} onChange={ink.onChange} />
       <SwatchGrid
         label={t('mark.emblem')}
+        isRound
         columnCount={4}
         options={STAMP_EMBLEMS}
         getOptionLabel={option => t(`emblems.${option}`)}

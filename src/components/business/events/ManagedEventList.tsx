@@ -3,7 +3,6 @@ import type { CoffeeEvent } from '../../../../domain/events/types';
 import type { Venue } from '../../../../domain/venues/types';
 import { useVenueEvents } from '../../../hooks/events/useVenueEvents';
 import { EventCard } from '../../events/EventCard';
-import { EmptyState } from '../../ui/EmptyState';
 import { ManagedList } from '../ManagedList';
 
 interface ManagedEventListProps {
@@ -32,13 +31,8 @@ export function ManagedEventList({
       renderItem={event => (
         <EventCard event={event} onPress={() => onEdit(event)} />
       )}
-      emptyState={
-        <EmptyState
-          illustration="events"
-          title={t('events:empty.title')}
-          message={t('events.emptyMessage')}
-        />
-      }
+      emptyTitle={t('events:empty.title')}
+      intro={{ illustration: 'events', message: t('events.emptyMessage') }}
     />
   );
 }

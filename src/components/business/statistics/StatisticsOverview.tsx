@@ -59,7 +59,10 @@ export function StatisticsOverview({
             ? t('venues:ratingCount', { count })
             : t(`statistics.metrics.${metric}`)
         }
-        trailing={<TrendTag trend={computeTrend(statistics, metric)} />}
+        // The trend is that of the rating count; beside the average it would read as the average's.
+        trailing={
+          !hasAverage && <TrendTag trend={computeTrend(statistics, metric)} />
+        }
         onPress={() => setChartedMetric(metric)}
       />
     );

@@ -8,17 +8,16 @@ import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { StepNumber } from '../StepNumber';
+import { PourChart } from './PourChart';
 
-export function RecipeStepList({
-  recipe: { steps, method },
-}: {
-  recipe: Recipe;
-}) {
+export function RecipeStepList({ recipe }: { recipe: Recipe }) {
+  const { steps, method } = recipe;
   const styles = useStyles();
   const { formatWaterTarget, formatStepDuration } = useRecipeLabels();
 
   return (
     <Card gap="xs">
+      <PourChart recipe={recipe} />
       {steps.map((step, index) => {
         const waterTarget = formatWaterTarget(step, method);
         const hasNextStep = index < steps.length - 1;
@@ -43,7 +42,11 @@ export function RecipeStepList({
                 <TextWithTerms text={step.text} />
               </AppText>
             </Stack>
-            <AppText isMuted style={styles.firstLine}>
+            <AppText
+              isMuted
+              align="right"
+              style={[styles.firstLine, styles.duration]}
+            >
               {formatStepDuration(step)}
             </AppText>
           </Row>
@@ -61,5 +64,6 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     backgroundColor: colors.outlineVariant,
   },
   firstLine: { paddingTop: 3 },
+  duration: { maxWidth: '28%' },
   spaced: { paddingBottom: spacing.lg },
 }));

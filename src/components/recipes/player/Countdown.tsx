@@ -76,6 +76,7 @@ export function Countdown({ session }: { session: BrewSession }) {
             {isTimed ? (
               <AppText
                 role="timer"
+                isMuted={session.status === 'paused'}
                 variant={
                   remainingTime.length > MAX_LARGE_TIME_LENGTH
                     ? 'headlineLarge'
