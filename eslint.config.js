@@ -22,6 +22,11 @@ function restrictImports(files, group) {
               message: 'Import each icon by its path.',
               allowTypeImports: true,
             },
+            {
+              name: '@shopify/flash-list',
+              importNames: ['FlashList'],
+              message: 'Use VirtualList, which is safe when its data shrinks.',
+            },
             { name: 'date-fns', message: 'Import each function by its path.' },
             {
               name: 'date-fns/locale',

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { partition, uniq } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
@@ -16,6 +15,7 @@ import { NoSearchResults } from '../ui/NoSearchResults';
 import { OptionRow } from '../ui/OptionRow';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
+import { VirtualList } from '../ui/VirtualList';
 import { BeanArtwork } from './BeanArtwork';
 
 interface BeanPickerProps {
@@ -96,7 +96,7 @@ function BeanPicker({
       )}
       <ResourceView resource={resource} skeleton={<ListSkeleton />}>
         {() => (
-          <FlashList
+          <VirtualList
             data={results}
             keyExtractor={bean => bean.id}
             keyboardShouldPersistTaps="handled"

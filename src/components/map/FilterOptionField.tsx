@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { orderBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { OptionRow, type OptionContent } from '../ui/OptionRow';
 import { SearchField } from '../ui/SearchField';
 import { SelectField } from '../ui/SelectField';
 import { Sheet } from '../ui/Sheet';
+import { VirtualList } from '../ui/VirtualList';
 
 interface FilterOption extends OptionContent {
   value: string;
@@ -75,7 +75,7 @@ export function FilterOptionField({
         isScrollable={false}
         header={<SearchField value={searchText} onChangeText={setSearchText} />}
       >
-        <FlashList
+        <VirtualList
           data={matchingOptions}
           keyExtractor={option => option.value}
           keyboardShouldPersistTaps="handled"

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
@@ -30,6 +29,7 @@ import { SectionHeader } from '../ui/SectionHeader';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Stack } from '../ui/Stack';
 import { useScreenContentInsets } from '../ui/useScreenContentInsets';
+import { VirtualList } from '../ui/VirtualList';
 import { VenueCard } from '../venues/VenueCard';
 import { MapErrorBanner } from './MapErrorBanner';
 
@@ -116,7 +116,7 @@ export function VenueList({
 
   return (
     <View style={[styles.cover, { paddingTop: topInset }]}>
-      <FlashList
+      <VirtualList
         data={notice ? [] : sortedVenues}
         keyExtractor={venue => venue.id}
         renderItem={({ item: venue }) => (

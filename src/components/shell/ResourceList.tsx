@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Resource } from '../../hooks/data/resource';
@@ -7,6 +6,7 @@ import { ListSkeleton } from '../ui/ListSkeleton';
 import { ReconnectingPill } from '../ui/ReconnectingPill';
 import { Stack } from '../ui/Stack';
 import { useScreenContentInsets } from '../ui/useScreenContentInsets';
+import { VirtualList } from '../ui/VirtualList';
 import { OfflineBanner } from './OfflineBanner';
 import { ResourceView } from './ResourceView';
 
@@ -44,7 +44,7 @@ export function ResourceList<Item>({
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={resource.data}
       keyExtractor={getKey}
       // The key keeps a card's busy state from passing to the item that recycles its cell.

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,6 +13,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Stack } from '../ui/Stack';
+import { VirtualList } from '../ui/VirtualList';
 import { ThreadListRow } from './ThreadListRow';
 
 const POSITION_OPTIONS = { autoscrollToBottomThreshold: END_THRESHOLD_RATIO };
@@ -90,7 +90,7 @@ export function ThreadList({
 
   return (
     <Stack gap="none" isExpanded>
-      <FlashList
+      <VirtualList
         {...listProps}
         aria-label={t('title')}
         data={rows}

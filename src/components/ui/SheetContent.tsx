@@ -30,7 +30,7 @@ export interface SheetContentProps {
   footer?: ReactNode;
   /** Full height whatever the content, for a long or searchable list. */
   isTall?: boolean;
-  /** Set to false in a tall sheet whose child is a `FlashList`. */
+  /** Set to false in a tall sheet whose child is a `VirtualList`. */
   isScrollable?: boolean;
   gap?: SpacingToken;
   children?: ReactNode;

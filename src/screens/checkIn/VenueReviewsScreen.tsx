@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +15,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Stack } from '../../components/ui/Stack';
 import { useScreenContentInsets } from '../../components/ui/useScreenContentInsets';
+import { VirtualList } from '../../components/ui/VirtualList';
 import { useVenueReviews } from '../../hooks/checkIn/useVenueReviews';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
 import { useVenue } from '../../hooks/venues/useVenue';
@@ -32,15 +32,21 @@ export function VenueReviewsScreen({ route }: ScreenProps<'VenueReviews'>) {
   const [reportedReview, setReportedReview] = useState<VenueReview | null>(
     null,
   );
+  const header = (
+    <ScreenHeader title={t('reviews.title')} subtitle={venue?.name} />
+  );
 
+  if (reviews.data?.length === 0 && !venue?.ratingCount) {
+    return (
+      <Screen header={header} isRefreshing={isRefreshing} onRefresh={onRefresh}>
+        <OfflineBanner />
+        <NoReviewsState venueId={venueId} />
+      </Screen>
+    );
+  }
   return (
-    <Screen
-      layout="list"
-      header={
-        <ScreenHeader title={t('reviews.title')} subtitle={venue?.name} />
-      }
-    >
-      <FlashList
+    <Screen layout="list" header={header}>
+      <VirtualList
         data={reviews.data}
         keyExtractor={review => review.id}
         renderItem={({ item }) => (
@@ -58,7 +64,7 @@ export function VenueReviewsScreen({ route }: ScreenProps<'VenueReviews'>) {
         }
         ListEmptyComponent={
           <ResourceView resource={reviews} skeleton={<ListSkeleton />}>
-            {() => !venue?.ratingCount && <NoReviewsState venueId={venueId} />}
+            {() => null}
           </ResourceView>
         }
         ListFooterComponent={<PagedListFooter resource={reviews} />}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
@@ -20,6 +19,7 @@ import { SectionHeader } from '../../components/ui/SectionHeader';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Stack } from '../../components/ui/Stack';
 import { useScreenContentInsets } from '../../components/ui/useScreenContentInsets';
+import { VirtualList } from '../../components/ui/VirtualList';
 import { useUserId } from '../../hooks/auth/useUserId';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
 import {
@@ -124,7 +124,7 @@ export function EventsScreen() {
       ) : (
         <ResourceView resource={resource} skeleton={<ListSkeleton hasGutter />}>
           {rows => (
-            <FlashList
+            <VirtualList
               key={`${scope}-${kind}`}
               data={rows}
               renderItem={renderRow}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { ArticleCarousel } from '../../components/glossary/ArticleCarousel';
 import { CategoryTiles } from '../../components/glossary/CategoryTiles';
@@ -13,6 +12,7 @@ import { SearchField } from '../../components/ui/SearchField';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { Stack } from '../../components/ui/Stack';
 import { useScreenContentInsets } from '../../components/ui/useScreenContentInsets';
+import { VirtualList } from '../../components/ui/VirtualList';
 import { useGlossaryBrowser } from '../../hooks/glossary/useGlossaryBrowser';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
@@ -58,7 +58,7 @@ export function EduScreen() {
           placeholder={t('searchPlaceholder')}
         />
       </Stack>
-      <FlashList
+      <VirtualList
         data={results}
         keyExtractor={entry => entry.slug}
         renderItem={({ item }) => (

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useRef } from 'react';
@@ -17,6 +17,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { PullToRefresh } from '../../components/ui/PullToRefresh';
 import { Screen } from '../../components/ui/Screen';
 import { useScreenContentInsets } from '../../components/ui/useScreenContentInsets';
+import { VirtualList } from '../../components/ui/VirtualList';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
 import { useLab } from '../../hooks/matching/useLab';
 import { SPACING } from '../../theme/metrics';
@@ -55,7 +56,7 @@ export function LabScreen() {
     >
       <ResourceView resource={lab.resource} skeleton={<LabSkeleton />}>
         {() => (
-          <FlashList
+          <VirtualList
             ref={listRef}
             data={lab.beans}
             keyExtractor={bean => bean.id}

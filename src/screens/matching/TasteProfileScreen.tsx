@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { QuestionnaireInvitation } from '../../components/matching/QuestionnaireInvitation';
@@ -10,6 +9,7 @@ import { PullToRefresh } from '../../components/ui/PullToRefresh';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useScreenContentInsets } from '../../components/ui/useScreenContentInsets';
+import { VirtualList } from '../../components/ui/VirtualList';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
 import { useBeanRatings } from '../../hooks/matching/useBeanRatings';
 import { useTasteProfile } from '../../hooks/matching/useTasteProfile';
@@ -26,7 +26,7 @@ export function TasteProfileScreen() {
     <Screen layout="list" header={<ScreenHeader title={t('profile.title')} />}>
       <ResourceView resource={resource} skeleton={<DetailSkeleton hasGutter />}>
         {profile => (
-          <FlashList
+          <VirtualList
             data={ratings}
             keyExtractor={rating => rating.id}
             renderItem={({ item: rating }) => (

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LevelCard } from '../../components/passport/LevelCard';
@@ -18,6 +17,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { Stack } from '../../components/ui/Stack';
 import { useScreenContentInsets } from '../../components/ui/useScreenContentInsets';
+import { VirtualList } from '../../components/ui/VirtualList';
 import { useSession } from '../../hooks/auth/useSession';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
 import { useMilesHistory } from '../../hooks/passport/useMilesHistory';
@@ -45,7 +45,7 @@ export function MilesHistoryScreen() {
   }
   return (
     <Screen layout="list" header={header}>
-      <FlashList
+      <VirtualList
         data={history.data}
         keyExtractor={event => event.id}
         renderItem={({ item }) => <MilesEventRow event={item} />}

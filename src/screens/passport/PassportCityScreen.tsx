@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { CityOverview } from '../../components/passport/CityOverview';
@@ -13,6 +12,7 @@ import { PullToRefresh } from '../../components/ui/PullToRefresh';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useScreenContentInsets } from '../../components/ui/useScreenContentInsets';
+import { VirtualList } from '../../components/ui/VirtualList';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
 import { usePassportCity } from '../../hooks/passport/usePassportCity';
 import { useShareStamp } from '../../hooks/passport/useShareStamp';
@@ -42,7 +42,7 @@ export function PassportCityScreen({ route }: ScreenProps<'PassportCity'>) {
         <ScreenHeader title={earnedStamp?.stamp.city} actions={shareButton} />
       }
     >
-      <FlashList
+      <VirtualList
         data={city.data?.visits}
         keyExtractor={visit => visit.id}
         renderItem={({ item }) => <VisitCard visit={item} />}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { addLocalDays } from '../../../../domain/shared/localDate';
@@ -17,6 +16,7 @@ import { AppText } from '../../ui/AppText';
 import { EmptyState } from '../../ui/EmptyState';
 import { PullToRefresh } from '../../ui/PullToRefresh';
 import { useScreenContentInsets } from '../../ui/useScreenContentInsets';
+import { VirtualList } from '../../ui/VirtualList';
 import { BrewEntryListItem } from './BrewEntryListItem';
 import { JournalFilterBar } from './JournalFilterBar';
 
@@ -62,7 +62,7 @@ export function JournalList({
         filters={filters}
         onChange={updateFilters}
       />
-      <FlashList
+      <VirtualList
         data={rows}
         renderItem={renderRow}
         keyExtractor={row => (typeof row === 'string' ? row : row.id)}
