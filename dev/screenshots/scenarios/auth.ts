@@ -38,6 +38,20 @@ export const scenarios: Scenario[] = [
     steps: ({ pressText, t }) => pressText(t('auth:signIn.forgotPassword')),
   },
   {
+    name: 'auth-password-reset-sent',
+    path: 'sign-in',
+    async steps({ pressText, fillField, t }) {
+      await pressText(t('auth:signIn.forgotPassword'));
+      await fillField(t('auth:email'), 'noah@peaberry.test');
+      await pressText(t('auth:reset.action'));
+    },
+  },
+  {
+    name: 'auth-phone',
+    path: 'sign-in',
+    steps: ({ pressText, t }) => pressText(t('auth:methods.phone')),
+  },
+  {
     name: 'auth-code',
     path: 'sign-in',
     async steps({ pressText, fillField, t }) {
@@ -48,6 +62,7 @@ export const scenarios: Scenario[] = [
         `noah${new Date().getMinutes()}@peaberry.test`,
       );
       await pressText(t('auth:code.send'));
+      await fillField(t('auth:code.label'), '4821');
     },
   },
 ];

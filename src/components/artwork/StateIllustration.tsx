@@ -24,6 +24,7 @@ import {
   MapScene,
   PassportScene,
 } from './states/placeScenes';
+import { EnvelopeScene, KeyScene, WelcomeScene } from './states/signInScenes';
 import { AllDoneScene, ErrorScene, OfflineScene } from './states/statusScenes';
 
 const SCENES = {
@@ -32,12 +33,14 @@ const SCENES = {
   beans: BeansScene,
   business: BusinessScene,
   camera: CameraScene,
+  envelope: EnvelopeScene,
   error: ErrorScene,
   events: EventsScene,
   friends: FriendsScene,
   glossary: GlossaryScene,
   insights: InsightsScene,
   journal: JournalScene,
+  key: KeyScene,
   location: LocationScene,
   map: MapScene,
   notifications: NotificationsScene,
@@ -46,6 +49,7 @@ const SCENES = {
   recipes: RecipesScene,
   search: SearchScene,
   thread: ThreadScene,
+  welcome: WelcomeScene,
 };
 
 export type StateIllustrationName = keyof typeof SCENES;

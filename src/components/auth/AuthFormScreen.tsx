@@ -4,22 +4,19 @@ import { ErrorBanner } from '../shell/ErrorBanner';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { AuthIntro } from './AuthIntro';
+import { AuthIntro, type AuthIntroProps } from './AuthIntro';
 
-interface AuthFormScreenProps {
-  title: string;
-  message: string;
+interface AuthFormScreenProps extends AuthIntroProps {
   submitLabel: string;
   submission: Action<[]>;
   children: ReactNode;
 }
 
 export function AuthFormScreen({
-  title,
-  message,
   submitLabel,
   submission,
   children,
+  ...introProps
 }: AuthFormScreenProps) {
   return (
     <Screen
@@ -33,7 +30,7 @@ export function AuthFormScreen({
         />
       }
     >
-      <AuthIntro title={title} message={message} />
+      <AuthIntro {...introProps} />
       <ErrorBanner message={submission.errorMessage} onRetry={submission.run} />
       {children}
     </Screen>

@@ -1,19 +1,24 @@
+import {
+  StateIllustration,
+  type StateIllustrationName,
+} from '../artwork/StateIllustration';
 import { AppText } from '../ui/AppText';
 import { Stack } from '../ui/Stack';
 
-export function AuthIntro({
-  title,
-  message,
-}: {
+export interface AuthIntroProps {
+  illustration: StateIllustrationName;
   title: string;
   message: string;
-}) {
+}
+
+export function AuthIntro({ illustration, title, message }: AuthIntroProps) {
   return (
-    <Stack gap="sm">
-      <AppText role="heading" variant="headlineLarge">
+    <Stack gap="sm" align="center">
+      <StateIllustration name={illustration} size={96} />
+      <AppText role="heading" variant="headlineLarge" align="center">
         {title}
       </AppText>
-      <AppText variant="bodyLarge" isMuted>
+      <AppText variant="bodyLarge" isMuted align="center">
         {message}
       </AppText>
     </Stack>

@@ -1,5 +1,6 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { formatDuration } from '../../../domain/shared/formatDuration';
 import type {
   CodeChallenge,
@@ -9,7 +10,7 @@ import { useNow } from '../../hooks/time/useNow';
 import { ErrorBanner } from '../shell/ErrorBanner';
 import { Button } from '../ui/Button';
 import { Stack } from '../ui/Stack';
-import { TextField } from '../ui/TextField';
+import { CodeField } from './CodeField';
 
 interface CodeEntryProps {
   challenge: CodeChallenge;
@@ -27,19 +28,17 @@ export function CodeEntry({
   );
 
   return (
-    <Stack gap="sm">
-      <TextField
+    <Stack gap="lg">
+      <CodeField
         label={t('code.label')}
         value={code}
         onChangeText={enterCode}
         error={verification.errorMessage}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
       />
       <ErrorBanner message={sending.errorMessage} />
       <Button
         variant="text"
+        tone={remainingS > 0 ? 'neutral' : 'secondary'}
         size="small"
         label={
           remainingS > 0
@@ -48,8 +47,14 @@ export function CodeEntry({
         }
         isDisabled={remainingS > 0}
         isBusy={sending.isRunning}
+        style={styles.resendButton}
         onPress={() => sending.run(sentCode.recipient)}
       />
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  // The countdown must stay legible while the button is disabled.
+  resendButton: { opacity: 1 },
+});

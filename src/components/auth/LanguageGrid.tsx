@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
 import {
   LANGUAGE_NAMES,
   LANGUAGES,
@@ -7,7 +8,7 @@ import {
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Row';
+import { TileRow } from '../ui/TileRow';
 import { Touchable } from '../ui/Touchable';
 
 interface LanguageGridProps {
@@ -18,41 +19,42 @@ interface LanguageGridProps {
 export function LanguageGrid({ value, onChange }: LanguageGridProps) {
   const styles = useStyles();
   return (
-    <Row role="radiogroup" isWrapping>
-      {LANGUAGES.map(language => {
-        const isSelected = language === value;
-        return (
-          <Touchable
-            key={language}
-            role="radio"
-            aria-checked={isSelected}
-            accessibilityLanguage={language}
-            onPress={() => onChange(language)}
-            style={[styles.option, isSelected && styles.selectedOption]}
-          >
-            <AppText
-              variant="labelLarge"
-              color={isSelected ? 'onPrimary' : 'onSurface'}
-              style={styles.name}
+    <View role="radiogroup">
+      <TileRow>
+        {LANGUAGES.map(language => {
+          const isSelected = language === value;
+          return (
+            <Touchable
+              key={language}
+              role="radio"
+              aria-checked={isSelected}
+              accessibilityLanguage={language}
+              onPress={() => onChange(language)}
+              style={[styles.option, isSelected && styles.selectedOption]}
             >
-              {LANGUAGE_NAMES[language]}
-            </AppText>
-            {isSelected && <Icon icon={Check} color="onPrimary" />}
-          </Touchable>
-        );
-      })}
-    </Row>
+              <AppText
+                variant="labelLarge"
+                color={isSelected ? 'onPrimary' : 'onSurface'}
+                style={styles.name}
+              >
+                {LANGUAGE_NAMES[language]}
+              </AppText>
+              {isSelected && <Icon icon={Check} color="onPrimary" />}
+            </Touchable>
+          );
+        })}
+      </TileRow>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, spacing, radius }) => ({
   option: {
     flexGrow: 1,
-    flexBasis: '40%',
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 48,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     borderWidth: 1,
     borderColor: colors.outlineVariant,
     borderRadius: radius.medium,

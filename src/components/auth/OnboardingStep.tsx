@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import {
   StateIllustration,
   type StateIllustrationName,
@@ -11,6 +12,7 @@ import { StepProgress } from '../ui/StepProgress';
 import { BenefitList, type Benefit } from './BenefitList';
 
 const STEP_COUNT = 3;
+const ILLUSTRATION_HEIGHT_RATIO = 0.21;
 
 interface OnboardingStepProps {
   stepIndex: number;
@@ -28,6 +30,8 @@ export function OnboardingStep({
   benefits,
   children,
 }: OnboardingStepProps) {
+  const { height } = useWindowDimensions();
+
   return (
     <Screen
       gap="xl"
@@ -39,7 +43,10 @@ export function OnboardingStep({
       footer={<Stack gap="xs">{children}</Stack>}
     >
       <Stack align="center" gap="lg">
-        <StateIllustration name={illustration} size={184} />
+        <StateIllustration
+          name={illustration}
+          size={height * ILLUSTRATION_HEIGHT_RATIO}
+        />
         <AppText role="heading" variant="headlineLarge" align="center">
           {title}
         </AppText>

@@ -38,7 +38,6 @@ export function SignInMethodTile({
 const useStyles = createThemedStyles(({ colors, spacing, radius }) => ({
   tile: {
     flexGrow: 1,
-    flexBasis: '40%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -5,7 +5,7 @@ import Stamp from 'lucide-react-native/icons/stamp';
 import { useTranslation } from 'react-i18next';
 import { OnboardingStep } from '../../components/auth/OnboardingStep';
 import { Button } from '../../components/ui/Button';
-import { Row } from '../../components/ui/Row';
+import { ButtonRow } from '../../components/ui/ButtonRow';
 import { useCompleteOnboarding } from '../../hooks/auth/useOnboarding';
 
 const BENEFITS = [
@@ -30,20 +30,18 @@ export function AccountIntroScreen() {
         label={t('createAccount')}
         onPress={() => navigation.navigate('SignUp')}
       />
-      <Row>
+      <ButtonRow>
         <Button
           variant="text"
-          isExpanded
           label={t('common:signIn')}
           onPress={() => navigation.navigate('SignIn')}
         />
         <Button
           variant="text"
-          isExpanded
           label={t('onboarding.browse')}
           onPress={completeOnboarding}
         />
-      </Row>
+      </ButtonRow>
     </OnboardingStep>
   );
 }

@@ -33,6 +33,7 @@ export function CodeSignInScreen({ route }: ScreenProps<'CodeSignIn'>) {
         }
       >
         <AuthIntro
+          illustration="envelope"
           title={t('code.enterTitle')}
           message={t('code.sentTo', { recipient: sentCode.recipient })}
         />
@@ -43,6 +44,7 @@ export function CodeSignInScreen({ route }: ScreenProps<'CodeSignIn'>) {
 
   return (
     <AuthFormScreen
+      illustration="envelope"
       title={t('code.title')}
       message={t(`code.message.${channel}`)}
       submitLabel={t('code.send')}

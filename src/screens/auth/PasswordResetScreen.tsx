@@ -20,7 +20,7 @@ export function PasswordResetScreen({ route }: ScreenProps<'PasswordReset'>) {
     return (
       <Screen header={<ScreenHeader />}>
         <EmptyState
-          illustration="allDone"
+          illustration="envelope"
           title={t('reset.sentTitle')}
           message={t('reset.sentMessage', { email: requestedEmail })}
           action={{
@@ -34,6 +34,7 @@ export function PasswordResetScreen({ route }: ScreenProps<'PasswordReset'>) {
 
   return (
     <AuthFormScreen
+      illustration="key"
       title={t('reset.title')}
       message={t('reset.message')}
       submitLabel={t('reset.action')}

@@ -19,6 +19,7 @@ import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Stack } from '../../components/ui/Stack';
+import { TileRow } from '../../components/ui/TileRow';
 import { useCancelInterruptedAction } from '../../hooks/auth/useCancelInterruptedAction';
 import { useSignIn } from '../../hooks/auth/useSignIn';
 
@@ -39,7 +40,6 @@ export function SignInScreen() {
 
   return (
     <Screen
-      gap="lg"
       header={
         <ScreenHeader
           navigationIcon="close"
@@ -61,7 +61,11 @@ export function SignInScreen() {
         />
       }
     >
-      <AuthIntro title={t('signIn.title')} message={t('signIn.message')} />
+      <AuthIntro
+        illustration="welcome"
+        title={t('signIn.title')}
+        message={t('signIn.message')}
+      />
       <ErrorBanner message={errorMessage} onRetry={retrySignIn} />
       <FormTextField
         {...EMAIL_INPUT_PROPS}
@@ -92,7 +96,7 @@ export function SignInScreen() {
         </Row>
       </Stack>
       <LabeledDivider label={t('signIn.otherMethods')} />
-      <Row isWrapping align="stretch">
+      <TileRow>
         <SignInMethodTile
           label={t('methods.google')}
           icon={<GoogleLogo size={20} />}
@@ -126,7 +130,7 @@ export function SignInScreen() {
             }
           />
         )}
-      </Row>
+      </TileRow>
     </Screen>
   );
 }

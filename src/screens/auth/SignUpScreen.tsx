@@ -17,6 +17,7 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
 
   return (
     <AuthFormScreen
+      illustration="account"
       title={t('signUp.title')}
       message={t('signUp.message')}
       submitLabel={t('createAccount')}

@@ -12,9 +12,11 @@ import { useLanguage } from '../../hooks/i18n/useLanguage';
 import { useSettings } from '../../hooks/settings/useSettings';
 
 /** Selects the green façade with the striped awning. */
-const STOREFRONT_SEED = 'welcome';
+const STOREFRONT_SEED = 'welcome-6';
 const STOREFRONT_ATTRIBUTES = { work: false, dog: true, outdoor: true };
 const HERO_HEIGHT_RATIO = 0.38;
+/** Nearer to a square, `Storefront` crops to the building and its roof meets the status bar. */
+const MIN_HERO_ASPECT_RATIO = 1.2;
 
 export function WelcomeScreen() {
   const { t } = useTranslation(['auth', 'app', 'common', 'settings']);
@@ -31,7 +33,10 @@ export function WelcomeScreen() {
           kind="cafe"
           attributes={STOREFRONT_ATTRIBUTES}
           width={width}
-          height={height * HERO_HEIGHT_RATIO}
+          height={Math.min(
+            height * HERO_HEIGHT_RATIO,
+            width / MIN_HERO_ASPECT_RATIO,
+          )}
         />
       }
       footer={
