@@ -3,6 +3,7 @@ import type { Scenario } from '../scenario';
 
 export const scenarios: Scenario[] = [
   { name: 'glossary-overview', path: 'learn', connection: 'offline' },
+  { name: 'glossary-list', path: 'learn', height: 2400 },
   {
     name: 'glossary-no-results',
     path: 'learn',
@@ -15,11 +16,22 @@ export const scenarios: Scenario[] = [
     login: 'regular-drinker',
     height: 1500,
   },
+  {
+    name: 'glossary-beans-loading',
+    path: 'learn/light-roast',
+    connection: 'stalled',
+  },
+  {
+    name: 'glossary-beans-error',
+    path: 'learn/light-roast',
+    connection: 'failing',
+  },
+  { name: 'glossary-missing', path: 'learn/unknown-term' },
   { name: 'glossary-entry', path: 'learn/aeropress' },
   {
     name: 'glossary-sheet',
     path: 'bean/guji-hambela',
-    steps: ({ pressText, t }) => pressText(t('glossaryEntries:natural.title')),
+    steps: ({ pressText, t }) => pressText(t('beans:processes.natural')),
   },
   {
     name: 'glossary-editor',

@@ -5,7 +5,7 @@ import {
 } from '../../../domain/glossary/types';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useAppTheme } from '../../theme/useAppTheme';
-import { GlossaryCategoryArtwork } from '../artwork/GlossaryCategoryArtwork';
+import { GlossaryArtwork } from '../artwork/GlossaryArtwork';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Row';
 import { Touchable } from '../ui/Touchable';
@@ -38,7 +38,7 @@ export function CategoryTiles({ value, onChange }: CategoryTilesProps) {
               isSelected && styles.selectedTile,
             ]}
           >
-            <GlossaryCategoryArtwork category={category} size={60} />
+            <GlossaryArtwork name={category} size={60} />
             <AppText variant="labelMedium" align="center">
               {t(`categories.${category}`)}
             </AppText>

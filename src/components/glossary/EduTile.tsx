@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { GlossaryCategoryArtwork } from '../artwork/GlossaryCategoryArtwork';
+import { GlossaryArtwork } from '../artwork/GlossaryArtwork';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
@@ -13,7 +13,7 @@ export function EduTile() {
   return (
     <Card tone="accent" onPress={() => navigation.navigate('Edu')}>
       <Row gap="md">
-        <GlossaryCategoryArtwork category="term" size={52} />
+        <GlossaryArtwork name="term" size={52} />
         <TitleBlock title={t('title')} subtitle={t('subtitle')} />
         <Icon icon={ChevronRight} size={18} />
       </Row>

@@ -2,9 +2,10 @@ import { BREW_METHODS } from '../../../domain/brewing/brewMethods';
 import { SLUG_BY_METHOD } from '../../../domain/glossary/termUsage';
 import type { GlossaryEntry } from '../../../domain/glossary/types';
 import { BrewMethodIllustration } from '../artwork/BrewMethodIllustration';
-import { GlossaryCategoryArtwork } from '../artwork/GlossaryCategoryArtwork';
+import { GlossaryArtwork } from '../artwork/GlossaryArtwork';
+import { ARTWORK_BY_SLUG } from './artworkBySlug';
 
-/** The drawing of the entry's brewer, or otherwise of its category. */
+/** The drawing of the entry's brewer or subject, or otherwise of its category. */
 export function EntryArtwork({
   entry,
   size,
@@ -18,6 +19,9 @@ export function EntryArtwork({
   return method ? (
     <BrewMethodIllustration method={method} size={size} />
   ) : (
-    <GlossaryCategoryArtwork category={entry.category} size={size} />
+    <GlossaryArtwork
+      name={ARTWORK_BY_SLUG.get(entry.slug) ?? entry.category}
+      size={size}
+    />
   );
 }

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, Text } from 'react-native';
+import type { ColorRole } from '../../theme/colors';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { useContentColor } from './contentColor';
 
@@ -14,9 +15,10 @@ function BoldText({ children }: PropsWithChildren) {
 /** A link inside an `AppText`. */
 export function LinkText({
   onPress,
+  colorRole = 'secondary',
   children,
-}: PropsWithChildren<{ onPress: () => void }>) {
-  const color = useContentColor('secondary');
+}: PropsWithChildren<{ onPress: () => void; colorRole?: ColorRole }>) {
+  const color = useContentColor(colorRole);
 
   return (
     <Text

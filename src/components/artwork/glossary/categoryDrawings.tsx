@@ -1,11 +1,8 @@
-import { memo } from 'react';
 import { Circle, Ellipse, Path, Rect } from 'react-native-svg';
-import type { GlossaryCategory } from '../../../domain/glossary/types';
-import { ArtworkCanvas } from './ArtworkCanvas';
-import { PAINT } from './artworkColors';
-import { Stroke } from './Stroke';
+import { PAINT } from '../artworkColors';
+import { Stroke } from '../Stroke';
 
-function CherryBranch() {
+export function CherryBranch() {
   return (
     <>
       <Stroke d="M8 36Q48 20 92 34" color={PAINT.walnut} width={4} />
@@ -29,7 +26,7 @@ function CherryBranch() {
   );
 }
 
-function Kettle() {
+export function Kettle() {
   return (
     <>
       <Stroke
@@ -58,7 +55,7 @@ function Kettle() {
   );
 }
 
-function CupOnBooks() {
+export function CupOnBooks() {
   return (
     <>
       <Rect x={10} y={77} width={80} height={15} rx={4} fill={PAINT.forest} />
@@ -81,26 +78,3 @@ function CupOnBooks() {
     </>
   );
 }
-
-const DRAWINGS = {
-  processing: CherryBranch,
-  equipment: Kettle,
-  term: CupOnBooks,
-};
-
-function GlossaryCategoryArtworkView({
-  category,
-  size,
-}: {
-  category: GlossaryCategory;
-  size: number;
-}) {
-  const Drawing = DRAWINGS[category];
-  return (
-    <ArtworkCanvas width={size} viewBox="0 0 100 100">
-      <Drawing />
-    </ArtworkCanvas>
-  );
-}
-
-export const GlossaryCategoryArtwork = memo(GlossaryCategoryArtworkView);
