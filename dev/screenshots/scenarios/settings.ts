@@ -22,5 +22,12 @@ export const scenarios: Scenario[] = [
     name: 'settings-deletion',
     steps: ({ pressText, t }) => pressText(t('settings:deletion.title')),
   },
+  { ...settings, name: 'settings-loading', connection: 'stalled' },
+  { name: 'settings-guest', path: 'settings' },
+  {
+    ...settings,
+    name: 'settings-name',
+    steps: ({ pressText, t }) => pressText(t('auth:name')),
+  },
   { name: 'settings-about', path: 'about', height: 1180 },
 ];

@@ -3,6 +3,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import type { PasskeySummary } from '../../../domain/auth/passkeys';
 import { useFormatters } from '../../hooks/i18n/useFormatters';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -16,15 +18,21 @@ export function PasskeyList({ passkeys, onRemove }: PasskeyListProps) {
   const { t } = useTranslation('settings');
   const { formatDate } = useFormatters();
 
+  if (passkeys.length === 0) {
+    return (
+      <Card>
+        <EmptyState
+          illustration="key"
+          title={t('passkeys.emptyTitle')}
+          message={t('passkeys.emptyMessage')}
+          isCompact
+        />
+      </Card>
+    );
+  }
+
   return (
     <ListGroup title={t('passkeys.title')}>
-      {passkeys.length === 0 && (
-        <ListRow
-          icon={KeyRound}
-          title={t('passkeys.emptyTitle')}
-          subtitle={t('passkeys.emptyMessage')}
-        />
-      )}
       {passkeys.map(({ id, createdAt, lastUsedAt }) => (
         <ListRow
           key={id}

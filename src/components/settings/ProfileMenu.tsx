@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
@@ -9,8 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useRefusedWrites } from '../../hooks/data/useRefusedWrites';
 import { useUnreadNotificationCount } from '../../hooks/notifications/useUnreadNotificationCount';
 import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
-import BookOpen from 'lucide-react-native/icons/book-open';
+import { MenuRow } from './MenuRow';
 
 export function ProfileMenu({ isSignedIn }: { isSignedIn: boolean }) {
   const { t } = useTranslation([
@@ -27,47 +27,54 @@ export function ProfileMenu({ isSignedIn }: { isSignedIn: boolean }) {
   return (
     <ListGroup>
       {refusedCount > 0 && (
-        <ListRow
+        <MenuRow
           icon={CloudAlert}
+          tone="error"
           title={t('app:refusedWrites.title')}
           badgeCount={refusedCount}
           onPress={() => navigate('RefusedWrites')}
         />
       )}
       {isSignedIn && (
-        <ListRow
+        <MenuRow
           icon={Bell}
+          tone="accent"
           title={t('profile.notifications')}
           badgeCount={unreadCount}
           onPress={() => navigate('Notifications')}
         />
       )}
       {isSignedIn && (
-        <ListRow
+        <MenuRow
           icon={UsersRound}
+          tone="secondary"
           title={t('profile.people')}
           onPress={() => navigate('People')}
         />
       )}
-      <ListRow
+      <MenuRow
         icon={CalendarDays}
+        tone="tertiary"
         title={t('events:title')}
         onPress={() => navigate('Events')}
       />
-      <ListRow
+      <MenuRow
         icon={BookOpen}
+        tone="primary"
         title={t('glossary:title')}
         onPress={() => navigate('Edu')}
       />
       {isSignedIn && (
-        <ListRow
+        <MenuRow
           icon={MapPinPlus}
+          tone="secondary"
           title={t('venues:suggestions.title')}
           onPress={() => navigate('Suggestions')}
         />
       )}
-      <ListRow
+      <MenuRow
         icon={Settings}
+        tone="neutral"
         title={t('title')}
         onPress={() => navigate('Settings')}
       />

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { RoleMenu } from '../../components/business/RoleMenu';
+import { AccountInvitation } from '../../components/settings/AccountInvitation';
 import { ProfileCard } from '../../components/settings/ProfileCard';
 import { ProfileMenu } from '../../components/settings/ProfileMenu';
-import { GuestState } from '../../components/shell/GuestState';
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import { ResourceView } from '../../components/shell/ResourceView';
-import { Card } from '../../components/ui/Card';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Skeleton } from '../../components/ui/Skeleton';
@@ -14,7 +13,7 @@ import { useAccountContact } from '../../hooks/auth/useAccountContact';
 import { useSession } from '../../hooks/auth/useSession';
 
 export function ProfileScreen() {
-  const { t } = useTranslation(['settings', 'auth']);
+  const { t } = useTranslation('settings');
   const { userId, user, userResource } = useSession();
   const contact = useAccountContact();
 
@@ -27,21 +26,14 @@ export function ProfileScreen() {
           isCompact
           skeleton={
             <SkeletonGroup>
-              <Skeleton height={168} radius="extraLarge" />
+              <Skeleton height={228} radius="extraLarge" />
             </SkeletonGroup>
           }
         >
           {loadedUser => <ProfileCard user={loadedUser} contact={contact} />}
         </ResourceView>
       ) : (
-        <Card isHero>
-          <GuestState
-            illustration="account"
-            title={t('auth:onboarding.accountTitle')}
-            message={t('auth:signIn.message')}
-            isCompact
-          />
-        </Card>
+        <AccountInvitation />
       )}
       {user && <RoleMenu user={user} />}
       <ProfileMenu isSignedIn={userId !== null} />
