@@ -5,8 +5,7 @@ import { hashText } from '../../../domain/shared/hashText';
 import type { LocalDate } from '../../../domain/shared/localDate';
 import { BUNDLED_FONTS } from '../../theme/typography';
 import { ArtworkCanvas } from './ArtworkCanvas';
-import { generateSkyline } from './stamps/generateSkyline';
-import { LANDMARK_SCENES } from './stamps/landmarkScenes';
+import { CityScene } from './stamps/CityScene';
 import { layOutStampLabel } from './stamps/layOutStampLabel';
 import { drawCircle, repeatShape } from './stamps/pathShapes';
 import { FRAME_SHAPES, ORNAMENT_SHAPES } from './stamps/stampFrames';
@@ -45,9 +44,6 @@ export const CityStamp = memo(function CityStampArtwork({
   const baselineId = useId();
   const { inkColor, paperColor } = useStampColors(design.ink);
   const frame = FRAME_SHAPES[design.frame];
-  const scene = design.landmark
-    ? LANDMARK_SCENES[design.landmark]
-    : generateSkyline(citySlug);
   const label = layOutStampLabel(design.label, frame.hasRoundTop);
   const labelFont = {
     ...BUNDLED_FONTS.semiBold,
@@ -71,27 +67,11 @@ export const CityStamp = memo(function CityStampArtwork({
         strokeWidth={0.8}
       />
       {frame.beading && <Path d={frame.beading} fill={inkColor} />}
-      <G
+      <CityScene
+        citySlug={citySlug}
+        design={design}
         transform="translate(22.5 32.5) scale(0.75)"
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      >
-        <Path d={scene.backdrop.join('')} fill={inkColor} fillOpacity={0.2} />
-        <Path d={scene.solids.join('')} fill={inkColor} />
-        <Path d={scene.cutouts.join('')} fill={paperColor} />
-        <Path
-          d={scene.engraving.join('')}
-          fill="none"
-          stroke={paperColor}
-          strokeWidth={0.9}
-        />
-        <Path
-          d={scene.lines.join('')}
-          fill="none"
-          stroke={inkColor}
-          strokeWidth={1.15}
-        />
-      </G>
+      />
       <Path d={drawSpeckles(citySlug)} fill={paperColor} fillOpacity={0.55} />
       <G fill={inkColor}>
         <Defs>

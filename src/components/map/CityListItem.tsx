@@ -1,9 +1,8 @@
-import Building2 from 'lucide-react-native/icons/building-2';
 import { useTranslation } from 'react-i18next';
 import type { City, VenueCity } from '../../../domain/map/types';
 import { useDistanceText } from '../../hooks/map/useDistanceText';
 import { joinDetails } from '../../utils/joinDetails';
-import { IconTile } from '../ui/IconTile';
+import { CityThumbnail } from '../artwork/CityThumbnail';
 import { ListRow } from '../ui/ListRow';
 
 interface CityListItemProps {
@@ -26,11 +25,7 @@ export function CityListItem({
   return (
     <ListRow
       leading={
-        <IconTile
-          icon={Building2}
-          tone={venueCount > 0 ? 'secondary' : 'neutral'}
-          size={52}
-        />
+        <CityThumbnail citySlug={city.slug} cityName={city.name} size={52} />
       }
       title={city.name}
       subtitle={joinDetails(

@@ -66,7 +66,7 @@ export function MapSearchResults({
   return (
     <>
       {displayedCities.length > 0 && (
-        <Stack gap="none">
+        <Stack gap="xxs">
           <AppText variant="overline" role="heading">
             {t(hasQuery ? 'search.cities' : 'search.listedCities')}
           </AppText>
@@ -86,7 +86,7 @@ export function MapSearchResults({
         </Stack>
       )}
       {venues.length > 0 && (
-        <Stack gap="none">
+        <Stack gap="xxs">
           <AppText variant="overline" role="heading">
             {t('search.venues')}
           </AppText>
