@@ -29,7 +29,9 @@ export function BeanDetailsLine({ bean }: { bean: AnyBean }) {
       {details.map(({ label, slug }, index) => (
         <Fragment key={label}>
           {index > 0 && ' · '}
-          <TermLink slug={slug}>{label}</TermLink>
+          <TermLink slug={slug} colorRole="onSurface">
+            {label}
+          </TermLink>
         </Fragment>
       ))}
     </AppText>

@@ -36,37 +36,35 @@ export function BeanHero({ bean }: { bean: AnyBean }) {
   );
 
   return (
-    <Row
-      hasGutter
-      align="flex-end"
-      style={[styles.hero, { paddingTop, backgroundColor }]}
-    >
-      <Stack gap="xs" isExpanded>
-        <RoasterLink bean={bean} />
-        <AppText
-          variant={
-            width < MIN_LARGE_TITLE_WIDTH ? 'headlineSmall' : 'headlineLarge'
-          }
-          role="heading"
-        >
-          {bean.name}
-        </AppText>
-        <BeanDetailsLine bean={bean} />
-        <Row gap="xs" isWrapping style={styles.notes}>
-          {bean.notes.map(note => (
-            <Tag
-              key={note}
-              label={getNoteName(note)}
-              dotColor={FLAVOR_FAMILY_COLORS[getFlavorFamily(note)]}
-            />
-          ))}
-        </Row>
-      </Stack>
-      <BeanArtwork
-        bean={bean}
-        width={Math.round(width * ARTWORK_WIDTH_RATIO)}
-      />
-    </Row>
+    <Stack hasGutter style={[styles.hero, { paddingTop, backgroundColor }]}>
+      <Row align="flex-end">
+        <Stack gap="xs" isExpanded>
+          <RoasterLink bean={bean} />
+          <AppText
+            variant={
+              width < MIN_LARGE_TITLE_WIDTH ? 'headlineSmall' : 'headlineLarge'
+            }
+            role="heading"
+          >
+            {bean.name}
+          </AppText>
+          <BeanDetailsLine bean={bean} />
+        </Stack>
+        <BeanArtwork
+          bean={bean}
+          width={Math.round(width * ARTWORK_WIDTH_RATIO)}
+        />
+      </Row>
+      <Row gap="xs" isWrapping>
+        {bean.notes.map(note => (
+          <Tag
+            key={note}
+            label={getNoteName(note)}
+            dotColor={FLAVOR_FAMILY_COLORS[getFlavorFamily(note)]}
+          />
+        ))}
+      </Row>
+    </Stack>
   );
 }
 
@@ -104,6 +102,5 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADIUS.extraLarge,
     borderBottomRightRadius: RADIUS.extraLarge,
   },
-  notes: { paddingTop: SPACING.xs },
   roasterLink: { alignSelf: 'flex-start' },
 });

@@ -33,7 +33,7 @@ export function EventCard({
   return (
     <Card padding="md" onPress={onPress} style={style}>
       <Row gap="md">
-        <EventDateTile event={event} size={72} />
+        <EventDateTile event={event} size={60} />
         <Stack gap="xxs" isExpanded>
           <Row isWrapping>
             <AppText variant="overline">{t(`kinds.${event.kind}`)}</AppText>

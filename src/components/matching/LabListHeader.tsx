@@ -22,11 +22,15 @@ export function LabListHeader({ lab }: { lab: Lab }) {
     <QuestionnaireInvitation />
   );
 
+  // The card would push search results under the keyboard, and an empty state's action under the tab bar.
+  const isProfileCardVisible =
+    lab.query === '' &&
+    (Boolean(lab.profile) || lab.view === 'all' || lab.resultCount > 0);
+
   return (
     <Stack style={styles.header}>
       <OfflineBanner />
-      {/* Hidden during a search, so that the results stay above the keyboard. */}
-      {lab.query === '' && profileCard}
+      {isProfileCardVisible && profileCard}
       {lab.bestMatch && <BestMatchCard match={lab.bestMatch} />}
       {lab.isSearchVisible && (
         <SearchField
