@@ -10,6 +10,7 @@ import { storeFriendship } from '../support/friendFactories';
 import { runCallable } from '../support/functions';
 import { fillField, pressButton, pressControl } from '../support/interactions';
 import { launchApp } from '../support/launchApp';
+import { completeSignIn } from '../support/signIn';
 import { createSignedInClient, createUser } from '../support/users';
 import { waitUntil } from '../support/waitUntil';
 
@@ -57,6 +58,16 @@ it('shows a friends-only recipe to a friend and not to a third user', async () =
   expect(
     await fetchRecipes(client, { kind: 'shared', userId: cleo.id }),
   ).toEqual([]);
+});
+
+it("opens a friend's linked recipe after the guest signs in", async () => {
+  const { friend, recipe } = await shareRecipeBetweenFriends();
+  await launchApp({ path: `recipe/${recipe.id}` });
+
+  await pressButton('Sign in');
+  await completeSignIn(friend);
+
+  expect(await screen.findByText('Instruction 1')).toBeOnTheScreen();
 });
 
 it('hides an open recipe when its author removes the friend', async () => {

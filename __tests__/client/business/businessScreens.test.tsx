@@ -26,6 +26,7 @@ import {
   pressControl,
 } from '../../support/interactions';
 import { launchApp } from '../../support/launchApp';
+import { completeSignIn } from '../../support/signIn';
 import { createOwnedVenue } from '../../support/threadFactories';
 import { createUser } from '../../support/users';
 import {
@@ -78,6 +79,18 @@ it('opens Business after an approved claim, without a new sign-in', async () => 
 
   expect(
     await screen.findByLabelText(`Check-in code of ${venue.name}`),
+  ).toBeOnTheScreen();
+});
+
+it('offers Business instead of a claim when the guest signs in as the owner', async () => {
+  const { owner, venue } = await createOwnedVenue();
+  await launchApp({ path: `venue/${venue.id}/claim` });
+
+  await pressButton('Sign in');
+  await completeSignIn(owner);
+
+  expect(
+    await screen.findByRole('button', { name: 'Manage this place' }),
   ).toBeOnTheScreen();
 });
 

@@ -54,6 +54,21 @@ describe('list', () => {
       }),
     );
   });
+
+  it("keeps the account's gear when a guest saves gear and signs in", async () => {
+    const user = await createUser({ gear: ['chemex'] });
+    await launchApp({ path: 'gear' });
+    await pressControl('checkbox', 'Cezve');
+
+    await pressButton('Save my gear');
+    await completeSignIn(user);
+
+    await waitUntil(async () =>
+      expect(await findDocument(`users/${user.id}`)).toMatchObject({
+        gear: ['chemex', 'cezve'],
+      }),
+    );
+  });
 });
 
 describe('editor', () => {

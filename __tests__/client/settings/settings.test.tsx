@@ -2,6 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { firestore } from '../../../functions/src/shared/admin';
 import { findLiveUser } from '../../../functions/src/shared/findLiveUser';
+import * as settingsApi from '../../../src/api/settings';
+import { AppError } from '../../../src/utils/errors';
 import { createBeanRating } from '../../support/beanFactories';
 import {
   fillField,
@@ -155,6 +157,24 @@ describe('account deletion', () => {
     await waitFor(() =>
       expect(serializeStorage(device)).not.toContain(user.id),
     );
+  });
+
+  it('continues after the reauthentication that the server requires', async () => {
+    // A test session is always recent, so the first refusal is simulated.
+    const deletionSpy = jest
+      .spyOn(settingsApi, 'requestAccountDeletion')
+      .mockRejectedValueOnce(new AppError('recentSignInRequired'));
+    registerTeardown(() => deletionSpy.mockRestore());
+    const { user } = await openSettings();
+    await pressButton('Delete account');
+    await pressButton('Delete my account');
+    await pressButton('Delete for good');
+
+    await fillField('Password', user.password);
+    await pressButton('Continue');
+
+    await screen.findByText('Your account has been deleted.');
+    expect(await findLiveUser(user.id)).toBeUndefined();
   });
 
   it('signs out a second phone', async () => {

@@ -1,4 +1,5 @@
 import { findLiveUser } from '../../../functions/src/shared/findLiveUser';
+import { endSession } from '../../../src/api/auth';
 import { enqueueWrite } from '../../../src/store/writeQueue/enqueueWrite';
 import {
   selectAllWrites,
@@ -67,6 +68,21 @@ it("keeps a refused write's text across a restart", async () => {
   expect(selectRefusedWrites(restartedApp.store.getState())).toMatchObject([
     { summary: { text: 'Typed text' } },
   ]);
+});
+
+it("removes a committed write's text from storage at sign-out", async () => {
+  const user = await createUser();
+  const { store, device, client } = await launchStore({ user });
+  await queueUserUpdate(store, user, { grinder: 'Niche Zero' });
+  await waitUntilQueueIsEmpty(store);
+
+  await endSession(client);
+
+  await waitUntil(() =>
+    expect(JSON.stringify([...device.storage.values])).not.toContain(
+      'Typed text',
+    ),
+  );
 });
 
 it("leaves one user's write pending while another user is signed in", async () => {

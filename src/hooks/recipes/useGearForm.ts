@@ -1,7 +1,7 @@
-import { isEqual, xor } from 'es-toolkit';
+import { difference, isEqual, union, xor } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { UserPreferences } from '../../../domain/auth/types';
+import type { User, UserPreferences } from '../../../domain/auth/types';
 import type { Brewer } from '../../../domain/brewing/brewers';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { useRequireSignIn } from '../auth/useRequireSignIn';
@@ -23,12 +23,18 @@ export function useGearForm(onSaved?: () => void) {
   };
   const fields = { ...savedFields, ...changes };
 
-  const saveAction = useAction(async () => {
-    await updatePreferences(changes);
+  const saveAction = useAction(async ({ gear }: User, shownGear: Brewer[]) => {
+    // A guest has not seen the gear of the account that they sign in to, so it is kept.
+    const unseenGear = difference(gear, shownGear);
+    await updatePreferences({
+      ...changes,
+      ...(changes.gear && { gear: union(unseenGear, changes.gear) }),
+    });
     setChanges({});
     showSnackbar({ message: t('gear.saved') });
     onSaved?.();
   });
+  const saveAsUser = useRequireSignIn(saveAction.run);
 
   return {
     ...fields,
@@ -38,6 +44,6 @@ export function useGearForm(onSaved?: () => void) {
       setChanges({ ...changes, gear: xor(fields.gear, [brewer]) }),
     selectGrinder: (grinder: string | null) =>
       setChanges({ ...changes, grinder }),
-    saveGear: useRequireSignIn(() => saveAction.run()),
+    saveGear: () => saveAsUser(savedFields.gear),
   };
 }

@@ -85,7 +85,7 @@ export function useRecipeEditorSource(
   params: RecipeEditorParams,
 ): Resource<RecipeEditorSource | null> {
   const resource = useCurrentSource(params);
-  // Signing in reloads every read; retaining the first source keeps the form mounted meanwhile.
+  // Signing in reloads the recipe; retaining the first source keeps the form mounted meanwhile.
   const [firstSource, setFirstSource] = useState(resource.data);
   if (!firstSource && resource.data) {
     setFirstSource(resource.data);

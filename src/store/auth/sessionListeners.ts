@@ -4,7 +4,7 @@ import { MAX_DISPLAY_NAME_LENGTH } from '../../../domain/shared/limits';
 import { endSession, ensureUser, type Account } from '../../api/auth';
 import { getI18n } from '../../i18n/getI18n';
 import { getErrorReason } from '../../utils/errors';
-import { signedOut } from '../actions';
+import { collectionsChanged, signedOut } from '../actions';
 import { baseApi } from '../baseApi';
 import { retryUntilConnected } from '../retryUntilConnected';
 import { selectActiveLanguage } from '../settings/selectActiveLanguage';
@@ -12,6 +12,8 @@ import { listKeys, removeValues } from '../storage/jsonStorage';
 import { getCachePrefix } from '../storage/storageKeys';
 import type { ListenerApi, StartListening } from '../types';
 import { sendQueuedWrites } from '../writeQueue/sendQueuedWrites';
+import { selectAllWrites } from '../writeQueue/writeQueueSlice';
+import { removeQueuedWrites } from '../writeQueue/writeStorage';
 import { selectSignUpName, selectUserId, signedIn } from './sessionSlice';
 
 export const accountChanged = createAction<Account | null>(
@@ -61,6 +63,10 @@ export function addSessionListeners(startListening: StartListening): void {
       }
       if (account && (isSameUser || (await registerAccount(account, api)))) {
         api.dispatch(signedIn(account));
+        if (!isSameUser) {
+          // A guest's read of a private or friends-only recipe is cached as null.
+          api.dispatch(collectionsChanged(['recipes']));
+        }
         await sendQueuedWrites(api);
       }
     },
@@ -74,6 +80,18 @@ export function addSessionListeners(startListening: StartListening): void {
       await extra.runExclusive(cachePrefix, async () =>
         removeValues(extra.storage, await listKeys(extra.storage, cachePrefix)),
       );
+    },
+  });
+
+  // Committed writes hold the account's data, and only overlay the copies that sign-out removes.
+  startListening({
+    actionCreator: signedOut,
+    effect: async ({ payload }, { dispatch, getState }) => {
+      const committedWrites = selectAllWrites(getState()).filter(
+        write =>
+          write.userId === payload.userId && write.status === 'committed',
+      );
+      await dispatch(removeQueuedWrites(committedWrites));
     },
   });
 }
