@@ -57,6 +57,15 @@ function readCityRecords() {
 
 type CityRecord = ReturnType<typeof readCityRecords>[number];
 
+/** Hermes throws for a name that the phone's time zone database lacks. These equivalents exist from Android 7. */
+const PORTABLE_TIME_ZONES: Record<string, string> = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Qostanay': 'Asia/Almaty',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+};
+
 function getRegion({ timezone }: CityRecord): 'europe' | 'elsewhere' {
   return /^(Europe|Atlantic)\//.test(timezone) ? 'europe' : 'elsewhere';
 }
@@ -138,7 +147,10 @@ function generateCities(): void {
     ].join('|');
   });
 
-  const output = `${JSON.stringify({ credit: CREDIT, timeZones, rows }, null, 1)}\n`;
+  const portableTimeZones = timeZones.map(
+    name => PORTABLE_TIME_ZONES[name] ?? name,
+  );
+  const output = `${JSON.stringify({ credit: CREDIT, timeZones: portableTimeZones, rows }, null, 1)}\n`;
   const byteCount = Buffer.byteLength(output);
   if (byteCount > MAX_OUTPUT_BYTES) {
     throw new RangeError(

@@ -1,6 +1,6 @@
 import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { memoize } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 import { uses24HourClock, usesMetricSystem } from 'react-native-localize';
 import { METERS_PER_KILOMETER } from '../../domain/shared/coordinates';
 import type { Language } from '../../domain/shared/languages';
@@ -42,6 +42,7 @@ export function createFormatters(language: Language) {
       new Intl.DateTimeFormat(localeTag, options),
     { getCacheKey: JSON.stringify },
   );
+  const getListFormat = once(() => new Intl.ListFormat(localeTag));
 
   function formatNumber(
     value: number,
@@ -114,7 +115,7 @@ export function createFormatters(language: Language) {
     },
 
     formatList: (items: readonly string[]): string =>
-      new Intl.ListFormat(localeTag).format(items),
+      getListFormat().format(items),
 
     formatLocalDate: (
       localDate: LocalDate,

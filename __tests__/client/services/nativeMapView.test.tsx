@@ -1,5 +1,5 @@
 import { getLastArgument } from '../../support/mockNativeLibraries';
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
@@ -16,7 +16,7 @@ const REGION = {
   longitudeDelta: 2,
 };
 
-function renderMap(markers = []) {
+function renderMap(markers = [], userPosition = null) {
   const props = {
     ref: createRef(),
     onViewportChange: jest.fn(),
@@ -28,7 +28,7 @@ function renderMap(markers = []) {
       initialViewport={VIEWPORT}
       insets={{ top: 0, bottom: 0 }}
       markers={markers}
-      userPosition={null}
+      userPosition={userPosition}
     />,
   );
   return props;
@@ -79,3 +79,34 @@ it('stops rasterizing a marker once it is drawn', () => {
 
   expect(getLastArgument(Marker).tracksViewChanges).toBe(false);
 });
+
+it('reports no tile error after the map is unmounted', () => {
+  const { onTileError } = renderMap();
+  screen.unmount();
+
+  act(() => jest.runOnlyPendingTimers());
+
+  expect(onTileError).not.toHaveBeenCalled();
+});
+
+it('passes on a marker press', () => {
+  const onPress = jest.fn();
+  renderMap([{ key: 'pin', lat: 50, lon: 14, onPress }]);
+
+  getLastArgument(Marker).onPress();
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+// The position is null without the permission, and Apple Maps would otherwise ask for it.
+it.each([
+  [null, false],
+  [{ lat: 50, lon: 14 }, true],
+])(
+  'with the position %j, sets showsUserLocation to %s',
+  (position, expected) => {
+    renderMap([], position);
+
+    expect(getLastArgument(MapView).showsUserLocation).toBe(expected);
+  },
+);

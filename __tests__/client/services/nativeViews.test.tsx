@@ -176,6 +176,16 @@ it('captures a view as a PNG data URI', async () => {
   });
 });
 
+it('rejects when a view cannot be captured', async () => {
+  jest
+    .mocked(captureRef)
+    .mockRejectedValueOnce(new Error('Failed to snapshot'));
+
+  await expect(
+    nativeViewCapture.captureView({ current: null }),
+  ).rejects.toThrow('Failed to snapshot');
+});
+
 it('plays the system feedback for a success', () => {
   nativeHaptics.playFeedback('success');
 

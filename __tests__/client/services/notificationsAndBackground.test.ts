@@ -63,11 +63,9 @@ describe('local notifications', () => {
     ['ENABLED', 'SET_EXACT_AND_ALLOW_WHILE_IDLE'],
     ['DISABLED', 'SET_AND_ALLOW_WHILE_IDLE'],
   ])('with exact alarms %s, schedules with %s', async (setting, alarmType) => {
-    jest
-      .mocked(notifee.getNotificationSettings)
-      .mockResolvedValueOnce({
-        android: { alarm: AndroidNotificationSetting[setting] },
-      });
+    jest.mocked(notifee.getNotificationSettings).mockResolvedValueOnce({
+      android: { alarm: AndroidNotificationSetting[setting] },
+    });
     const timestamp = Date.now() + 600_000;
 
     await (await startNotifications()).schedule(NOTIFICATION, timestamp);
@@ -85,6 +83,17 @@ describe('local notifications', () => {
 
     expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
     expect(notifee.createTriggerNotification).not.toHaveBeenCalled();
+  });
+
+  it('rejects when the system refuses to schedule', async () => {
+    jest
+      .mocked(notifee.createTriggerNotification)
+      .mockRejectedValueOnce(new Error('Not authorized'));
+    const notifications = await startNotifications();
+
+    const result = notifications.schedule(NOTIFICATION, Date.now() + 60000);
+
+    await expect(result).rejects.toThrow('Not authorized');
   });
 
   it('cancels each id', async () => {

@@ -75,7 +75,6 @@ export function PostComposer({
           characterLimit={MAX_BODY_LENGTH}
           autoFocus={autoFocus}
           multiline
-          numberOfLines={composer.text === '' ? 1 : undefined}
           isPill
           isLabelHidden
           isExpanded
