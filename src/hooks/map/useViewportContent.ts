@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import type { Viewport } from '../../../domain/map/types';
 import {
+  EMPTY_VENUE_CACHE,
   findViewportContent,
   type ViewportContent,
 } from '../../../domain/map/venueCache';
@@ -13,7 +14,7 @@ import { useIsOnline } from '../device/useIsOnline';
 import { useLatestCallback } from '../useLatestCallback';
 import { useVenueCaches } from './useVenueCaches';
 
-/** While `errorReason` is set, `data` holds only the venues that the phone has stored. */
+/** Before the first load, and while `errorReason` is set, `data` holds only the venues that the phone has stored. */
 export function useViewportContent(
   viewport: Viewport | null,
 ): Resource<ViewportContent> {
@@ -62,8 +63,10 @@ export function useViewportContent(
     if (!caches || !viewport || currentContent) {
       return undefined;
     }
+    const isBeforeFirstLoad = caches.currentCache === EMPTY_VENUE_CACHE;
     const canShowPartialContent =
-      errorReason && cachedVenues.some(venue => containsPoint(viewport, venue));
+      (errorReason || isBeforeFirstLoad) &&
+      cachedVenues.some(venue => containsPoint(viewport, venue));
     const partialContent = canShowPartialContent
       ? ({ kind: 'venues', venues: cachedVenues } as const)
       : undefined;
