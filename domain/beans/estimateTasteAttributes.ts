@@ -1,5 +1,9 @@
 import { meanBy } from 'es-toolkit';
-import { getFlavorFamily, type FlavorFamily } from './flavorNotes';
+import {
+  getFlavorFamily,
+  isFlavorNote,
+  type FlavorFamily,
+} from './flavorNotes';
 import { roundToIntensity } from './roundToIntensity';
 import {
   NEUTRAL_INTENSITY,
@@ -8,6 +12,7 @@ import {
   type Intensity,
   type RoastLevel,
   type SensoryAxis,
+  type StatedTraits,
   type TasteAttributes,
 } from './types';
 
@@ -49,11 +54,13 @@ export function estimateTasteAttributes({
   notes,
   process,
   roast,
-}: Pick<BeanTraits, 'notes' | 'process' | 'roast'>): TasteAttributes {
+}: StatedTraits): TasteAttributes {
+  const families = notes.filter(isFlavorNote).map(getFlavorFamily);
+
   function estimateAxis(axis: SensoryAxis): Intensity {
     const noteOffset =
-      notes.length > 0
-        ? meanBy(notes, note => FAMILY_OFFSETS[getFlavorFamily(note)][axis])
+      families.length > 0
+        ? meanBy(families, family => FAMILY_OFFSETS[family][axis])
         : 0;
     return roundToIntensity(
       NEUTRAL_INTENSITY +
@@ -68,4 +75,13 @@ export function estimateTasteAttributes({
     body: estimateAxis('body'),
     sweetness: estimateAxis('sweetness'),
   };
+}
+
+/** Returns `bean` if it has the three axes, and otherwise a copy with estimated ones. */
+export function completeBeanTraits(
+  bean: BeanTraits | StatedTraits,
+): BeanTraits {
+  return 'acidity' in bean
+    ? bean
+    : { ...bean, ...estimateTasteAttributes(bean) };
 }

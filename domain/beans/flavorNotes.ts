@@ -242,5 +242,5 @@ export function getFlavorFamily(note: FlavorNote): FlavorFamily {
 export function getFlavorFamilies(
   notes: readonly FlavorNote[],
 ): FlavorFamily[] {
-  return [...new Set(notes.map(getFlavorFamily))];
+  return [...new Set(notes.filter(isFlavorNote).map(getFlavorFamily))];
 }

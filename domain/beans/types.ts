@@ -24,12 +24,15 @@ export const MAX_BEAN_NOTE_COUNT = 8;
 
 export type TasteAttributes = Record<SensoryAxis, Intensity>;
 
-/** The properties of a bean that matching reads. */
-export interface BeanTraits extends TasteAttributes {
+/** The traits that a bag's label states. */
+export interface StatedTraits {
   process: BeanProcess;
   roast: RoastLevel;
   notes: FlavorNote[];
 }
+
+/** The properties of a bean that matching reads. */
+export type BeanTraits = StatedTraits & TasteAttributes;
 
 /** `beans/{id}`: a bean in the public catalog. */
 export interface Bean extends BeanTraits {

@@ -1,5 +1,6 @@
 import { clamp } from 'es-toolkit';
-import type { BeanTraits } from '../beans/types';
+import { completeBeanTraits } from '../beans/estimateTasteAttributes';
+import type { StatedTraits } from '../beans/types';
 import { getBeanAttributes } from './beanAttributes';
 import type { BeanAttribute, LearnedWeights } from './types';
 
@@ -9,7 +10,7 @@ export const NEUTRAL_RATING = 3;
 const STEPS_PER_UNIT_WEIGHT = 10;
 
 export interface RatedBean {
-  bean: BeanTraits;
+  bean: StatedTraits;
   score: number;
 }
 
@@ -23,7 +24,7 @@ export function computeLearnedWeights(
   const stepCounts = new Map<BeanAttribute, number>();
   for (const { bean, score } of ratings) {
     const step = Math.sign(score - NEUTRAL_RATING);
-    for (const attribute of getBeanAttributes(bean)) {
+    for (const attribute of getBeanAttributes(completeBeanTraits(bean))) {
       stepCounts.set(attribute, (stepCounts.get(attribute) ?? 0) + step);
     }
   }

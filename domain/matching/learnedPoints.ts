@@ -63,7 +63,8 @@ export function createLearnedPointsCalculator(weights: LearnedWeights) {
       const family = getFlavorFamily(note);
       if (!countedFamilies.includes(family)) {
         countedFamilies.push(family);
-        points += familyPoints[family];
+        // A note outside the flavor wheel has no family.
+        points += familyPoints[family] ?? 0;
       }
     }
     return points;

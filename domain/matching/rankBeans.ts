@@ -1,10 +1,11 @@
+import { completeBeanTraits } from '../beans/estimateTasteAttributes';
 import type { FlavorNote } from '../beans/flavorNotes';
-import type { BeanTraits } from '../beans/types';
+import type { StatedTraits } from '../beans/types';
 import { computeFormulaScore, MAX_SCORE } from './formulaScore';
 import { createLearnedPointsCalculator } from './learnedPoints';
 import type { TasteProfile } from './types';
 
-interface RankedBean<T extends BeanTraits> {
+interface RankedBean<T extends StatedTraits> {
   bean: T;
   /** The displayed score, an integer from 0 to 100. */
   score: number;
@@ -21,7 +22,7 @@ interface Candidate<T> {
   sharedNoteCount: number;
 }
 
-function evaluateBeans<T extends BeanTraits>(
+function evaluateBeans<T extends StatedTraits>(
   beans: readonly T[],
   profile: RankingProfile,
 ): Candidate<T>[] {
@@ -36,11 +37,15 @@ function evaluateBeans<T extends BeanTraits>(
 
   return beans
     .filter(bean => !bean.notes.some(isExcluded))
-    .map(bean => ({
-      bean,
-      value: computeFormulaScore(bean, profile) + computeLearnedPoints(bean),
-      sharedNoteCount: bean.notes.filter(isLiked).length,
-    }));
+    .map(bean => {
+      const traits = completeBeanTraits(bean);
+      return {
+        bean,
+        value:
+          computeFormulaScore(traits, profile) + computeLearnedPoints(traits),
+        sharedNoteCount: bean.notes.filter(isLiked).length,
+      };
+    });
 }
 
 /**
@@ -49,7 +54,7 @@ function evaluateBeans<T extends BeanTraits>(
  * When the best value exceeds 100, every score is scaled so that it is 100.
  * Pass the whole catalog and filter the result: the scores of a subset differ.
  */
-export function rankBeans<T extends BeanTraits>(
+export function rankBeans<T extends StatedTraits>(
   beans: readonly T[],
   profile: RankingProfile,
 ): RankedBean<T>[] {

@@ -1,11 +1,17 @@
-import { sumBy } from 'es-toolkit';
+import { omit, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
-import { FLAVOR_NOTES } from '../../../domain/beans/flavorNotes';
+import { estimateTasteAttributes } from '../../../domain/beans/estimateTasteAttributes';
+import {
+  FLAVOR_NOTES,
+  type FlavorNote,
+} from '../../../domain/beans/flavorNotes';
 import {
   BEAN_PROCESSES,
   INTENSITIES,
   ROAST_LEVELS,
+  SENSORY_AXES,
   type Bean,
+  type StatedTraits,
 } from '../../../domain/beans/types';
 import { getBeanAttributes } from '../../../domain/matching/beanAttributes';
 import { buildTasteProfile } from '../../../domain/matching/buildTasteProfile';
@@ -171,5 +177,27 @@ describe('createLearnedPointsCalculator', () => {
         );
       }),
     );
+  });
+});
+
+describe('rankBeans with an incomplete bean', () => {
+  function scoreDislikedBean(bean: StatedTraits): number | undefined {
+    const learnedWeights = computeLearnedWeights([{ bean, score: 1 }]);
+    return rankBeans([bean], buildProfile({ learnedWeights }))[0]?.score;
+  }
+
+  it('estimates missing axes', () => {
+    const bean = omit(buildBean({ notes: ['lemon'] }), SENSORY_AXES);
+    const estimatedBean = { ...bean, ...estimateTasteAttributes(bean) };
+
+    expect([bean, estimatedBean].map(scoreDislikedBean)).toEqual([58, 58]);
+  });
+
+  it('ignores a note outside the flavor wheel', () => {
+    const bean = buildBean({ notes: ['durian' as FlavorNote] });
+
+    expect([bean, omit(bean, SENSORY_AXES)].map(scoreDislikedBean)).toEqual([
+      90, 70,
+    ]);
   });
 });
