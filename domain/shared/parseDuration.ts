@@ -10,22 +10,23 @@ const UNIT_FORMAT = new RegExp(`^${HOURS}${MINUTES}${SECONDS}$`);
 const HOURS_AND_MINUTES_FORMAT = new RegExp(`^${NUMBER}${HOUR_UNIT}${NUMBER}$`);
 const SHORT_CLOCK_FORMAT = /^()(\d+):([0-5]\d)(?:min)?$/;
 const LONG_CLOCK_FORMAT = /^(\d+):([0-5]\d):([0-5]\d)$/;
-/** `2.30` can mean 2.3 s or 2 min 30 s. */
-const AMBIGUOUS_FORMAT = /^\d+\.\d{2,}$/;
+/** `2.30` can mean 2.3 s or 2 min 30 s, and `2 30` can mean 230 s or 2 min 30 s. */
+const AMBIGUOUS_FORMAT = /^\d+\s*\.\s*\d{2,}$|\d\s+\d/;
 
 /**
  * Parses `150`, `2:30`, `1:02:30`, `2 min 30 s` or `12 h` into whole seconds.
  * Returns undefined for unreadable or ambiguous text.
  */
 export function parseDuration(text: string): number | undefined {
-  const compactText = text
+  const normalizedText = text
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/\s/g, '')
+    .trim()
     .replace(/,/g, '.');
-  if (compactText === '' || AMBIGUOUS_FORMAT.test(compactText)) {
+  if (normalizedText === '' || AMBIGUOUS_FORMAT.test(normalizedText)) {
     return undefined;
   }
+  const compactText = normalizedText.replace(/\s/g, '');
   const match =
     SHORT_CLOCK_FORMAT.exec(compactText) ??
     LONG_CLOCK_FORMAT.exec(compactText) ??

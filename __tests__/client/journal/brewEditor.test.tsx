@@ -1,12 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import type { User } from '../../../domain/auth/types';
 import type { BrewEntry } from '../../../domain/journal/types';
 import { createBean } from '../../support/beanFactories';
-import { listMatchingDocuments } from '../../support/database';
+import { listMatchingDocuments, storeDocument } from '../../support/database';
 import {
   fillField,
   pressButton,
   pressControl,
+  setAppState,
 } from '../../support/interactions';
 import { createBrewEntry } from '../../support/journal/brewEntries';
 import {
@@ -194,4 +196,66 @@ it("saves a guest's brew after sign-in", async () => {
   await completeSignIn(user);
 
   await expectOnlyEntry(user, { notes: 'First cup' });
+});
+
+it('explains a save that cannot start because the user document was never read', async () => {
+  const device = createFakeServices();
+  device.network.setOnline(false);
+  await launchApp({ user: await createUser(), device, path: 'journal/editor' });
+
+  await rateAndSave();
+
+  expect(
+    await screen.findByText('You are offline. Connect and try again.'),
+  ).toBeOnTheScreen();
+});
+
+describe('a change from another device during an open edit', () => {
+  /** Types a note, then syncs the document that `buildRemoteDocument` returns. */
+  async function editDuringRemoteChange(
+    buildRemoteDocument: (entry: BrewEntry) => { id: string },
+  ): Promise<User> {
+    const user = await createUser();
+    const entry = await createBrewEntry(user, { grindSetting: 'Original' });
+    const { device } = await launchApp({
+      user,
+      path: `journal/entry/${entry.id}`,
+    });
+    await pressButton('Edit');
+    await fillField('Notes', 'Juicy');
+    await storeDocument('brewEntries', {
+      ...buildRemoteDocument(entry),
+      updatedAt: Date.now(),
+    });
+    await setAppState('active');
+    await waitFor(() =>
+      expect([...device.storage.values.values()].join()).not.toContain(
+        'Original',
+      ),
+    );
+    return user;
+  }
+
+  it('is kept in a field that was not edited here', async () => {
+    const user = await editDuringRemoteChange(entry => ({
+      ...entry,
+      grindSetting: 'C4',
+    }));
+
+    await pressButton('Save');
+
+    await expectOnlyEntry(user, { notes: 'Juicy', grindSetting: 'C4' });
+  });
+
+  it('loses no typed text when it is a deletion', async () => {
+    const user = await editDuringRemoteChange(({ id, userId }) => ({
+      id,
+      userId,
+      isTombstone: true,
+    }));
+
+    await pressButton('Save');
+
+    await expectOnlyEntry(user, { notes: 'Juicy', grindSetting: 'Original' });
+  });
 });

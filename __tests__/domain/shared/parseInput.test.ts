@@ -52,7 +52,7 @@ describe('parseDuration', () => {
     expect(parseDuration(text)).toBe(expected);
   });
 
-  it.each(['', 'soon', '2:75', '-5', '2.30'])('rejects %j', text => {
+  it.each(['', 'soon', '2:75', '-5', '2.30', '2 30'])('rejects %j', text => {
     expect(parseDuration(text)).toBeUndefined();
   });
 });

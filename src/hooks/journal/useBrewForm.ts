@@ -89,11 +89,11 @@ export function useBrewForm(
     });
   }
 
-  /** Fields whose text is unchanged keep their exact value, which the text may have rounded. */
+  /** Fields whose text is unchanged keep their current value: the text may be rounded, or older than a sync. */
   function buildDraft(parsedValues: BrewDraft): BrewDraft {
     const initialValues = formatValues(initialDraft);
     return {
-      ...initialDraft,
+      ...(entry ? buildEditDraft(entry) : initialDraft),
       ...pickBy(
         parsedValues,
         (_value, name) => form.getValues(name) !== initialValues[name],
