@@ -1,17 +1,15 @@
 import {
   collection,
   documentId,
-  getDocsFromServer,
   limit,
   orderBy,
   query,
   startAfter,
   Timestamp,
-  waitForPendingWrites,
   where,
 } from 'firebase/firestore';
 import type { FirebaseClient } from './firebaseClient';
-import { decodeQuerySnapshot } from './reads';
+import { decodeQuerySnapshot, fetchCommittedSnapshot } from './reads';
 
 const PAGE_SIZE = 500;
 
@@ -43,7 +41,7 @@ export async function fetchChanges<Document>(
   request: ChangeRequest,
 ): Promise<ChangePage<Document>> {
   const { collectionName, userId, cursor } = request;
-  const snapshot = await getDocsFromServer(
+  const snapshot = await fetchCommittedSnapshot(
     query(
       collection(client.firestore, collectionName),
       ...(userId ? [where('userId', '==', userId)] : []),
@@ -60,11 +58,6 @@ export async function fetchChanges<Document>(
       limit(PAGE_SIZE),
     ),
   );
-  // The SDK overlays an unacknowledged write, which hides that document's server `updatedAt`.
-  if (snapshot.metadata.hasPendingWrites) {
-    await waitForPendingWrites(client.firestore);
-    return fetchChanges(client, request);
-  }
   const lastDocument = snapshot.docs.at(-1);
   const updatedAt: Timestamp | undefined = lastDocument?.get('updatedAt');
   return {

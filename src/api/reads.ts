@@ -3,16 +3,20 @@ import {
   doc,
   getDocFromServer,
   getDocsFromServer,
+  waitForPendingWrites,
   type DocumentSnapshot,
   type Query,
   type QuerySnapshot,
 } from 'firebase/firestore';
 import { decodeDocument } from '../../domain/shared/documentTimes';
 import { getErrorReason } from '../utils/errors';
+import { runWithTimeout } from '../utils/runWithTimeout';
 import type { FirebaseClient } from './firebaseClient';
 
 /** Firestore's limit for the values of an `in` or `array-contains-any` filter. */
 export const MAX_DISJUNCTION_COUNT = 30;
+/** `waitForPendingWrites` does not settle while the connection is lost. */
+const PENDING_WRITE_TIMEOUT_MS = 10000;
 
 /** Returns null for a missing document and for a tombstone. */
 export function decodeSnapshot<Document>(
@@ -61,6 +65,24 @@ export async function fetchDocuments<Document>(
   query: Query,
 ): Promise<Document[]> {
   return decodeQuerySnapshot<Document>(await getDocsFromServer(query));
+}
+
+/**
+ * Fetches `query` without an unacknowledged write. The SDK overlays such a write, although it
+ * lacks its server timestamps and may yet be refused.
+ */
+export async function fetchCommittedSnapshot(
+  query: Query,
+): Promise<QuerySnapshot> {
+  const snapshot = await getDocsFromServer(query);
+  if (!snapshot.metadata.hasPendingWrites) {
+    return snapshot;
+  }
+  await runWithTimeout(
+    () => waitForPendingWrites(query.firestore),
+    PENDING_WRITE_TIMEOUT_MS,
+  );
+  return fetchCommittedSnapshot(query);
 }
 
 /** Splits `values` into chunks that fit one `in` or `array-contains-any` filter, and concatenates the results. */

@@ -1,8 +1,6 @@
 import {
   collection,
-  getDocsFromServer,
   query,
-  waitForPendingWrites,
   where,
   type Query,
   type QueryConstraint,
@@ -15,7 +13,11 @@ import type {
 import type { ThreadPost } from '../../domain/threads/types';
 import type { FirebaseClient } from './firebaseClient';
 import { queryNewestFirst } from './pages';
-import { decodeQuerySnapshot, fetchReadableDocument } from './reads';
+import {
+  decodeQuerySnapshot,
+  fetchCommittedSnapshot,
+  fetchReadableDocument,
+} from './reads';
 
 export const THREAD_PAGE_SIZE = 15;
 const REPLY_PAGE_SIZE = 20;
@@ -53,14 +55,9 @@ async function fetchPostPage(
   pageSize: number,
   cursor?: PostCursor,
 ): Promise<PostPage> {
-  const snapshot = await getDocsFromServer(
+  const snapshot = await fetchCommittedSnapshot(
     queryNewestFirst(postsQuery, pageSize, cursor),
   );
-  // The SDK overlays an unacknowledged write, which has the phone's time and may yet be refused.
-  if (snapshot.metadata.hasPendingWrites) {
-    await waitForPendingWrites(postsQuery.firestore);
-    return fetchPostPage(postsQuery, pageSize, cursor);
-  }
   const posts = decodeQuerySnapshot<ThreadPost>(snapshot);
   const lastPost = posts[pageSize - 1];
   return {

@@ -1,7 +1,11 @@
 import { range } from 'es-toolkit';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { buildThreadRows } from '../../../domain/threads/buildThreadRows';
 import type { PostCursor } from '../../../domain/threads/loadedThread';
 import type { ThreadPost } from '../../../domain/threads/types';
+import { firestore } from '../../../functions/src/shared/admin';
+import { moderateContent } from '../../../functions/src/threads/moderateContent';
+import { listenToDocument } from '../../../src/api/listeners';
 import {
   listenToThread,
   type LiveThread,
@@ -11,9 +15,11 @@ import {
   fetchThreadPage,
 } from '../../../src/api/threadPages';
 import { createId, storeDocument } from '../../support/database';
+import { runCallable } from '../../support/functions';
 import { registerTeardown } from '../../support/teardown';
 import { buildPost } from '../../support/threadBuilders';
-import { createGuestClient } from '../../support/users';
+import { createGuestClient, createUser } from '../../support/users';
+import { createVenue } from '../../support/venueFactories';
 import { waitUntil } from '../../support/waitUntil';
 
 const PAGE_SIZE = 2;
@@ -106,17 +112,59 @@ it('delivers the edit of a post on an older page', async () => {
   );
 });
 
-it('delivers the id of a hidden post', async () => {
-  const venueId = createId('venue');
+it('removes a post from an open thread when a curator hides it', async () => {
+  const { id: venueId } = await createVenue();
+  const [hiddenPost, visiblePost] = await storePosts(venueId, 2);
+  const { id: caseId } = await storeDocument('moderationCases', {
+    id: `post_${hiddenPost.id}`,
+    status: 'open',
+    contentKind: 'post',
+    contentId: hiddenPost.id,
+    venueId,
+    authorId: null,
+  });
+  const curator = await createUser({ role: 'curator' });
   const { state } = await openThread(venueId);
-
-  await storeDocument('threadModeration', {
-    id: venueId,
-    hiddenPostIds: ['old-post'],
+  registerTeardown(async () => {
+    await firestore.doc(`moderationCases/${caseId}`).delete();
   });
 
+  await runCallable(moderateContent, curator, { caseId, action: 'hide' });
+
   await waitUntil(() =>
-    expect(state.thread?.hiddenPostIds).toEqual(['old-post']),
+    expect(
+      state.thread &&
+        buildThreadRows(
+          { ...state.thread, replyCursors: new Map() },
+          {
+            filter: 'all',
+            viewerId: null,
+            blockedUserIds: new Set(),
+          },
+        ),
+    ).toMatchObject([{ post: { id: visiblePost.id } }]),
+  );
+});
+
+it('resubscribes after a listener error', async () => {
+  const post = await storeDocument(
+    'threadPosts',
+    buildPost({ venueId: (await createVenue()).id, status: 'hidden' }),
+  );
+  const observer = { onValue: jest.fn(), onInterruption: jest.fn() };
+  registerTeardown(
+    listenToDocument(createGuestClient(), `threadPosts/${post.id}`, observer),
+  );
+  await waitUntil(() =>
+    expect(observer.onInterruption).toHaveBeenCalledWith('forbidden'),
+  );
+
+  await storeDocument('threadPosts', { ...post, status: 'visible' });
+
+  await waitUntil(() =>
+    expect(observer.onValue).toHaveBeenCalledWith(
+      expect.objectContaining({ id: post.id }),
+    ),
   );
 });
 
