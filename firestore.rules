@@ -3,7 +3,7 @@ rules_version = '2';
 // A path without a matching rule is the server's alone.
 service cloud.firestore {
   match /databases/{database}/documents {
-    // Callers
+    // --- Helpers: callers ---
 
     function isSignedIn() {
       return request.auth != null;
@@ -23,6 +23,12 @@ service cloud.firestore {
       return isSignedIn() && request.auth.uid == userId && isLiveUser();
     }
 
+    // For ids of the form `{userId}_…`. Only the id is checked, so that a refusal does not reveal
+    // whether another user's document exists.
+    function hasCallerIdPrefix(documentId) {
+      return isUser(documentId.split('_')[0]);
+    }
+
     function isCurator() {
       return isLiveUser()
         && request.auth.token.get('role', 'user') == 'curator'
@@ -39,14 +45,24 @@ service cloud.firestore {
         && request.auth.uid in getVenue(venueId).ownerIds;
     }
 
-    // Values
+    // --- Helpers: values ---
 
     function isText(value, minLength, maxLength) {
       return value is string && value.size() >= minLength && value.size() <= maxLength;
     }
 
+    function isNonBlankText(value, maxLength) {
+      return isText(value, 1, maxLength) && value.trim() != '';
+    }
+
+    // Firestore reserves ids that start with underscores.
     function isId(value) {
-      return value is string && value.matches('[A-Za-z0-9_-]{1,200}');
+      return value is string && value.matches('[A-Za-z0-9-][A-Za-z0-9_-]{0,199}');
+    }
+
+    // An id that the device chose. It becomes a part of other ids, which must still pass isId.
+    function isClientId(documentId) {
+      return documentId.matches('[A-Za-z0-9-][A-Za-z0-9_-]{0,99}');
     }
 
     function isNumberBetween(value, min, max) {
@@ -71,12 +87,13 @@ service cloud.firestore {
         'mokaPot', 'batchBrew', 'coldBrew', 'siphon', 'cezve'];
     }
 
-    // Writes. The write queue adds `writeId` and `updatedAt` to each one.
+    // --- Helpers: writes ---
 
     function getNewData() {
       return request.resource.data;
     }
 
+    // The write queue adds these two fields to each write.
     function hasWriteMetadata() {
       return isId(getNewData().writeId) && getNewData().updatedAt == request.time;
     }
@@ -102,7 +119,7 @@ service cloud.firestore {
         && isUser(getNewData().userId);
     }
 
-    // Users
+    // --- Users ---
 
     function isValidNotificationSettings(settings) {
       return settings.keys().toSet() == ['threadReplies', 'venuePosts', 'wantAlerts', 'decisions'].toSet()
@@ -131,125 +148,7 @@ service cloud.firestore {
         && hasValidPreferences(getNewData());
     }
 
-    // Business
-
-    match /ownerClaims/{claimId} {
-      function isValidClaim(claim) {
-        return hasExactFields(['userId', 'venueId', 'claimantName', 'contact', 'message', 'status', 'reason', 'createdAt'])
-          && isUser(claim.userId)
-          && isId(claim.venueId)
-          && claimId == claim.userId + '_' + claim.venueId
-          && getVenue(claim.venueId).status == 'vetted'
-          && isVenueText(claim.claimantName, 50)
-          && isVenueText(claim.contact, 100)
-          && isVenueText(claim.message, 2000)
-          && claim.status == 'pending'
-          && claim.reason == null
-          && claim.createdAt == request.time;
-      }
-
-      // Checks the id, so that a refusal does not reveal whether another user has a claim.
-      allow get: if isUser(claimId.split('_')[0]);
-      allow read: if isCurator();
-      allow create: if isValidClaim(getNewData());
-      allow update: if resource.data.status in ['rejected', 'revoked']
-        && getNewData().writeId != resource.data.get('writeId', null)
-        && isValidClaim(getNewData());
-    }
-
-    match /wantLocations/{userId} {
-      function isRoundedDegrees(value, max) {
-        return isNumberBetween(value, -max, max)
-          && math.abs(value * 100.0 - math.round(value * 100.0)) < 0.000001;
-      }
-
-      allow get, delete: if isUser(userId);
-      allow create, update: if isUser(userId)
-        && hasExactFields(['userId', 'lat', 'lon'])
-        && getNewData().userId == userId
-        && isRoundedDegrees(getNewData().lat, 90)
-        && isRoundedDegrees(getNewData().lon, 180);
-    }
-
-    // Check-in and passport. Only the server writes these collections.
-
-    match /visits/{visitId} {
-      allow read: if isUser(resource.data.userId);
-    }
-
-    match /stamps/{stampId} {
-      allow read: if isUser(resource.data.userId);
-    }
-
-    match /milesEvents/{eventId} {
-      allow read: if isUser(resource.data.userId);
-    }
-
-    match /badges/{badgeId} {
-      allow read: if isUser(resource.data.userId);
-    }
-
-    match /cityStamps/{citySlug} {
-      allow read: if true;
-    }
-
-    match /venueReviews/{reviewId} {
-      allow read: if resource.data.status == 'visible';
-    }
-
-    match /venueSecrets/{venueId} {
-      allow get: if isVenueOwner(venueId);
-    }
-
-    // Glossary
-
-    match /glossary/{slug} {
-      allow read: if true;
-    }
-
-    // Journal
-
-    // Time zones span UTC-12 to UTC+14, which bounds the instants that share a local date.
-    function hasValidBrewTime(entry) {
-      let dateParts = entry.localDate.split('-');
-      let utcMidnight = timestamp.date(int(dateParts[0]), int(dateParts[1]), int(dateParts[2]));
-      return entry.localDate.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}')
-        && entry.localTime.matches('([01][0-9]|2[0-3]):[0-5][0-9]')
-        && entry.brewedAt >= utcMidnight - duration.value(14, 'h')
-        && entry.brewedAt < utcMidnight + duration.value(36, 'h')
-        && entry.brewedAt <= request.time + duration.value(1, 'd');
-    }
-
-    function isValidBrewEntry(entry) {
-      return hasExactFields(['userId', 'beanId', 'beanName', 'recipeId', 'recipeTitle', 'method', 'grinder',
-          'grindSetting', 'doseG', 'yieldG', 'timeS', 'waterTemperatureC', 'rating', 'notes', 'brewedAt',
-          'localDate', 'localTime', 'createdAt'])
-        && isUser(entry.userId)
-        && (entry.beanId == null || isId(entry.beanId))
-        && (entry.beanName == null || isText(entry.beanName, 1, 100))
-        && (entry.recipeId == null || isId(entry.recipeId))
-        && (entry.recipeTitle == null || isText(entry.recipeTitle, 1, 100))
-        && entry.method in getBrewMethods()
-        && (entry.grinder == null || isText(entry.grinder, 1, 100))
-        && isText(entry.grindSetting, 0, 30)
-        && isNumberBetween(entry.doseG, 0.1, 1000)
-        && isNumberBetween(entry.yieldG, 1, 20000)
-        && (entry.timeS == null || isIntegerBetween(entry.timeS, 1, 86400))
-        && (entry.waterTemperatureC == null || isNumberBetween(entry.waterTemperatureC, 0, 100))
-        && isIntegerBetween(entry.rating, 1, 5)
-        && isText(entry.notes, 0, 2000)
-        && entry.createdAt is timestamp
-        && hasValidBrewTime(entry);
-    }
-
-    match /brewEntries/{entryId} {
-      allow get: if isMissingOrOwnDocument();
-      allow list: if isUser(resource.data.userId);
-      allow create, update: if isMissingOrOwnDocument()
-        && (isOwnTombstone() || isValidBrewEntry(getNewData()));
-    }
-
-    // Venues
+    // --- Venues ---
 
     function isIntervalOrAbsent(hours, index) {
       return index >= hours.size() || isOpeningInterval(hours[index]);
@@ -269,10 +168,6 @@ service cloud.firestore {
         && isIntervalOrAbsent(hours, 6) && isIntervalOrAbsent(hours, 7) && isIntervalOrAbsent(hours, 8)
         && isIntervalOrAbsent(hours, 9) && isIntervalOrAbsent(hours, 10) && isIntervalOrAbsent(hours, 11)
         && isIntervalOrAbsent(hours, 12) && isIntervalOrAbsent(hours, 13);
-    }
-
-    function isVenueText(value, maxLength) {
-      return isText(value, 1, maxLength) && value.trim() != '';
     }
 
     function isVenueAttributes(value) {
@@ -296,7 +191,7 @@ service cloud.firestore {
       }
 
       function hasValidDetails(venue) {
-        return isVenueText(venue.name, 100) && isVenueText(venue.address, 200)
+        return isNonBlankText(venue.name, 100) && isNonBlankText(venue.address, 200)
           && isVenueAttributes(venue.attributes)
           && isListOf(venue.brewMethods, getBrewMethods())
           && isOpeningHours(venue.openingHours)
@@ -342,8 +237,8 @@ service cloud.firestore {
 
     match /venueEdits/{editId} {
       function isValidChange(edit) {
-        return (edit.field == 'name' && isVenueText(edit.value, 100))
-          || (edit.field == 'address' && isVenueText(edit.value, 200))
+        return (edit.field == 'name' && isNonBlankText(edit.value, 100))
+          || (edit.field == 'address' && isNonBlankText(edit.value, 200))
           || (edit.field == 'attributes' && isVenueAttributes(edit.value))
           || (edit.field == 'brewMethods' && isListOf(edit.value, getBrewMethods()))
           || (edit.field == 'openingHours' && isOpeningHours(edit.value))
@@ -359,21 +254,50 @@ service cloud.firestore {
             'rejectionReason', 'createdAt'])
           && edit.status == 'pending' && edit.rejectionReason == null && edit.createdAt == request.time
           && isId(edit.venueId) && getVenue(edit.venueId).status == 'vetted'
-          && isVenueText(edit.venueName, 100)
+          && isNonBlankText(edit.venueName, 100)
           && isValidChange(edit);
       }
 
       allow get: if isMissingOrOwnDocument();
       allow read: if isUser(resource.data.userId) || isCurator();
-      allow create: if isUser(getNewData().userId) && isValidEdit(getNewData());
+      allow create: if isClientId(editId) && isUser(getNewData().userId) && isValidEdit(getNewData());
     }
 
-    // Events
+    // --- Venue ownership ---
+
+    match /ownerClaims/{claimId} {
+      function isValidClaim(claim) {
+        return hasExactFields(['userId', 'venueId', 'claimantName', 'contact', 'message', 'status', 'reason', 'createdAt'])
+          && isUser(claim.userId)
+          && isId(claim.venueId)
+          && claimId == claim.userId + '_' + claim.venueId
+          && getVenue(claim.venueId).status == 'vetted'
+          && isNonBlankText(claim.claimantName, 50)
+          && isNonBlankText(claim.contact, 100)
+          && isNonBlankText(claim.message, 2000)
+          && claim.status == 'pending'
+          && claim.reason == null
+          && claim.createdAt == request.time;
+      }
+
+      allow get: if hasCallerIdPrefix(claimId);
+      allow read: if isCurator();
+      allow create: if isValidClaim(getNewData());
+      allow update: if resource.data.status in ['rejected', 'revoked']
+        && getNewData().writeId != resource.data.get('writeId', null)
+        && isValidClaim(getNewData());
+    }
+
+    match /venueSecrets/{venueId} {
+      allow get: if isVenueOwner(venueId);
+    }
+
+    // --- Events ---
 
     match /events/{eventId} {
       function hasValidDetails(event) {
         return event.kind in ['cupping', 'workshop', 'festival']
-          && isVenueText(event.title, 100) && isText(event.description, 0, 2000)
+          && isNonBlankText(event.title, 100) && isText(event.description, 0, 2000)
           && event.startsAt is timestamp && event.endsAt is timestamp
           && event.endsAt > event.startsAt && event.endsAt - event.startsAt <= duration.value(31, 'd')
           && (event.status == 'cancelled'
@@ -386,7 +310,7 @@ service cloud.firestore {
       }
 
       allow read: if true;
-      allow create: if isVenueOwner(getNewData().venueId)
+      allow create: if isClientId(eventId) && isVenueOwner(getNewData().venueId)
         && hasExactFields(['kind', 'title', 'description', 'startsAt', 'endsAt', 'status', 'venueId',
           'locationName', 'lat', 'lon', 'city', 'timeZone', 'interestedCount'])
         && getNewData().interestedCount == 0
@@ -409,12 +333,12 @@ service cloud.firestore {
           && exists(/databases/$(database)/documents/events/$(interest.eventId));
       }
 
-      allow get, delete: if isMissingOrOwnDocument() && interestId[0:request.auth.uid.size() + 1] == request.auth.uid + '_';
+      allow get, delete: if hasCallerIdPrefix(interestId);
       allow list: if isUser(resource.data.userId);
       allow create, update: if isUser(getNewData().userId) && isValidInterest(getNewData());
     }
 
-    // Beans and matching
+    // --- Beans, matching and Want alerts ---
 
     function isBeanOrigin(value) {
       return value in ['blend',
@@ -438,19 +362,10 @@ service cloud.firestore {
       return isIdList(value, maxCount) && value.toSet().size() == value.size();
     }
 
-    function isBeanName(value) {
-      return isText(value, 1, 100) && value.trim() != '';
-    }
-
     function hasValidTasteAttributes(data) {
       return isIntegerBetween(data.acidity, 1, 5)
         && isIntegerBetween(data.body, 1, 5)
         && isIntegerBetween(data.sweetness, 1, 5);
-    }
-
-    // Checks the id, so that a refusal does not reveal whether another user's document exists.
-    function isOwnUserBeanId(documentId) {
-      return isUser(documentId.split('_')[0]);
     }
 
     // The id allows one document per user and bean.
@@ -465,8 +380,8 @@ service cloud.firestore {
       function isValidBean(bean) {
         return hasExactFields(['name', 'roasterId', 'roasterName', 'ownerVenueId', 'origin', 'process',
             'roast', 'acidity', 'body', 'sweetness', 'notes', 'glossaryTermIds'])
-          && isBeanName(bean.name)
-          && isBeanName(bean.roasterName)
+          && isNonBlankText(bean.name, 100)
+          && isNonBlankText(bean.roasterName, 100)
           && bean.roasterId in [null, bean.ownerVenueId]
           && isBeanOrigin(bean.origin)
           && isBeanProcess(bean.process)
@@ -482,7 +397,7 @@ service cloud.firestore {
       }
 
       allow read: if true;
-      allow create: if isId(beanId) && isVenueOwner(getNewData().ownerVenueId) && isValidBean(getNewData());
+      allow create: if isClientId(beanId) && isVenueOwner(getNewData().ownerVenueId) && isValidBean(getNewData());
       allow update: if isVenueOwner(resource.data.ownerVenueId)
         && getNewData().ownerVenueId == resource.data.ownerVenueId
         && (isBeanTombstone() || isValidBean(getNewData()));
@@ -492,8 +407,8 @@ service cloud.firestore {
       function isValidPersonalBean(bean) {
         return hasExactFields(['userId', 'name', 'roasterName', 'origin', 'process', 'roast', 'notes'])
           && isUser(bean.userId)
-          && isBeanName(bean.name)
-          && (bean.roasterName == null || isBeanName(bean.roasterName))
+          && isNonBlankText(bean.name, 100)
+          && (bean.roasterName == null || isNonBlankText(bean.roasterName, 100))
           && (bean.origin == null || isBeanOrigin(bean.origin))
           && (bean.process == null || isBeanProcess(bean.process))
           && (bean.roast == null || isRoastLevel(bean.roast))
@@ -529,9 +444,9 @@ service cloud.firestore {
           && isIntegerBetween(getNewData().score, 1, 5);
       }
 
-      allow get: if isOwnUserBeanId(ratingId);
+      allow get: if hasCallerIdPrefix(ratingId);
       allow list: if isUser(resource.data.userId);
-      allow create, update: if isOwnUserBeanId(ratingId) && (isOwnTombstone() || isValidRating());
+      allow create, update: if hasCallerIdPrefix(ratingId) && (isOwnTombstone() || isValidRating());
     }
 
     match /wanted/{wantId} {
@@ -541,24 +456,70 @@ service cloud.firestore {
           && isIntegerBetween(getNewData().radiusKm, 1, 50);
       }
 
-      allow get: if isOwnUserBeanId(wantId);
+      allow get: if hasCallerIdPrefix(wantId);
       allow list: if isUser(resource.data.userId);
-      allow create, update: if isOwnUserBeanId(wantId) && (isOwnTombstone() || isValidWantedBean());
+      allow create, update: if hasCallerIdPrefix(wantId) && (isOwnTombstone() || isValidWantedBean());
     }
 
-    // Media. Images are read through the serveMedia function.
+    match /wantLocations/{userId} {
+      function isRoundedDegrees(value, max) {
+        return isNumberBetween(value, -max, max)
+          && math.abs(value * 100.0 - math.round(value * 100.0)) < 0.000001;
+      }
 
-    match /media/{mediaId} {
-      allow create: if isUser(getNewData().userId)
-        && mediaId.matches('[0-9a-f-]{36}')
-        && getNewData().keys().toSet() == ['userId', 'jpeg', 'createdAt'].toSet()
-        && getNewData().createdAt == request.time
-        && getNewData().jpeg is bytes
-        && isIntegerBetween(getNewData().jpeg.size(), 1, 500000);
-      allow delete: if isMissingOrOwnDocument();
+      allow get, delete: if isUser(userId);
+      allow create, update: if isUser(userId)
+        && hasExactFields(['userId', 'lat', 'lon'])
+        && getNewData().userId == userId
+        && isRoundedDegrees(getNewData().lat, 90)
+        && isRoundedDegrees(getNewData().lon, 180);
     }
 
-    // Recipes. A request may evaluate 1,000 expressions and 30 steps use two thirds of them,
+    // --- Journal ---
+
+    // Time zones span UTC-12 to UTC+14, which bounds the instants that share a local date.
+    function hasValidBrewTime(entry) {
+      let dateParts = entry.localDate.split('-');
+      let utcMidnight = timestamp.date(int(dateParts[0]), int(dateParts[1]), int(dateParts[2]));
+      return entry.localDate.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}')
+        && entry.localTime.matches('([01][0-9]|2[0-3]):[0-5][0-9]')
+        && entry.brewedAt >= utcMidnight - duration.value(14, 'h')
+        && entry.brewedAt < utcMidnight + duration.value(36, 'h')
+        && entry.brewedAt <= request.time + duration.value(1, 'd');
+    }
+
+    function isValidBrewEntry(entry) {
+      return hasExactFields(['userId', 'beanId', 'beanName', 'recipeId', 'recipeTitle', 'method', 'grinder',
+          'grindSetting', 'doseG', 'yieldG', 'timeS', 'waterTemperatureC', 'rating', 'notes', 'brewedAt',
+          'localDate', 'localTime', 'createdAt'])
+        && isUser(entry.userId)
+        && (entry.beanId == null || isId(entry.beanId))
+        && (entry.beanName == null || isText(entry.beanName, 1, 100))
+        && (entry.recipeId == null || isId(entry.recipeId))
+        && (entry.recipeTitle == null || isText(entry.recipeTitle, 1, 100))
+        && entry.method in getBrewMethods()
+        && (entry.grinder == null || isText(entry.grinder, 1, 100))
+        && isText(entry.grindSetting, 0, 30)
+        && isNumberBetween(entry.doseG, 0.1, 1000)
+        && isNumberBetween(entry.yieldG, 1, 20000)
+        && (entry.timeS == null || isIntegerBetween(entry.timeS, 1, 86400))
+        && (entry.waterTemperatureC == null || isNumberBetween(entry.waterTemperatureC, 0, 100))
+        && isIntegerBetween(entry.rating, 1, 5)
+        && isText(entry.notes, 0, 2000)
+        && entry.createdAt is timestamp
+        && hasValidBrewTime(entry);
+    }
+
+    match /brewEntries/{entryId} {
+      allow get: if isMissingOrOwnDocument();
+      allow list: if isUser(resource.data.userId);
+      allow create, update: if isClientId(entryId) && isMissingOrOwnDocument()
+        && (isOwnTombstone() || isValidBrewEntry(getNewData()));
+    }
+
+    // --- Recipes ---
+
+    // A request may evaluate 1,000 expressions and 30 steps use two thirds of them,
     // so these functions match patterns where other collections compare values.
 
     // Three fields: 0 to 86,400 whole seconds, null or 1 to 20,000 g, and 1 to 300 characters.
@@ -621,7 +582,7 @@ service cloud.firestore {
       allow read: if resource.data.visibility == 'public'
         || isUser(resource.data.authorId)
         || (resource.data.visibility == 'friends' && isCallersFriend(resource.data.authorId));
-      allow create: if hasValidRecipeAuthor(getNewData())
+      allow create: if isClientId(recipeId) && hasValidRecipeAuthor(getNewData())
         && hasExactFields(getRecipeContentFields().concat(['authorId', 'authorName', 'authorType', 'venueId', 'createdAt']))
         && getNewData().createdAt == request.time
         && hasValidRecipeContent(getNewData());
@@ -632,7 +593,7 @@ service cloud.firestore {
       allow delete: if isLiveUser() && (resource == null || resource.data.authorId == request.auth.uid);
     }
 
-    // Dial-in
+    // --- Dial-in ---
 
     function isValidDialIn(attempt) {
       return hasExactFields(['userId', 'beanId', 'doseG', 'yieldG', 'timeS', 'taste', 'grindSetting',
@@ -655,7 +616,7 @@ service cloud.firestore {
       allow create, update: if isMissingOrOwnDocument() && isValidDialIn(getNewData());
     }
 
-    // Friends
+    // --- Friends ---
 
     match /friendLists/{userId} {
       allow get: if isUser(userId);
@@ -669,7 +630,33 @@ service cloud.firestore {
       allow read: if isLiveUser() && request.auth.uid in resource.data.userIds;
     }
 
-    // Threads
+    // --- Check-in and passport ---
+
+    match /visits/{visitId} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    match /stamps/{stampId} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    match /milesEvents/{eventId} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    match /badges/{badgeId} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    match /cityStamps/{citySlug} {
+      allow read: if true;
+    }
+
+    match /venueReviews/{reviewId} {
+      allow read: if resource.data.status == 'visible';
+    }
+
+    // --- Threads ---
 
     function isValidPostBody(body) {
       return isText(body, 1, 2000) && body.matches('(?s).*[^\\s\\p{Z}\\p{Cf}].*');
@@ -728,7 +715,7 @@ service cloud.firestore {
     match /threadPosts/{postId} {
       allow get: if resource == null;
       allow read: if resource.data.status == 'visible' || isUser(resource.data.authorId) || isCurator();
-      allow create: if isLiveUser()
+      allow create: if isClientId(postId) && isLiveUser()
         && getCaller().guidelinesAcceptedAt != null
         && isValidNewPost(getNewData())
         && !isPostingPaused(getNewData().isOwner);
@@ -736,17 +723,14 @@ service cloud.firestore {
         && (isPostEdit(getNewData()) || isPostDeletion(getNewData()));
     }
 
+    // --- Blocks, reports and moderation ---
+
     match /threadModeration/{venueId} {
       allow get: if true;
     }
 
     match /postingPauses/{userId} {
       allow get: if isUser(userId);
-    }
-
-    // Checks the id alone, so that a refusal does not reveal whether another user's document exists.
-    function hasCallerIdPrefix(documentId) {
-      return isLiveUser() && documentId.matches(request.auth.uid + '_.+');
     }
 
     match /blocks/{blockId} {
@@ -776,12 +760,31 @@ service cloud.firestore {
       allow read: if isCurator();
     }
 
-    // Notifications
+    // --- Notifications ---
 
     match /notifications/{notificationId} {
       allow read: if isUser(resource.data.userId);
       allow update: if isUser(resource.data.userId)
         && changesOnlyFields(['isRead']) && getNewData().isRead == true;
+    }
+
+    // --- Glossary ---
+
+    match /glossary/{slug} {
+      allow read: if true;
+    }
+
+    // --- Media ---
+
+    // Images are read through the serveMedia function.
+    match /media/{mediaId} {
+      allow create: if isUser(getNewData().userId)
+        && mediaId.matches('[0-9a-f-]{36}')
+        && getNewData().keys().toSet() == ['userId', 'jpeg', 'createdAt'].toSet()
+        && getNewData().createdAt == request.time
+        && getNewData().jpeg is bytes
+        && isIntegerBetween(getNewData().jpeg.size(), 1, 500000);
+      allow delete: if isMissingOrOwnDocument();
     }
   }
 }

@@ -42,6 +42,11 @@ export async function seedDocument<Document extends { id: string }>(
   return document;
 }
 
+/** Deletes a document, bypassing the rules. */
+export async function removeDocument(path: string): Promise<void> {
+  await getFirestore(adminApp).doc(path).delete();
+}
+
 /** Creates a `users` document, and a Firestore client signed in as that user with the role claim. */
 export async function createActor(overrides: Partial<User> = {}) {
   const user = await seedDocument('users', buildUser(overrides));
