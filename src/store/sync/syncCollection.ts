@@ -99,6 +99,10 @@ async function pullChanges(run: SyncRun): Promise<void> {
       userId,
       cursor,
     });
+    // A sign-out during the fetch cleared the partitions that precede `page.cursor`.
+    if (!run.getReplica().isLoaded) {
+      return;
+    }
     hasMore = page.hasMore;
     const changedPartitions = computeChangedPartitions(
       collection,

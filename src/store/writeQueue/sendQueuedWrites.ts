@@ -2,14 +2,15 @@ import { dropRight } from 'es-toolkit';
 import { sendWrite } from '../../api/writes';
 import { getErrorReason, UNKNOWN_REASON } from '../../utils/errors';
 import { collectionsChanged } from '../actions';
+import { selectUserId } from '../auth/sessionSlice';
 import { retryUntilConnected } from '../retryUntilConnected';
 import type { ListenerApi } from '../types';
 import {
   selectAllWrites,
   selectPendingWrites,
-  writeCommitted,
   writeQueued,
   writeRefused,
+  writeSettled,
   type QueuedWrite,
 } from './writeQueueSlice';
 import { removeQueuedWrites, storeQueuedWrite } from './writeStorage';
@@ -27,10 +28,12 @@ async function settleWrite(
   await storeQueuedWrite(storage, settledWrite).catch(
     crashReporter.reportError,
   );
+  // `writeRefused` shows the write's text, so it must not follow the author's sign-out.
+  const isAuthorSignedIn = selectUserId(api.getState()) === write.userId;
   api.dispatch(
-    status === 'committed'
-      ? writeCommitted(settledWrite)
-      : writeRefused(settledWrite),
+    status === 'refused' && isAuthorSignedIn
+      ? writeRefused(settledWrite)
+      : writeSettled(settledWrite),
   );
   api.dispatch(collectionsChanged([write.collection]));
 

@@ -39,7 +39,7 @@ export const writeQueueSlice = createSlice({
     writeQueued(writes, action: PayloadAction<QueuedWrite>) {
       writes.push(action.payload);
     },
-    writeCommitted: replaceWrite,
+    writeSettled: replaceWrite,
     writeRefused: replaceWrite,
     writesRemoved: (writes, action: PayloadAction<string[]>) =>
       writes.filter(write => !action.payload.includes(write.writeId)),
@@ -47,7 +47,7 @@ export const writeQueueSlice = createSlice({
   selectors: { selectAllWrites: writes => writes },
 });
 
-export const { writeQueued, writeCommitted, writeRefused, writesRemoved } =
+export const { writeQueued, writeSettled, writeRefused, writesRemoved } =
   writeQueueSlice.actions;
 export const { selectAllWrites } = writeQueueSlice.selectors;
 
