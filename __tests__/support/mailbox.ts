@@ -15,3 +15,10 @@ export async function openMailbox(port: number) {
     getLatestCode: () => /\d{6}/.exec(messages.at(-1).text)[0],
   };
 }
+
+/** Opens a mailbox that receives the mail of functions that run in this process. */
+export async function openInProcessMailbox() {
+  const mailbox = await openMailbox(0);
+  process.env.SMTP_URL = `smtp://127.0.0.1:${mailbox.port}`;
+  return mailbox;
+}

@@ -11,12 +11,17 @@ import type { Venue } from '../venues/types';
 import { EVENT_KINDS, type EventDetails, type EventLocation } from './types';
 
 const MAX_EVENT_DURATION_DAYS = 31;
+/** A Firestore timestamp ends with the year 9999. */
+const MAX_START_TIME_MS = Date.UTC(9999, 0);
 
 export const eventDetailsSchema = object({
   kind: createEnumSchema(EVENT_KINDS),
   title: createTextSchema(MAX_TITLE_LENGTH),
   description: createOptionalTextSchema(MAX_BODY_LENGTH),
-  startsAt: number().integer().required(REQUIRED_MESSAGE),
+  startsAt: number()
+    .integer()
+    .max(MAX_START_TIME_MS)
+    .required(REQUIRED_MESSAGE),
   endsAt: number()
     .integer()
     .required(REQUIRED_MESSAGE)

@@ -1,4 +1,7 @@
 import { ensureUser } from '../../../functions/src/auth/ensureUser';
+import { listPasskeys } from '../../../functions/src/auth/listPasskeys';
+import { resolveVerifiedAccount } from '../../../functions/src/auth/resolveVerifiedAccount';
+import { auth } from '../../../functions/src/shared/admin';
 import { findLiveUser } from '../../../functions/src/shared/findLiveUser';
 import { buildUser } from '../../support/buildUser';
 import { callOverHttp, runCallable } from '../../support/functions';
@@ -48,4 +51,18 @@ it('rejects a guest', async () => {
   await expect(result).rejects.toMatchObject({
     details: { reason: 'signInRequired' },
   });
+});
+
+it('keeps out a session that was revoked before the document existed', async () => {
+  const user = buildUser();
+  const email = `${user.id}@peaberry.test`;
+  const earlierClaims = { auth_time: Date.now() / 1000 - 60 };
+  await auth.createUser({ uid: user.id, email, password: 'unverified' });
+  await resolveVerifiedAccount(email);
+
+  await runCallable(ensureUser, user, request);
+
+  await expect(
+    runCallable(listPasskeys, user, {}, earlierClaims),
+  ).rejects.toMatchObject({ details: { reason: 'signInRequired' } });
 });

@@ -1,18 +1,20 @@
+import { range } from 'es-toolkit';
 import { signInWithCustomToken } from 'firebase/auth';
 import { createFakePasskeys } from '../../../dev/fakes/passkeys/createFakePasskeys';
+import { MAX_PASSKEY_COUNT } from '../../../domain/auth/passkeys';
 import { finishPasskeyRegistration } from '../../../functions/src/auth/finishPasskeyRegistration';
 import { finishPasskeySignIn } from '../../../functions/src/auth/finishPasskeySignIn';
 import { listPasskeys } from '../../../functions/src/auth/listPasskeys';
 import { removePasskey } from '../../../functions/src/auth/removePasskey';
 import { startPasskeyRegistration } from '../../../functions/src/auth/startPasskeyRegistration';
 import { startPasskeySignIn } from '../../../functions/src/auth/startPasskeySignIn';
+import { createId, storeDocument } from '../../support/database';
 import { runCallable } from '../../support/functions';
 import { createGuestClient, createUser } from '../../support/users';
 
 const REFUSED = { details: { reason: 'passkeyRefused' } };
 
-async function registerPasskey(authenticator = createFakePasskeys()) {
-  const user = await createUser();
+async function createAttestation(user, authenticator = createFakePasskeys()) {
   const claims = { email: user.email, email_verified: true };
   const { challengeId, options } = await runCallable(
     startPasskeyRegistration,
@@ -20,11 +22,19 @@ async function registerPasskey(authenticator = createFakePasskeys()) {
     {},
     claims,
   );
-  const credential = await authenticator.createCredential(options);
-  await runCallable(finishPasskeyRegistration, user, {
+  return {
     challengeId,
-    credential,
-  });
+    credential: await authenticator.createCredential(options),
+  };
+}
+
+async function registerPasskey(authenticator = createFakePasskeys()) {
+  const user = await createUser();
+  await runCallable(
+    finishPasskeyRegistration,
+    user,
+    await createAttestation(user, authenticator),
+  );
   const [{ id: passkeyId }] = await runCallable(listPasskeys, user, {});
   return { user, authenticator, passkeyId };
 }
@@ -136,4 +146,20 @@ it("does not remove another user's passkey", async () => {
   await runCallable(removePasskey, await createUser(), { passkeyId });
 
   expect(await runCallable(listPasskeys, user, {})).toHaveLength(1);
+});
+
+it('refuses a registration that started before the limit was reached', async () => {
+  const user = await createUser();
+  const attestation = await createAttestation(user);
+  await Promise.all(
+    range(MAX_PASSKEY_COUNT).map(() =>
+      storeDocument('passkeys', { id: createId('passkey'), userId: user.id }),
+    ),
+  );
+
+  const result = runCallable(finishPasskeyRegistration, user, attestation);
+
+  await expect(result).rejects.toMatchObject({
+    details: { reason: 'tooManyPasskeys' },
+  });
 });

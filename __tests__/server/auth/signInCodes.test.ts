@@ -2,6 +2,7 @@ import {
   signInWithCustomToken,
   signInWithEmailAndPassword,
 } from 'firebase/auth';
+import { error as logError } from 'firebase-functions/logger';
 import { LANGUAGES } from '../../../domain/shared/languages';
 import codeMessages from '../../../functions/src/auth/codeMessages.json';
 import { getSignInOptions } from '../../../functions/src/auth/getSignInOptions';
@@ -13,21 +14,21 @@ import { findDocument } from '../../../functions/src/shared/documents';
 import { fetchDocument } from '../../../src/api/reads';
 import { createId } from '../../support/database';
 import { callOverHttp, runCallable } from '../../support/functions';
-import { openMailbox } from '../../support/mailbox';
+import { openInProcessMailbox } from '../../support/mailbox';
 import {
   createGuestClient,
   createSignedInClient,
   createUser,
 } from '../../support/users';
 
+jest.mock('firebase-functions/logger');
+
 const defaultEnvironment = { ...process.env };
 let mailbox;
 
 beforeEach(async () => {
-  mailbox = await openMailbox(0);
-  Object.assign(process.env, defaultEnvironment, {
-    SMTP_URL: `smtp://127.0.0.1:${mailbox.port}`,
-  });
+  Object.assign(process.env, defaultEnvironment);
+  mailbox = await openInProcessMailbox();
 });
 
 function createAddress() {
@@ -263,5 +264,27 @@ describe('a code for the address of an unverified password account', () => {
     await expect(
       callOverHttp(earlierClient, 'listPasskeys', {}),
     ).rejects.toMatchObject({ code: 'functions/unauthenticated' });
+  });
+});
+
+describe('when the mail server fails', () => {
+  beforeEach(() => {
+    // The test server offers no TLS.
+    process.env.SMTP_URL += '?requireTLS=true';
+  });
+
+  it('refuses with a reason', async () => {
+    await expect(requestCode()).rejects.toMatchObject({
+      details: { reason: 'codeNotSent' },
+    });
+  });
+
+  it('logs only the error codes', async () => {
+    await expect(requestCode()).rejects.toThrow();
+
+    expect(logError).toHaveBeenLastCalledWith('sendMail failed', {
+      errorCode: 'ETLS',
+      responseCode: expect.any(Number),
+    });
   });
 });

@@ -1,4 +1,4 @@
-/** Deployment settings, from `functions/.env` and Secret Manager. */
+/** Deployment settings, from `functions/.env.<project id>` and Secret Manager. */
 import { defineSecret } from 'firebase-functions/params';
 
 export const smtpPassword = defineSecret('SMTP_PASSWORD');
@@ -6,7 +6,9 @@ export const smtpPassword = defineSecret('SMTP_PASSWORD');
 function requireSetting(name: string): string {
   const value = process.env[name];
   if (!value) {
-    throw new Error(`The setting ${name} is missing from functions/.env`);
+    throw new Error(
+      `The setting ${name} is missing from functions/.env.<project id>`,
+    );
   }
   return value;
 }

@@ -1,7 +1,8 @@
+import { getUnixTime } from 'date-fns/getUnixTime';
 import { buildNewUser } from '../../../domain/auth/buildNewUser';
 import { ensureUserSchema } from '../../../domain/auth/schemas';
 import { encodeDocument } from '../../../domain/shared/documentTimes';
-import { firestore } from '../shared/admin';
+import { auth, firestore } from '../shared/admin';
 import { createRefusal } from '../shared/createRefusal';
 import {
   definePublicCallable,
@@ -9,6 +10,15 @@ import {
 } from '../shared/defineCallable';
 import { findDocument } from '../shared/documents';
 import { findLiveUser } from '../shared/findLiveUser';
+import { ignoreMissingAuthUser } from './ignoreMissingAuthUser';
+
+/** Proving an address revokes the account's earlier sessions, possibly before `users/{userId}` exists. */
+async function fetchMinAuthTimeS(userId: string): Promise<number> {
+  const account = await auth.getUser(userId).catch(ignoreMissingAuthUser);
+  return account?.emailVerified && account.tokensValidAfterTime
+    ? getUnixTime(new Date(account.tokensValidAfterTime))
+    : 0;
+}
 
 /** Creates the caller's `users` document unless it exists. */
 export const ensureUser = definePublicCallable({
@@ -31,7 +41,11 @@ export const ensureUser = definePublicCallable({
         id: uid,
         createdAt: Date.now(),
       });
-      transaction.create(firestore.doc(`users/${uid}`), encodeDocument(user));
+      const minAuthTimeS = await fetchMinAuthTimeS(uid);
+      transaction.create(
+        firestore.doc(`users/${uid}`),
+        encodeDocument({ ...user, minAuthTimeS }),
+      );
     });
   },
 });

@@ -3,8 +3,14 @@ import { passkeyRegistrationSchema } from '../../../domain/auth/passkeys';
 import { encodeDocument } from '../../../domain/shared/documentTimes';
 import { firestore } from '../shared/admin';
 import { defineCallable } from '../shared/defineCallable';
+import { findDocument } from '../shared/documents';
 import { consumeChallenge, createPasskeyRefusal } from './passkeyChallenges';
-import { getPasskeyPath, type StoredPasskey } from './storedPasskeys';
+import {
+  getPasskeyPath,
+  listStoredPasskeys,
+  requirePasskeyCapacity,
+  type StoredPasskey,
+} from './storedPasskeys';
 
 export const finishPasskeyRegistration = defineCallable({
   access: 'user',
@@ -29,6 +35,14 @@ export const finishPasskeyRegistration = defineCallable({
       createdAt: Date.now(),
       lastUsedAt: null,
     };
-    await firestore.doc(getPasskeyPath(id)).create(encodeDocument(passkey));
+    const path = getPasskeyPath(id);
+    await firestore.runTransaction(async transaction => {
+      // Several registrations can start below the limit and finish above it.
+      requirePasskeyCapacity(await listStoredPasskeys(user.id, transaction));
+      if (await findDocument(path, transaction)) {
+        throw createPasskeyRefusal('credential.id is already registered');
+      }
+      transaction.create(firestore.doc(path), encodeDocument(passkey));
+    });
   },
 });

@@ -33,14 +33,12 @@ export const finishPasskeySignIn = definePublicCallable({
     if (!verified) {
       throw createPasskeyRefusal('the signature is invalid');
     }
-    await firestore
-      .doc(path)
-      .update(
-        encodeDocument({
-          signatureCount: authenticationInfo.newCounter,
-          lastUsedAt: Date.now(),
-        }),
-      );
+    await firestore.doc(path).update(
+      encodeDocument({
+        signatureCount: authenticationInfo.newCounter,
+        lastUsedAt: Date.now(),
+      }),
+    );
     return { customToken: await auth.createCustomToken(passkey.userId) };
   },
 });

@@ -1,3 +1,4 @@
+import { error as logError } from 'firebase-functions/logger';
 import { createTransport } from 'nodemailer';
 import {
   getCodeChannel,
@@ -33,8 +34,18 @@ export async function sendSignInCode(
   code: string,
 ): Promise<void> {
   const { smtpUrl, from } = getMailSettings();
-  await createTransport(smtpUrl).sendMail({
-    from,
-    ...composeMessage(request, code),
-  });
+  await createTransport(smtpUrl)
+    .sendMail({ from, ...composeMessage(request, code) })
+    .catch((error: { code?: string; responseCode?: number }) => {
+      // The error's message can quote the recipient, so it is not logged.
+      logError('sendMail failed', {
+        errorCode: error.code,
+        responseCode: error.responseCode,
+      });
+      throw createRefusal(
+        'failed-precondition',
+        'codeNotSent',
+        'the SMTP server did not accept the message',
+      );
+    });
 }

@@ -1,11 +1,10 @@
 import { generateRegistrationOptions } from '@simplewebauthn/server';
 import { object } from 'yup';
-import { MAX_PASSKEY_COUNT } from '../../../domain/auth/passkeys';
 import { createRefusal } from '../shared/createRefusal';
 import { defineCallable } from '../shared/defineCallable';
 import { getPasskeySettings } from './authSettings';
 import { storeChallenge } from './passkeyChallenges';
-import { listStoredPasskeys } from './storedPasskeys';
+import { listStoredPasskeys, requirePasskeyCapacity } from './storedPasskeys';
 
 export const startPasskeyRegistration = defineCallable({
   access: 'user',
@@ -22,13 +21,7 @@ export const startPasskeyRegistration = defineCallable({
       );
     }
     const passkeys = await listStoredPasskeys(user.id);
-    if (passkeys.length >= MAX_PASSKEY_COUNT) {
-      throw createRefusal(
-        'resource-exhausted',
-        'tooManyPasskeys',
-        `the limit is ${MAX_PASSKEY_COUNT} passkeys`,
-      );
-    }
+    requirePasskeyCapacity(passkeys);
     const options = await generateRegistrationOptions({
       rpName: 'Peaberry',
       rpID: getPasskeySettings().relyingPartyId,

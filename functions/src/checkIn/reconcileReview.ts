@@ -1,5 +1,6 @@
 import type { VenueReview } from '../../../domain/checkIn/types';
 import { adjustRatingAggregates } from '../../../domain/checkIn/venueRatings';
+import { isVenueOwner } from '../../../domain/venues/isVenueOwner';
 import type { Venue } from '../../../domain/venues/types';
 import { firestore } from '../shared/admin';
 import { findDocument } from '../shared/documents';
@@ -17,9 +18,8 @@ export async function reconcileReview(reviewId: string): Promise<void> {
     if (!review || !venue) {
       return;
     }
-    const isByOwner =
-      review.authorId !== null && venue.ownerIds.includes(review.authorId);
-    const isInAverage = review.status === 'visible' && !isByOwner;
+    const isInAverage =
+      review.status === 'visible' && !isVenueOwner(venue, review.authorId);
     if (isInAverage !== review.isInAverage) {
       transaction.update(firestore.doc(`venueReviews/${reviewId}`), {
         isInAverage,

@@ -34,7 +34,7 @@ type UserChanges = Partial<
   Pick<User, 'cityCount' | 'streakDays' | 'longestStreakDays' | 'lastBrewDate'>
 >;
 
-export interface MilesOutcome {
+interface MilesOutcome {
   /** The awards that earned Miles; repeats and capped awards are absent. */
   events: MilesEvent[];
   miles: number;

@@ -13,8 +13,16 @@ export const finishAccountDeletions = onSchedule(
     const deletions = await listDocuments<AccountDeletion>(
       firestore.collection('accountDeletions').orderBy('expiresAt'),
     );
+    // One account that keeps failing must not block those after it.
+    const errors: unknown[] = [];
     for (const deletion of deletions) {
-      await purgeAccount(deletion);
+      await purgeAccount(deletion).catch(error => errors.push(error));
+    }
+    if (errors.length > 0) {
+      throw new AggregateError(
+        errors,
+        `${errors.length} of ${deletions.length} purges failed, the first with: ${errors[0]}`,
+      );
     }
   },
 );

@@ -1,3 +1,6 @@
+import type { Query } from 'firebase-admin/firestore';
+import { firestore } from '../shared/admin';
+
 /** The user's own documents, by the field that holds their id. They are exported and deleted. */
 export const OWNED_COLLECTIONS = {
   tasteProfiles: 'userId',
@@ -18,6 +21,7 @@ export const OWNED_COLLECTIONS = {
   notifications: 'userId',
   blocks: 'userId',
   reports: 'userId',
+  postingPauses: 'userId',
 };
 
 /** Other documents that hold the user's id, as `[collection, field]`. They are only deleted. */
@@ -30,7 +34,14 @@ export const DEPENDENT_COLLECTIONS: [string, string][] = [
   ['milesCounters', 'userId'],
   ['visitedVenues', 'userId'],
   ['checkInReceipts', 'userId'],
-  ['postingPauses', 'userId'],
   ['blocks', 'blockedUserId'],
   ['notifications', 'authorId'],
 ];
+
+export function queryByField(
+  collection: string,
+  field: string,
+  userId: string,
+): Query {
+  return firestore.collection(collection).where(field, '==', userId);
+}

@@ -3,19 +3,20 @@ import {
   FieldValue,
   type DocumentReference,
   type Query,
-  type WriteBatch,
 } from 'firebase-admin/firestore';
 import type { AccountDeletionRequest } from '../../../domain/settings/accountDeletion';
 import { encodeDocument } from '../../../domain/shared/documentTimes';
 import { ignoreMissingAuthUser } from '../auth/ignoreMissingAuthUser';
 import { deleteFriendData } from '../friends/deleteFriendData';
 import { auth, firestore } from '../shared/admin';
+import { findDocument } from '../shared/documents';
 import {
   DEPENDENT_COLLECTIONS,
   OWNED_COLLECTIONS,
+  queryByField,
 } from './personalCollections';
 
-const BATCH_SIZE = 400;
+const PAGE_SIZE = 200;
 /** Outlasts the user's ID tokens and the retries of triggers that were running at the deletion. */
 const RECORD_LIFETIME_MS = 7 * millisecondsInDay;
 
@@ -26,28 +27,19 @@ export interface AccountDeletion extends AccountDeletionRequest {
   expiresAt: number | null;
 }
 
-function queryByField(
-  collection: string,
-  field: string,
-  userId: string,
-): Query {
-  return firestore.collection(collection).where(field, '==', userId);
-}
-
-/** `addWrite` must make the document stop matching `query`; the loop ends when nothing matches. */
+/**
+ * `writeDocument` must make the document stop matching `query`; the loop ends when nothing matches.
+ * The writes are not batched: deleted documents count towards a batch's 10 MiB, which 21 photos exceed.
+ */
 async function drainQuery(
   query: Query,
-  addWrite: (batch: WriteBatch, reference: DocumentReference) => void,
+  writeDocument: (reference: DocumentReference) => Promise<unknown>,
 ): Promise<void> {
-  const pageQuery = query.select().limit(BATCH_SIZE);
-  for (
-    let page = await pageQuery.get();
-    !page.empty;
-    page = await pageQuery.get()
-  ) {
-    const batch = firestore.batch();
-    page.forEach(snapshot => addWrite(batch, snapshot.ref));
-    await batch.commit();
+  const pageQuery = query.select().limit(PAGE_SIZE);
+  let page = await pageQuery.get();
+  while (!page.empty) {
+    await Promise.all(page.docs.map(snapshot => writeDocument(snapshot.ref)));
+    page = await pageQuery.get();
   }
 }
 
@@ -55,9 +47,7 @@ function updateMatches(
   query: Query,
   changes: Record<string, unknown>,
 ): Promise<void> {
-  return drainQuery(query, (batch, reference) =>
-    batch.update(reference, changes),
-  );
+  return drainQuery(query, reference => reference.update(changes));
 }
 
 async function anonymizePublicContent({
@@ -92,6 +82,17 @@ async function anonymizePublicContent({
   );
 }
 
+/** Reads the record again, because a repeated delivery still carries a null `expiresAt`. */
+async function markPurgeComplete(userId: string): Promise<void> {
+  const path = `accountDeletions/${userId}`;
+  const deletion = await findDocument<AccountDeletion>(path);
+  if (deletion?.expiresAt === null) {
+    await firestore
+      .doc(path)
+      .update(encodeDocument({ expiresAt: Date.now() + RECORD_LIFETIME_MS }));
+  }
+}
+
 /** Removes the user's personal data. Every step can be repeated, so a later run finishes an interrupted one. */
 export async function purgeAccount(deletion: AccountDeletion): Promise<void> {
   const userId = deletion.id;
@@ -102,14 +103,9 @@ export async function purgeAccount(deletion: AccountDeletion): Promise<void> {
     ...Object.entries(OWNED_COLLECTIONS),
     ...DEPENDENT_COLLECTIONS,
   ]) {
-    await drainQuery(
-      queryByField(collection, field, userId),
-      (batch, reference) => batch.delete(reference),
+    await drainQuery(queryByField(collection, field, userId), reference =>
+      reference.delete(),
     );
   }
-  if (deletion.expiresAt === null) {
-    await firestore
-      .doc(`accountDeletions/${userId}`)
-      .update(encodeDocument({ expiresAt: Date.now() + RECORD_LIFETIME_MS }));
-  }
+  await markPurgeComplete(userId);
 }

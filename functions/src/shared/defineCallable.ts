@@ -9,6 +9,9 @@ import type { User } from '../../../domain/auth/types';
 import { createRefusal } from './createRefusal';
 import { findLiveUser } from './findLiveUser';
 
+/** In characters of JSON. The largest valid request, a passkey assertion, has about 82,000. */
+const MAX_REQUEST_LENGTH = 100_000;
+
 type Authentication = NonNullable<CallableRequest['auth']>;
 type Callable<Result> = CallableFunction<unknown, Promise<Result>>;
 
@@ -21,8 +24,16 @@ async function validateInput<Input>(
   schema: Schema<Input>,
   data: unknown,
 ): Promise<Input> {
+  const input = data ?? {};
+  if (JSON.stringify(input).length > MAX_REQUEST_LENGTH) {
+    throw createRefusal(
+      'invalid-argument',
+      'invalidInput',
+      `data exceeds ${MAX_REQUEST_LENGTH} characters`,
+    );
+  }
   try {
-    return await schema.validate(data ?? {}, { stripUnknown: true });
+    return await schema.validate(input, { stripUnknown: true });
   } catch (error) {
     // yup's string transforms throw a TypeError when a field holds an object or an array.
     if (error instanceof ValidationError || error instanceof TypeError) {
@@ -67,9 +78,10 @@ async function requireCaller(request: CallableRequest): Promise<Caller> {
 export function defineCallable<Input, Result>(definition: {
   access: 'user' | 'curator';
   schema: Schema<Input>;
+  options?: CallableOptions<unknown>;
   handleCall(input: Input, caller: Caller): Promise<Result>;
 }): Callable<Result> {
-  return onCall(async (request: CallableRequest<unknown>) => {
+  return onCall(definition.options ?? {}, async request => {
     const caller = await requireCaller(request);
     // A revoked claim stays in the token for up to an hour, so the document must agree.
     const isCurator =

@@ -1,6 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { setPostWaitingSchema } from '../../../domain/threads/schemas';
 import type { ThreadPost } from '../../../domain/threads/types';
+import { isVenueOwner } from '../../../domain/venues/isVenueOwner';
 import type { Venue } from '../../../domain/venues/types';
 import { firestore } from '../shared/admin';
 import { createRefusal } from '../shared/createRefusal';
@@ -19,7 +20,7 @@ export const setPostWaiting = defineCallable({
       );
       const venue =
         post && (await findDocument<Venue>(`venues/${post.venueId}`));
-      if (!post || !venue?.ownerIds.includes(user.id)) {
+      if (!post || !venue || !isVenueOwner(venue, user.id)) {
         throw createRefusal(
           'permission-denied',
           'forbidden',
