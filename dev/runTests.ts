@@ -1,4 +1,4 @@
-/** Runs Jest, with this script's arguments, against the test emulators. */
+/** Runs Jest, with this script's arguments, against the test emulators, and then checks the indexes. */
 import { execFileSync } from 'node:child_process';
 import { partition } from 'es-toolkit';
 import {
@@ -36,5 +36,6 @@ runCommand(async () => {
       FIRST_TEST_FILE,
     ]);
   }
+  commandLines.push(['tsx', 'dev/indexes/checkIndexes.ts']);
   await runWithTestEmulators(commandLines);
 });
