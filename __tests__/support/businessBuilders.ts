@@ -20,6 +20,7 @@ export const BEAN_INPUT: CatalogBeanInput = {
   acidity: null,
   body: null,
   sweetness: null,
+  glossaryTermIds: [],
 };
 
 export function buildEventDetails(): EventDetails {

@@ -10,6 +10,7 @@ import {
   type Bean,
   type Intensity,
 } from '../beans/types';
+import { termListSchema } from '../glossary/schemas';
 import { computeNameKey, splitNameWords } from '../map/nameKeys';
 import { createEnumSchema, createTextSchema } from '../shared/fieldSchemas';
 import { MAX_TITLE_LENGTH } from '../shared/limits';
@@ -32,6 +33,7 @@ export const catalogBeanSchema = personalBeanSchema
     acidity: axisSchema,
     body: axisSchema,
     sweetness: axisSchema,
+    glossaryTermIds: termListSchema,
   });
 
 export type CatalogBeanInput = InferType<typeof catalogBeanSchema>;
@@ -55,7 +57,6 @@ export function buildCatalogBean(
     acidity: input.acidity ?? proposal.acidity,
     body: input.body ?? proposal.body,
     sweetness: input.sweetness ?? proposal.sweetness,
-    glossaryTermIds: [],
   };
 }
 

@@ -13,6 +13,10 @@ export const MAX_ARTICLE_LENGTH = 8000;
 export const MAX_KEYWORDS_LENGTH = 200;
 const MAX_RELATED_COUNT = 8;
 
+export const termListSchema = array(idSchema)
+  .max(MAX_RELATED_COUNT, { code: 'tooMany', limit: MAX_RELATED_COUNT })
+  .default([]);
+
 export const glossaryEditSchema = object({
   slug: idSchema,
   language: createEnumSchema(LANGUAGES),
@@ -20,8 +24,6 @@ export const glossaryEditSchema = object({
   title: createTextSchema(MAX_TITLE_LENGTH),
   keywords: createOptionalTextSchema(MAX_KEYWORDS_LENGTH),
   body: createTextSchema(MAX_ARTICLE_LENGTH),
-  relatedSlugs: array(idSchema)
-    .max(MAX_RELATED_COUNT, { code: 'tooMany', limit: MAX_RELATED_COUNT })
-    .required(),
+  relatedSlugs: termListSchema,
 });
 export type GlossaryEdit = InferType<typeof glossaryEditSchema>;

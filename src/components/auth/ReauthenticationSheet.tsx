@@ -22,7 +22,7 @@ export function ReauthenticationSheet({
   onClose,
 }: ReauthenticationSheetProps) {
   const { t } = useTranslation(['auth', 'common']);
-  const { hasPassword, form, passwordSubmission, challenge } =
+  const { hasPassword, canUseCode, form, passwordSubmission, challenge } =
     useReauthentication(contact, onReauthenticated);
   const { sentCode, code, sending, verification } = challenge;
 
@@ -65,12 +65,14 @@ export function ReauthenticationSheet({
               />
             </>
           )}
-          <Button
-            variant={hasPassword ? 'text' : 'filled'}
-            label={t('reauthentication.sendCode')}
-            isBusy={sending.isRunning}
-            onPress={() => sending.run(contact)}
-          />
+          {canUseCode && (
+            <Button
+              variant={hasPassword ? 'text' : 'filled'}
+              label={t('reauthentication.sendCode')}
+              isBusy={sending.isRunning}
+              onPress={() => sending.run(contact)}
+            />
+          )}
         </>
       )}
     </Sheet>

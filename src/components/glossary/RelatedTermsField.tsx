@@ -1,6 +1,8 @@
 import { xor } from 'es-toolkit';
 import { useState } from 'react';
+import type { FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useValidationMessage } from '../../hooks/forms/useValidationMessage';
 import { useGlossary } from '../../hooks/glossary/useGlossary';
 import { joinDetails } from '../../utils/joinDetails';
 import { Button } from '../ui/Button';
@@ -12,7 +14,7 @@ import { Sheet } from '../ui/Sheet';
 interface RelatedTermsFieldProps {
   slugs: string[];
   onChange: (slugs: string[]) => void;
-  error?: string;
+  error?: FieldError;
 }
 
 export function RelatedTermsField({
@@ -22,6 +24,7 @@ export function RelatedTermsField({
 }: RelatedTermsFieldProps) {
   const { t } = useTranslation(['glossary', 'common']);
   const { entries, listEntries } = useGlossary();
+  const getValidationMessage = useValidationMessage();
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = () => setIsOpen(false);
 
@@ -31,7 +34,7 @@ export function RelatedTermsField({
         label={t('related')}
         value={joinDetails(...listEntries(slugs).map(entry => entry.title))}
         placeholder={t('common:add')}
-        error={error}
+        error={getValidationMessage(error, t('related'))}
         onPress={() => setIsOpen(true)}
       />
       <Sheet

@@ -13,7 +13,6 @@ import {
   type Language,
 } from '../../../domain/shared/languages';
 import { MAX_TITLE_LENGTH } from '../../../domain/shared/limits';
-import { useValidationMessage } from '../../hooks/forms/useValidationMessage';
 import { useTermEditor } from '../../hooks/glossary/useTermEditor';
 import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';
@@ -29,7 +28,6 @@ export function TermForm({
   language: Language;
 }) {
   const { t } = useTranslation('glossary');
-  const getValidationMessage = useValidationMessage();
   const {
     form: { control },
     submission,
@@ -78,7 +76,7 @@ export function TermForm({
       <RelatedTermsField
         slugs={related.field.value}
         onChange={related.field.onChange}
-        error={getValidationMessage(related.fieldState.error, t('related'))}
+        error={related.fieldState.error}
       />
     </FormScreen>
   );

@@ -15,7 +15,8 @@ export function useReauthentication(
   onReauthenticated: () => void,
 ) {
   const dispatch = useAppDispatch();
-  const methods = useStoredRead(useGetSignInMethodsQuery());
+  const { hasPassword = false, isEmailVerified = false } =
+    useStoredRead(useGetSignInMethodsQuery()).data ?? {};
   const form = useSchemaForm(passwordSignInSchema, {
     email: contact,
     password: '',
@@ -39,7 +40,9 @@ export function useReauthentication(
   });
 
   return {
-    hasPassword: methods.data?.hasPassword ?? false,
+    hasPassword,
+    // A code for an unverified address would revoke this session along with the password.
+    canUseCode: !hasPassword || isEmailVerified,
     form,
     passwordSubmission,
     challenge,

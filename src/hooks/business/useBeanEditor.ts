@@ -41,6 +41,7 @@ function getInitialValues({
     acidity: bean?.acidity ?? null,
     body: bean?.body ?? null,
     sweetness: bean?.sweetness ?? null,
+    glossaryTermIds: bean?.glossaryTermIds ?? [],
   };
 }
 

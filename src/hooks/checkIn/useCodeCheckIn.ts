@@ -6,7 +6,7 @@ import {
   type VenueCode,
 } from '../../../domain/checkIn/qrPayload';
 import { useServices } from '../../context/ServicesContext';
-import { useSession } from '../auth/useSession';
+import { useUserId } from '../auth/useUserId';
 import { useAction } from '../useAction';
 import { useReplaceScreen } from './useReplaceScreen';
 import { useSendCheckIn } from './useSendCheckIn';
@@ -14,8 +14,8 @@ import { useSendCheckIn } from './useSendCheckIn';
 /** Checks in with `code` as soon as a signed-in user sees the screen, and then shows the result. */
 export function useCodeCheckIn(code: VenueCode) {
   const { haptics } = useServices();
-  const { userId, user, userResource } = useSession();
-  const isReady = useIsFocused() && user !== undefined;
+  const isGuest = useUserId() === null;
+  const isReady = useIsFocused() && !isGuest;
   const sendCheckIn = useSendCheckIn();
   const replaceScreen = useReplaceScreen();
   const qrPayload = formatQrPayload(code);
@@ -44,8 +44,8 @@ export function useCodeCheckIn(code: VenueCode) {
   }, [errorReason, haptics]);
 
   return {
-    isGuest: userId === null,
-    failureReason: user ? errorReason : userResource.errorReason,
-    retryCheckIn: user ? runCheckIn : userResource.refresh,
+    isGuest,
+    failureReason: errorReason,
+    retryCheckIn: runCheckIn,
   };
 }

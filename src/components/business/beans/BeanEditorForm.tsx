@@ -1,3 +1,4 @@
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MAX_TITLE_LENGTH } from '../../../../domain/shared/limits';
 import { useBeanLabels } from '../../../hooks/beans/useBeanLabels';
@@ -9,6 +10,7 @@ import { joinDetails } from '../../../utils/joinDetails';
 import { BeanArtwork } from '../../beans/BeanArtwork';
 import { FormScreen } from '../../forms/FormScreen';
 import { FormTextField } from '../../forms/FormTextField';
+import { RelatedTermsField } from '../../glossary/RelatedTermsField';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -77,6 +79,17 @@ export function BeanEditorForm(options: BeanEditorOptions) {
       <BeanOriginFields form={form} />
       <BeanNotesField form={form} />
       <BeanTasteFields form={form} />
+      <Controller
+        control={form.control}
+        name="glossaryTermIds"
+        render={({ field, fieldState }) => (
+          <RelatedTermsField
+            slugs={field.value}
+            onChange={field.onChange}
+            error={fieldState.error}
+          />
+        )}
+      />
     </FormScreen>
   );
 }
