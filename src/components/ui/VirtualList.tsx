@@ -47,8 +47,6 @@ export function VirtualList<Item>({
       {...listProps}
       renderItem={renderExistingItem}
       CellRendererComponent={ListCell}
-      // After `data` shrinks, a pooled cell can keep a removed index, which throws "not enough layouts".
-      maxItemsInRecyclePool={0}
     />
   );
 }
