@@ -35,27 +35,21 @@ export function Banner({
         style={[styles.banner, { backgroundColor: container }]}
       >
         {icon && <Icon icon={icon} size={18} />}
-        <Stack gap="none" isExpanded>
-          {!!title && <AppText variant="labelLarge">{title}</AppText>}
-          <AppText role={tone === 'error' ? 'alert' : undefined}>
-            {message}
-          </AppText>
-        </Stack>
-        {action && (
-          <Touchable
-            hitSlop={SPACING.md}
-            onPress={() => action.onPress()}
-            style={styles.action}
-          >
-            <AppText
-              variant="labelLarge"
-              align="right"
-              style={styles.actionLabel}
-            >
-              {action.label}
+        <Row isWrapping isExpanded>
+          <Stack gap="none" style={styles.text}>
+            {!!title && <AppText variant="labelLarge">{title}</AppText>}
+            <AppText role={tone === 'error' ? 'alert' : undefined}>
+              {message}
             </AppText>
-          </Touchable>
-        )}
+          </Stack>
+          {action && (
+            <Touchable hitSlop={SPACING.md} onPress={() => action.onPress()}>
+              <AppText variant="labelLarge" style={styles.actionLabel}>
+                {action.label}
+              </AppText>
+            </Touchable>
+          )}
+        </Row>
       </Row>
     </ContentColorContext>
   );
@@ -63,6 +57,7 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { padding: SPACING.md, borderRadius: RADIUS.medium },
-  action: { maxWidth: '40%' },
+  // The action wraps below the text when both do not fit on one line.
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -66,10 +66,24 @@ export function SheetContent({
       style={[{ maxHeight, paddingBottom }, isTall && { height: maxHeight }]}
     >
       <Row hasGutter>
-        <AppText variant="headlineSmall" role="heading" style={styles.title}>
-          {title}
-        </AppText>
-        {action && <Button {...action} variant="text" size="small" />}
+        <Row
+          justify="space-between"
+          isWrapping
+          isExpanded
+          style={styles.titleRow}
+        >
+          <AppText variant="headlineSmall" role="heading">
+            {title}
+          </AppText>
+          {action && (
+            <Button
+              {...action}
+              variant="text"
+              size="small"
+              style={styles.action}
+            />
+          )}
+        </Row>
         <IconButton icon={X} label={t('close')} size={36} onPress={onClose} />
       </Row>
       {!!header && <Stack hasGutter>{header}</Stack>}
@@ -103,7 +117,9 @@ export function SheetContent({
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1 },
+  titleRow: { rowGap: 0, columnGap: SPACING.xl },
+  // Aligns the label with the title when the action wraps.
+  action: { marginLeft: -SPACING.md },
   // A scroll view grows by default, which makes Yoga stretch its parent to `maxHeight`.
   contentSized: { flexGrow: 0 },
   scrollContent: { paddingBottom: SPACING.md },
