@@ -161,5 +161,10 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'check-in-reviews', path: 'venue/lantern-room/reviews' },
+  {
+    name: 'check-in-reviews-error',
+    path: 'venue/lantern-room/reviews',
+    connection: 'offline',
+  },
   { name: 'check-in-reviews-empty', path: 'venue/depot-seven/reviews' },
 ];

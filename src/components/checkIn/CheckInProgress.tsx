@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useAppTheme } from '../../theme/useAppTheme';
 import { StateIllustration } from '../artwork/StateIllustration';
 import { AppText } from '../ui/AppText';
 import { SkeletonGroup } from '../ui/SkeletonGroup';
@@ -7,6 +8,7 @@ import { Stack } from '../ui/Stack';
 
 export function CheckInProgress() {
   const { t } = useTranslation('checkIn');
+  const { colors } = useAppTheme();
 
   return (
     <Stack gap="xl" align="center" justify="center" style={styles.progress}>
@@ -21,10 +23,11 @@ export function CheckInProgress() {
           {t('checkingPosition')}
         </AppText>
       </Stack>
+      <ActivityIndicator aria-hidden size="large" color={colors.secondary} />
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  progress: { flexGrow: 1, paddingBottom: 120 },
+  progress: { flexGrow: 1, paddingBottom: 72 },
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../ui/EmptyState';
 
@@ -11,16 +12,19 @@ export function NoReviewsState({
 }) {
   const { t } = useTranslation('checkIn');
   const navigation = useNavigation();
+  const rateAction = {
+    label: t('rateVisit'),
+    icon: Star,
+    onPress: () => navigation.navigate('RateVisit', { venueId }),
+  };
 
   return (
     <EmptyState
       illustration="passport"
       title={t('reviews.emptyTitle')}
       message={t('reviews.emptyMessage')}
-      secondaryAction={{
-        label: t('rateVisit'),
-        onPress: () => navigation.navigate('RateVisit', { venueId }),
-      }}
+      action={isCompact ? undefined : rateAction}
+      secondaryAction={isCompact ? rateAction : undefined}
       isCompact={isCompact}
     />
   );

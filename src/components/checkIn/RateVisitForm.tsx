@@ -57,7 +57,7 @@ export function RateVisitForm({ venue, visitId }: RateVisitFormProps) {
       }
     >
       <Stack gap="sm">
-        <ScoreField control={form.control} />
+        <ScoreField control={form.control} venue={venue} />
         <Row>
           <Icon
             icon={form.audience === 'public' ? Eye : Lock}

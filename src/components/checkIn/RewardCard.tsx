@@ -14,6 +14,9 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Row } from '../ui/Row';
+import { AchievementRow } from './AchievementRow';
+
+const ARTWORK_SIZE = 52;
 
 export function RewardCard({ result }: { result: CheckInResult }) {
   const { t } = useTranslation(['checkIn', 'passport']);
@@ -48,26 +51,19 @@ export function RewardCard({ result }: { result: CheckInResult }) {
         </Row>
       ))}
       {newBadgeCodes.map(code => (
-        <Row key={code} justify="space-between" isWrapping>
-          <AppText>{t('result.newBadge')}</AppText>
-          <Row>
-            <BadgeArtwork code={code} size={36} isEarned />
-            <AppText variant="labelLarge">
-              {t(`passport:badges.names.${code}`)}
-            </AppText>
-          </Row>
-        </Row>
+        <AchievementRow
+          key={code}
+          artwork={<BadgeArtwork code={code} size={ARTWORK_SIZE} isEarned />}
+          caption={t('result.newBadge')}
+          title={t(`passport:badges.names.${code}`)}
+        />
       ))}
       {level > previousLevel && (
-        <Row justify="space-between" isWrapping>
-          <AppText>{t('result.newLevel', { level })}</AppText>
-          <Row>
-            <LevelStamp level={level} size={36} />
-            <AppText variant="labelLarge">
-              {t(`passport:ranks.${getLevelRank(level)}`)}
-            </AppText>
-          </Row>
-        </Row>
+        <AchievementRow
+          artwork={<LevelStamp level={level} size={ARTWORK_SIZE} />}
+          caption={t('result.newLevel', { level })}
+          title={t(`passport:ranks.${getLevelRank(level)}`)}
+        />
       )}
       <Row>
         <AppText variant="bodySmall" isMuted>

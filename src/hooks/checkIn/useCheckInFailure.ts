@@ -1,4 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { CHECK_IN_RADIUS_METERS } from '../../../domain/checkIn/checkInRules';
 import type { StateIllustrationName } from '../../components/artwork/StateIllustration';
@@ -82,14 +85,19 @@ export function useCheckInFailure(
   const getErrorMessage = useErrorMessage();
 
   const actions = {
-    retry: { label: t('common:retry'), onPress: onRetry },
-    openSettings: { label: t('common:openSettings'), onPress: openSettings },
+    retry: { label: t('common:retry'), icon: RefreshCw, onPress: onRetry },
+    openSettings: {
+      label: t('common:openSettings'),
+      icon: Settings,
+      onPress: openSettings,
+    },
     viewVenue: {
       label: t('viewVenue'),
       onPress: () => replaceScreen('Venue', { venueId }),
     },
     scanAgain: {
       label: t('scanAgain'),
+      icon: ScanLine,
       onPress: () => replaceScreen('Scanner', undefined),
     },
     rateVenue: {

@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { ListSkeleton } from '../../components/ui/ListSkeleton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { VenueCard } from '../../components/venues/VenueCard';
 import { VenueListItem } from '../../components/venues/VenueListItem';
 import { useReplaceScreen } from '../../hooks/checkIn/useReplaceScreen';
 import { usePosition } from '../../hooks/device/usePosition';
@@ -43,17 +44,19 @@ export function VisitVenuePickerScreen() {
               }}
             />
           ) : (
-            venues
-              .slice(0, MAX_VENUE_COUNT)
-              .map(venue => (
-                <VenueListItem
+            venues.slice(0, MAX_VENUE_COUNT).map((venue, index) => {
+              // The nearest venue is the most probable choice.
+              const VenueOption = index === 0 ? VenueCard : VenueListItem;
+              return (
+                <VenueOption
                   key={venue.id}
                   venue={venue}
                   onPress={() =>
                     replaceScreen('RateVisit', { venueId: venue.id })
                   }
                 />
-              ))
+              );
+            })
           )
         }
       </ResourceView>
