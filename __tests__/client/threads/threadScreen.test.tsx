@@ -159,6 +159,19 @@ describe('writing', () => {
     expect(screen.getByText(/Edited/)).toBeOnTheScreen();
   });
 
+  it('asks before a reply replaces an unsaved edit', async () => {
+    const { venue, user, path } = await createThread();
+    await createPost(venue, user);
+    await launchApp({ user, path });
+    await pressButton('More actions');
+    await pressButton('Edit');
+    await fillField(COMPOSER_LABEL, 'Which oat milk?');
+
+    await pressButton(/^Reply/);
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('leaves a placeholder for a deleted post with a reply', async () => {
     const { venue, user, path } = await createThread();
     const post = await createPost(venue, user);

@@ -5,6 +5,12 @@ import type { ThreadFilter } from '../../../domain/threads/loadedThread';
 import type { ThreadPost } from '../../../domain/threads/types';
 import { THREAD_PAGE_SIZE } from '../../api/threadPages';
 import { useConfirmation } from '../../context/ConfirmationContext';
+import { useAppSelector } from '../../store/hooks';
+import {
+  selectDraft,
+  type ThreadDraft,
+} from '../../store/threads/threadDraftsSlice';
+import { useConfirmDiscard } from '../forms/useConfirmDiscard';
 import { useMarkSeenNotifications } from '../notifications/useMarkSeenNotifications';
 import { useNotifications } from '../notifications/useNotifications';
 import { useAction } from '../useAction';
@@ -21,6 +27,10 @@ export function useThreadScreen(
   const { requestConfirmation } = useConfirmation();
   const { deletePost } = usePostWrites();
   const changeDraft = useChangeDraft();
+  const confirmDiscard = useConfirmDiscard();
+  const isEditing = useAppSelector(
+    state => selectDraft(state, venueId).edit !== null,
+  );
   const inputRef = useRef<TextInput>(null);
   const [filter, setFilter] = useState<ThreadFilter>('all');
   const [sentPostId, setSentPostId] = useState<string>();
@@ -57,6 +67,13 @@ export function useThreadScreen(
     }
   });
 
+  async function openComposer(changes: Partial<ThreadDraft>): Promise<void> {
+    if (!isEditing || (await confirmDiscard())) {
+      changeDraft(venueId, changes);
+      inputRef.current?.focus();
+    }
+  }
+
   return {
     thread,
     posts,
@@ -68,14 +85,11 @@ export function useThreadScreen(
     listKey: `${filter}/${posts.find(post => post.id === linkedPostId)?.id}`,
     menuPost,
     setMenuPost,
-    startReply: useLatestCallback((post: ThreadPost) => {
-      changeDraft(venueId, { parentId: post.id, edit: null });
-      inputRef.current?.focus();
-    }),
-    startEdit(post: ThreadPost) {
-      changeDraft(venueId, { edit: { postId: post.id, body: post.body } });
-      inputRef.current?.focus();
-    },
+    startReply: useLatestCallback((post: ThreadPost) =>
+      openComposer({ parentId: post.id, edit: null }),
+    ),
+    startEdit: (post: ThreadPost) =>
+      openComposer({ edit: { postId: post.id, body: post.body } }),
     confirmDeletion: deleteAction.run,
     revealSentPost(post: ThreadPost) {
       setSentPostId(post.id);
