@@ -4,7 +4,7 @@ const PASSPORT = { path: 'passport', login: 'regular-drinker' } as const;
 const MILES = { path: 'miles', login: 'regular-drinker' } as const;
 
 export const scenarios: Scenario[] = [
-  { ...PASSPORT, name: 'passport' },
+  { ...PASSPORT, name: 'passport-stamps' },
   {
     ...PASSPORT,
     name: 'passport-offline',
@@ -27,7 +27,9 @@ export const scenarios: Scenario[] = [
     path: 'passport/prague-cz',
     height: 1500,
   },
+  { ...PASSPORT, name: 'passport-city-missing', path: 'passport/vienna-at' },
   { ...MILES, name: 'passport-miles' },
+  { ...MILES, name: 'passport-miles-guest', login: 'guest' },
   { ...MILES, name: 'passport-miles-empty', login: 'new-drinker' },
   {
     ...MILES,

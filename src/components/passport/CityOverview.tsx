@@ -1,42 +1,29 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFormatters } from '../../hooks/i18n/useFormatters';
 import type { PassportCity } from '../../hooks/passport/usePassportCity';
 import { SPACING } from '../../theme/metrics';
 import { OfflineBanner } from '../shell/OfflineBanner';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Stack } from '../ui/Stack';
 import { ThreeColumnGrid } from '../ui/ThreeColumnGrid';
+import { CityStampHero } from './CityStampHero';
 import { CityVenueTile } from './CityVenueTile';
-import { PassportStamp } from './PassportStamp';
 
 /** Each tile reads its venue, so tiles are revealed in pages. */
 const VENUES_PER_PAGE = 9;
 
 export function CityOverview({ earnedStamp, venues }: PassportCity) {
   const { t } = useTranslation('passport');
-  const { formatLocalDate } = useFormatters();
   const [visibleCount, setVisibleCount] = useState(VENUES_PER_PAGE);
-  const { localDate, visitCount } = earnedStamp.stamp;
+  const { visitCount } = earnedStamp.stamp;
 
   return (
-    <Stack>
+    <Stack style={styles.overview}>
       <OfflineBanner />
-      <Stack align="center" style={styles.stamp}>
-        <PassportStamp earnedStamp={earnedStamp} size={216} />
-        <AppText isMuted align="center">
-          {t('city.stampedOn', {
-            date: formatLocalDate(localDate, {
-              month: 'long',
-              year: 'numeric',
-            }),
-          })}
-        </AppText>
-      </Stack>
+      <CityStampHero earnedStamp={earnedStamp} />
       <SectionHeader title={t('venueCount', { count: venues.length })} />
       <Card>
         <ThreeColumnGrid>
@@ -58,4 +45,4 @@ export function CityOverview({ earnedStamp, venues }: PassportCity) {
   );
 }
 
-const styles = StyleSheet.create({ stamp: { paddingTop: SPACING.sm } });
+const styles = StyleSheet.create({ overview: { paddingBottom: SPACING.md } });

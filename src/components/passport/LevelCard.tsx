@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { computeLevelProgress } from '../../../domain/miles/levels';
 import { getLevelRank } from '../../../domain/passport/levelRanks';
 import { LevelStamp } from '../artwork/LevelStamp';
@@ -12,18 +12,18 @@ import { Icon } from '../ui/Icon';
 import { ProgressRing } from '../ui/ProgressRing';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
+import { useIsCompactWidth } from '../ui/useIsCompactWidth';
 
-const COMPACT_WIDTH = 375;
 const REGULAR_LAYOUT = {
-  gap: 'lg',
+  spacing: 'lg',
   ringSize: 88,
   stampSize: 72,
   totalVariant: 'headlineLarge',
 } as const;
 const COMPACT_LAYOUT = {
-  gap: 'md',
-  ringSize: 72,
-  stampSize: 57,
+  spacing: 'md',
+  ringSize: 62,
+  stampSize: 48,
   totalVariant: 'headlineSmall',
 } as const;
 
@@ -35,20 +35,18 @@ interface LevelCardProps {
 export function LevelCard({ miles, onPress }: LevelCardProps) {
   const { t } = useTranslation('passport');
   const { level, fraction, milesToNextLevel } = computeLevelProgress(miles);
-  const { width, fontScale } = useWindowDimensions();
-  const layout =
-    width / fontScale < COMPACT_WIDTH ? COMPACT_LAYOUT : REGULAR_LAYOUT;
+  const layout = useIsCompactWidth() ? COMPACT_LAYOUT : REGULAR_LAYOUT;
 
   return (
     <Card
       tone="accent"
       isHero
-      padding="lg"
+      padding={layout.spacing}
       onPress={onPress}
       style={styles.cover}
     >
       <ContentColorContext value={FOIL_COLORS.highlight}>
-        <Row gap={layout.gap}>
+        <Row gap={layout.spacing}>
           <ProgressRing
             progress={fraction}
             size={layout.ringSize}

@@ -1,22 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   canAddPhoto,
   canRateVisit,
 } from '../../../domain/checkIn/checkInRules';
 import type { Visit } from '../../../domain/checkIn/types';
 import { useFormatters } from '../../hooks/i18n/useFormatters';
-import { SPACING } from '../../theme/metrics';
 import { joinDetails } from '../../utils/joinDetails';
 import { RatingDetails } from '../checkIn/RatingDetails';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { StarRating } from '../ui/StarRating';
-import { TitleBlock } from '../ui/TitleBlock';
 import { AddVisitPhotoButton } from './AddVisitPhotoButton';
+import { TimelineEntry } from './TimelineEntry';
 
 export function VisitCard({ visit }: { visit: Visit }) {
   const { t } = useTranslation(['passport', 'checkIn']);
@@ -25,39 +24,38 @@ export function VisitCard({ visit }: { visit: Visit }) {
   const now = Date.now();
 
   return (
-    <Card style={styles.card}>
-      <Row>
-        <TitleBlock
-          title={visit.venueName}
-          subtitle={joinDetails(
-            formatDate(visit.createdAt, { weekday: 'short' }),
-            !visit.isCounted && t('city.repeat'),
-          )}
-        />
-        {visit.rating !== null && <StarRating rating={visit.rating} />}
-      </Row>
-      <RatingDetails rating={visit} />
-      {canRateVisit(visit, now) && (
-        <Row>
-          <Button
-            variant="tonal"
-            size="small"
-            icon={Star}
-            label={t('checkIn:result.rate')}
-            onPress={() =>
-              navigation.navigate('RateVisit', {
-                venueId: visit.venueId,
-                visitId: visit.id,
-              })
-            }
-          />
+    <TimelineEntry
+      label={joinDetails(
+        formatDate(visit.createdAt, { weekday: 'short' }),
+        !visit.isCounted && t('city.repeat'),
+      )}
+    >
+      <Card gap="sm">
+        <Row justify="space-between" isWrapping>
+          <AppText variant="titleMedium">{visit.venueName}</AppText>
+          {visit.rating !== null && <StarRating rating={visit.rating} />}
         </Row>
-      )}
-      {canAddPhoto(visit, now) && (
-        <AddVisitPhotoButton key={visit.id} visit={visit} />
-      )}
-    </Card>
+        <RatingDetails rating={visit} />
+        {canRateVisit(visit, now) && (
+          <Row>
+            <Button
+              variant="tonal"
+              size="small"
+              icon={Star}
+              label={t('checkIn:result.rate')}
+              onPress={() =>
+                navigation.navigate('RateVisit', {
+                  venueId: visit.venueId,
+                  visitId: visit.id,
+                })
+              }
+            />
+          </Row>
+        )}
+        {canAddPhoto(visit, now) && (
+          <AddVisitPhotoButton key={visit.id} visit={visit} />
+        )}
+      </Card>
+    </TimelineEntry>
   );
 }
-
-const styles = StyleSheet.create({ card: { marginTop: SPACING.sm } });

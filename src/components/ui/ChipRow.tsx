@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SCREEN_PADDING, SPACING } from '../../theme/metrics';
 import { Row } from './Row';
@@ -6,15 +6,18 @@ import { Row } from './Row';
 interface ChipRowProps {
   /** Wraps into lines. By default the row scrolls, through its parent's screen padding. */
   isWrapping?: boolean;
+  /** The scroll view; unset with `isWrapping`. */
+  ref?: Ref<ScrollView>;
   children: ReactNode;
 }
 
-export function ChipRow({ isWrapping, children }: ChipRowProps) {
+export function ChipRow({ isWrapping, ref, children }: ChipRowProps) {
   if (isWrapping) {
     return <Row isWrapping>{children}</Row>;
   }
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -25,8 +25,31 @@ export function PassportCityScreen({ route }: ScreenProps<'PassportCity'>) {
   const { cardRef, shareStamp, isSharing } = useShareStamp();
   const { isRefreshing, onRefresh } = usePullToRefresh(city);
   const contentInsets = useScreenContentInsets();
-  const earnedStamp = city.data?.earnedStamp;
-  const shareButton = earnedStamp && (
+
+  if (!city.data) {
+    return (
+      <Screen
+        header={<ScreenHeader />}
+        isRefreshing={isRefreshing}
+        onRefresh={onRefresh}
+      >
+        <ResourceView resource={city} skeleton={<DetailSkeleton />}>
+          {() => (
+            <EmptyState
+              illustration="passport"
+              title={t('city.noStamp')}
+              action={{
+                label: t('checkIn:checkIn'),
+                onPress: () => navigation.navigate('Scanner'),
+              }}
+            />
+          )}
+        </ResourceView>
+      </Screen>
+    );
+  }
+  const { earnedStamp, visits } = city.data;
+  const shareButton = (
     <IconButton
       icon={Share}
       label={t('share.action')}
@@ -34,44 +57,24 @@ export function PassportCityScreen({ route }: ScreenProps<'PassportCity'>) {
       onPress={() => shareStamp(earnedStamp.stamp)}
     />
   );
-
   return (
     <Screen
       layout="list"
       header={
-        <ScreenHeader title={earnedStamp?.stamp.city} actions={shareButton} />
+        <ScreenHeader title={earnedStamp.stamp.city} actions={shareButton} />
       }
     >
       <VirtualList
-        data={city.data?.visits}
+        data={visits}
         keyExtractor={visit => visit.id}
         renderItem={({ item }) => <VisitCard visit={item} />}
-        ListHeaderComponent={
-          <ResourceView resource={city} skeleton={<DetailSkeleton />}>
-            {content =>
-              content ? (
-                <CityOverview {...content} />
-              ) : (
-                <EmptyState
-                  illustration="passport"
-                  title={t('city.noStamp')}
-                  action={{
-                    label: t('checkIn:checkIn'),
-                    onPress: () => navigation.navigate('Scanner'),
-                  }}
-                />
-              )
-            }
-          </ResourceView>
-        }
+        ListHeaderComponent={<CityOverview {...city.data} />}
         refreshControl={
           <PullToRefresh refreshing={isRefreshing} onRefresh={onRefresh} />
         }
         contentContainerStyle={contentInsets}
       />
-      {earnedStamp && (
-        <StampShareCard ref={cardRef} earnedStamp={earnedStamp} />
-      )}
+      <StampShareCard ref={cardRef} earnedStamp={earnedStamp} />
     </Screen>
   );
 }
