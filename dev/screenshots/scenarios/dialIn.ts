@@ -15,6 +15,15 @@ async function selectBean(
 export const scenarios: Scenario[] = [
   { name: 'dial-in-first-shot', path },
   {
+    name: 'dial-in-invalid',
+    path,
+    async steps({ pressText, t }) {
+      await pressText(t('dialIn:tastes.sour'));
+      await pressText(t('dialIn:submit'));
+    },
+  },
+  { name: 'dial-in-offline', path, login, height: 1200, connection: 'offline' },
+  {
     name: 'dial-in-uneven',
     path,
     login,

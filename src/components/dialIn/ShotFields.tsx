@@ -8,9 +8,10 @@ import type { ShotForm } from '../../hooks/dialIn/useShotForm';
 import { useValidationMessage } from '../../hooks/forms/useValidationMessage';
 import { GramsField } from '../brewing/GramsField';
 import { FormTextField } from '../forms/FormTextField';
+import { IconChoiceTile } from '../forms/IconChoiceTile';
 import { Field } from '../ui/Field';
 import { Row } from '../ui/Row';
-import { SegmentedControl } from '../ui/SegmentedControl';
+import { TASTE_TONES } from './tasteTones';
 
 const TASTE_ICONS = { sour: Citrus, balanced: Scale, bitter: Flame };
 
@@ -57,16 +58,19 @@ export function ShotFields({ form: { control } }: { form: ShotForm }) {
         label={tasteLabel}
         error={getValidationMessage(taste.fieldState.error, tasteLabel)}
       >
-        <SegmentedControl
-          options={SHOT_TASTES.map(value => ({
-            value,
-            label: t(`tastes.${value}`),
-            icon: TASTE_ICONS[value],
-          }))}
-          value={taste.field.value}
-          onChange={taste.field.onChange}
-          accessibilityLabel={tasteLabel}
-        />
+        <Row isWrapping role="radiogroup" aria-label={tasteLabel}>
+          {SHOT_TASTES.map(value => (
+            <IconChoiceTile
+              key={value}
+              role="radio"
+              label={t(`tastes.${value}`)}
+              icon={TASTE_ICONS[value]}
+              tone={TASTE_TONES[value]}
+              isSelected={value === taste.field.value}
+              onPress={() => taste.field.onChange(value)}
+            />
+          ))}
+        </Row>
       </Field>
     </>
   );

@@ -1,14 +1,18 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { DialInAttempt } from '../../../domain/dialIn/types';
 import { useShotLabels } from '../../hooks/dialIn/useShotLabels';
 import { useFormatters } from '../../hooks/i18n/useFormatters';
 import type { Overlaid } from '../../store/writeQueue/overlay';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { useAppTheme } from '../../theme/useAppTheme';
 import { joinDetails } from '../../utils/joinDetails';
+import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
-import { ListRow } from '../ui/ListRow';
 import { PendingMark } from '../ui/PendingMark';
-import { Tag } from '../ui/Tag';
+import { Row } from '../ui/Row';
+import { Stack } from '../ui/Stack';
 import { TASTE_TONES } from './tasteTones';
 
 interface ShotRowProps {
@@ -21,34 +25,54 @@ export function ShotRow({ attempt, shotNumber, onDelete }: ShotRowProps) {
   const { t } = useTranslation('dialIn');
   const { formatRelativeTime } = useFormatters();
   const { formatAmounts } = useShotLabels();
+  const styles = useStyles();
+  const { solid, onSolid } = useAppTheme().tones[TASTE_TONES[attempt.taste]];
 
   return (
-    <ListRow
-      leading={
-        <Tag
-          label={String(shotNumber)}
-          tone={TASTE_TONES[attempt.taste]}
-          variant="filled"
-        />
-      }
-      title={formatAmounts(attempt)}
-      subtitle={joinDetails(
-        t(`tastes.${attempt.taste}`),
-        attempt.grindSetting && t('grind', { setting: attempt.grindSetting }),
-        formatRelativeTime(attempt.createdAt),
-      )}
-      trailing={
-        <>
-          {attempt.isPending && <PendingMark isCompact />}
-          <IconButton
-            icon={Trash}
-            label={t('deleteShot', { number: shotNumber })}
-            variant="text"
-            size={32}
-            onPress={() => onDelete(attempt)}
-          />
-        </>
-      }
-    />
+    <Row gap="md" style={[styles.row, shotNumber > 1 && styles.separator]}>
+      <View style={[styles.marker, { backgroundColor: solid }]}>
+        <AppText variant="labelMedium" style={{ color: onSolid }}>
+          {shotNumber}
+        </AppText>
+      </View>
+      <Stack gap="xxs" isExpanded>
+        <AppText variant="labelLarge">{formatAmounts(attempt)}</AppText>
+        <Row isWrapping style={styles.details}>
+          <AppText variant="labelMedium" style={{ color: solid }}>
+            {joinDetails(
+              t(`tastes.${attempt.taste}`),
+              attempt.grindSetting &&
+                t('grind', { setting: attempt.grindSetting }),
+            )}
+          </AppText>
+          <AppText variant="bodySmall" isMuted>
+            {formatRelativeTime(attempt.createdAt)}
+          </AppText>
+        </Row>
+      </Stack>
+      {attempt.isPending && <PendingMark isCompact />}
+      <IconButton
+        icon={Trash}
+        label={t('deleteShot', { number: shotNumber })}
+        variant="text"
+        size={32}
+        onPress={() => onDelete(attempt)}
+        style={styles.deleteButton}
+      />
+    </Row>
   );
 }
+
+const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
+  row: { paddingVertical: spacing.md },
+  separator: { borderBottomWidth: 1, borderBottomColor: colors.outlineVariant },
+  marker: {
+    minWidth: 26,
+    minHeight: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+  },
+  details: { rowGap: 0 },
+  deleteButton: { marginHorizontal: -spacing.sm },
+}));

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { DialInBeanField } from '../../components/dialIn/DialInBeanField';
+import { NextShotHeader } from '../../components/dialIn/NextShotHeader';
 import { ShotFields } from '../../components/dialIn/ShotFields';
 import { ShotHistory } from '../../components/dialIn/ShotHistory';
 import { ShotSuggestionCard } from '../../components/dialIn/ShotSuggestionCard';
@@ -10,7 +11,6 @@ import { Button } from '../../components/ui/Button';
 import { ListSkeleton } from '../../components/ui/ListSkeleton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { SectionHeader } from '../../components/ui/SectionHeader';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
 import { useDialInAttempts } from '../../hooks/dialIn/useDialInAttempts';
 import { useDialInBean } from '../../hooks/dialIn/useDialInBean';
@@ -50,7 +50,7 @@ export function DialInScreen() {
       ) : (
         <TargetCard />
       )}
-      <SectionHeader title={t('nextShot')} />
+      <NextShotHeader form={form} />
       <ShotFields form={form} />
       <ResourceView
         resource={resource}
