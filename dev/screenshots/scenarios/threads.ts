@@ -106,6 +106,7 @@ export const scenarios: Scenario[] = [
     steps: ({ pressText, t }) => pressText(t('threads:post.reply')),
   },
   { name: 'threads-waiting-empty', ...WAITING, login: 'new-drinker' },
+  { name: 'threads-waiting-guest', ...WAITING, login: 'guest' },
   { name: 'threads-reports', ...REPORTS },
   {
     name: 'threads-reports-hidden',

@@ -28,6 +28,11 @@ export const scenarios: Scenario[] = [
   { name: 'venues-unlisted', path: 'venue/copper-kettle' },
   { name: 'venues-loading', path: VENUE_PATH, connection: 'stalled' },
   { name: 'venues-error', path: VENUE_PATH, connection: 'offline' },
+  {
+    name: 'venues-offline',
+    path: VENUE_PATH,
+    steps: ({ setConnection }) => setConnection('offline'),
+  },
   { name: 'venues-edit', path: EDIT_PATH },
   {
     name: 'venues-edit-hours',
@@ -49,6 +54,7 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'venues-suggestions', path: 'suggestions', login },
+  { name: 'venues-suggestions-guest', path: 'suggestions' },
   {
     name: 'venues-suggestions-empty',
     path: 'suggestions',

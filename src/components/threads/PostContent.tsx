@@ -8,6 +8,7 @@ import { PendingMark } from '../ui/PendingMark';
 import { Stack } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
 import { PostHeader } from './PostHeader';
+import { PostTimestamp } from './PostTimestamp';
 
 interface PostContentProps {
   post: ThreadRow['post'];
@@ -39,6 +40,8 @@ export function PostContent({
       >
         {post.body}
       </AppText>
+      {/* A reply's header is too narrow for the author, the owner tag and the timestamp. */}
+      {post.parentId !== null && <PostTimestamp post={post} />}
       {isHidden && <Tag label={t('post.hidden')} icon={EyeOff} tone="accent" />}
       {post.isPending && (
         <PendingMark label={isOnline ? t('post.sending') : undefined} />

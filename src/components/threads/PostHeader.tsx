@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ThreadPost } from '../../../domain/threads/types';
 import { useUserId } from '../../hooks/auth/useUserId';
-import { useFormatters } from '../../hooks/i18n/useFormatters';
-import { useNow } from '../../hooks/time/useNow';
 import { SPACING } from '../../theme/metrics';
-import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
 import { Tag } from '../ui/Tag';
+import { PostTimestamp } from './PostTimestamp';
 
 interface PostHeaderProps {
   post: ThreadPost;
@@ -20,10 +18,7 @@ interface PostHeaderProps {
 
 export function PostHeader({ post, onOpenMenu }: PostHeaderProps) {
   const { t } = useTranslation(['threads', 'common']);
-  const { formatRelativeTime } = useFormatters();
   const userId = useUserId();
-  // Keeps the relative time current while the thread stays open.
-  useNow();
 
   function getAuthorLabel(): string {
     if (post.authorId === null || post.authorName === null) {
@@ -48,12 +43,7 @@ export function PostHeader({ post, onOpenMenu }: PostHeaderProps) {
             variant="filled"
           />
         )}
-        <AppText variant="bodySmall" isMuted>
-          {joinDetails(
-            formatRelativeTime(post.createdAt),
-            post.isEdited && t('post.edited'),
-          )}
-        </AppText>
+        {post.parentId === null && <PostTimestamp post={post} />}
       </Row>
       {onOpenMenu && (
         <IconButton

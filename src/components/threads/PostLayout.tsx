@@ -9,6 +9,7 @@ import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
+import { useIsCompactWidth } from '../ui/useIsCompactWidth';
 import { VenueThumbnail } from '../venues/VenueThumbnail';
 
 export const POST_AVATAR_SIZE = 38;
@@ -43,12 +44,14 @@ function renderAvatar(post: ThreadPost, venue: Venue | undefined) {
 
 /** Lays out a top-level post beside its avatar, and a reply in an indented bubble. */
 export function PostLayout({ post, venue, children }: PostLayoutProps) {
+  const isCompact = useIsCompactWidth();
+
   if (post.parentId !== null) {
     return (
       <Card
         tone={post.isOwner ? 'secondary' : 'neutral'}
         padding="md"
-        style={styles.bubble}
+        style={[styles.bubble, isCompact && styles.compactBubble]}
       >
         {children}
       </Card>
@@ -70,4 +73,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderTopLeftRadius: SPACING.xs,
   },
+  compactBubble: { marginLeft: SPACING.lg },
 });

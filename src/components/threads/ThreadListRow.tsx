@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { ThreadRow } from '../../../domain/threads/buildThreadRows';
 import type { ThreadPost } from '../../../domain/threads/types';
 import type { Venue } from '../../../domain/venues/types';
+import { applyOpacity } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SCREEN_PADDING } from '../../theme/metrics';
 import { Row } from '../ui/Row';
@@ -35,18 +36,20 @@ function ThreadListRowView({
   const { t } = useTranslation('threads');
   const styles = useStyles();
   const isTopLevel = post.parentId === null;
+  const hasLinks = isTopLevel && post.status === 'visible';
 
   return (
     <View
       style={[
         styles.row,
         isTopLevel && styles.topLevel,
+        hasLinks && styles.rowWithLinks,
         isHighlighted && styles.highlighted,
       ]}
     >
       <PostLayout post={post} venue={venue}>
         <PostContent post={post} onOpenMenu={onOpenMenu} />
-        {isTopLevel && post.status === 'visible' && (
+        {hasLinks && (
           <Row gap="xl" isWrapping style={styles.links}>
             <PostLink
               label={t('post.reply')}
@@ -71,12 +74,19 @@ function ThreadListRowView({
 
 export const ThreadListRow = memo(ThreadListRowView);
 
-const useStyles = createThemedStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing, isDark }) => ({
   row: { paddingHorizontal: SCREEN_PADDING, paddingVertical: 3 },
-  topLevel: { marginTop: spacing.xs, paddingTop: spacing.md, paddingBottom: 0 },
+  topLevel: {
+    marginTop: spacing.xs,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  rowWithLinks: { paddingBottom: 0 },
   highlighted: {
     paddingVertical: spacing.sm,
-    backgroundColor: colors.surfaceContainerLowest,
+    backgroundColor: isDark
+      ? applyOpacity(colors.accent, 0.2)
+      : colors.surfaceContainerLowest,
     boxShadow: `inset 4px 0px 0px ${colors.accent}`,
   },
   links: { rowGap: 0 },

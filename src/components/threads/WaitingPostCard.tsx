@@ -1,30 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
-import Reply from 'lucide-react-native/icons/reply';
 import { useTranslation } from 'react-i18next';
 import { useDismissWaitingPost } from '../../hooks/threads/useDismissWaitingPost';
 import type { WaitingPost } from '../../hooks/threads/useWaitingPosts';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { ContextLink } from '../ui/ContextLink';
-import { Row } from '../ui/Row';
 import { PostContent } from './PostContent';
 import { PostLayout } from './PostLayout';
 
 interface WaitingPostCardProps extends WaitingPost {
+  /** Whether the open composer replies to this post. */
+  isReplyTarget: boolean;
   onReply: () => void;
 }
 
 export function WaitingPostCard({
   post,
   venue,
+  isReplyTarget,
   onReply,
 }: WaitingPostCardProps) {
   const { t } = useTranslation('threads');
+  const styles = useStyles();
   const navigation = useNavigation();
   const dismissAction = useDismissWaitingPost();
 
   return (
-    <Card>
+    <Card style={isReplyTarget && styles.replyTarget}>
       <ContextLink
         label={venue.name}
         onPress={() =>
@@ -34,22 +38,25 @@ export function WaitingPostCard({
       <PostLayout post={post} venue={venue}>
         <PostContent post={post} />
       </PostLayout>
-      <Row justify="flex-end" isWrapping>
+      <ButtonRow>
         <Button
           label={t('waiting.dismiss')}
-          variant="text"
+          variant="outlined"
           size="small"
           isBusy={dismissAction.isRunning}
           onPress={() => dismissAction.run(post.id)}
         />
         <Button
           label={t('post.reply')}
-          icon={Reply}
           variant="tonal"
           size="small"
           onPress={onReply}
         />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  replyTarget: { borderColor: colors.primary },
+}));

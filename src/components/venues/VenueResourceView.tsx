@@ -9,19 +9,21 @@ import { EmptyState } from '../ui/EmptyState';
 
 interface VenueResourceViewProps {
   resource: Resource<Venue | null>;
+  skeleton?: ReactNode;
   children: (venue: Venue) => ReactNode;
 }
 
 /** Renders `children` for a visible venue, and otherwise its loading, error or missing state. */
 export function VenueResourceView({
   resource,
+  skeleton = <DetailSkeleton />,
   children,
 }: VenueResourceViewProps) {
   const { t } = useTranslation('venues');
   const navigation = useNavigation();
 
   return (
-    <ResourceView resource={resource} skeleton={<DetailSkeleton />}>
+    <ResourceView resource={resource} skeleton={skeleton}>
       {venue =>
         venue ? (
           children(venue)

@@ -18,10 +18,12 @@ import { Stack } from '../ui/Stack';
 import { StarRating } from '../ui/StarRating';
 import { Tag } from '../ui/Tag';
 import { Touchable } from '../ui/Touchable';
+import { useIsCompactWidth } from '../ui/useIsCompactWidth';
 import { OpeningStateText } from './OpeningStateText';
 import { VENUE_ATTRIBUTE_ICONS } from './venueIcons';
 import { WeeklyHours } from './WeeklyHours';
 
+const MAX_LARGE_NAME_LENGTH = 24;
 const ROW_HEIGHT = 32;
 const ROW_HIT_SLOP = (MIN_TOUCH_SIZE - ROW_HEIGHT) / 2;
 
@@ -30,6 +32,7 @@ export function VenueSummary({ venue }: { venue: Venue }) {
   const { formatRating } = useFormatters();
   const distanceText = useDistanceText(venue);
   const [isWeekVisible, setIsWeekVisible] = useState(false);
+  const isCompact = useIsCompactWidth();
   const hasRatings = venue.ratingCount > 0;
   const hasHours = venue.openingHours.length > 0;
 
@@ -37,7 +40,14 @@ export function VenueSummary({ venue }: { venue: Venue }) {
     <Stack gap="sm">
       <Stack gap="xxs">
         <Row>
-          <AppText variant="headlineLarge" role="heading">
+          <AppText
+            variant={
+              isCompact || venue.name.length > MAX_LARGE_NAME_LENGTH
+                ? 'headlineSmall'
+                : 'headlineLarge'
+            }
+            role="heading"
+          >
             {venue.name}
           </AppText>
           {venue.status === 'vetted' && (
@@ -90,9 +100,12 @@ export function VenueSummary({ venue }: { venue: Venue }) {
         )}
         <Row style={styles.row}>
           <Icon icon={MapPin} size={20} />
-          <AppText selectable>
-            {joinDetails(venue.address, venue.city, distanceText)}
-          </AppText>
+          <AppText selectable>{joinDetails(venue.address, venue.city)}</AppText>
+          {!!distanceText && (
+            <AppText isMuted style={styles.distance}>
+              {distanceText}
+            </AppText>
+          )}
         </Row>
       </Stack>
       <Row isWrapping>
@@ -112,5 +125,6 @@ export function VenueSummary({ venue }: { venue: Venue }) {
 
 const styles = StyleSheet.create({
   row: { minHeight: ROW_HEIGHT },
+  distance: { flexShrink: 0 },
   week: { paddingVertical: SPACING.sm },
 });

@@ -53,6 +53,7 @@ export function WaitingPostsScreen() {
         renderItem={waitingPost => (
           <WaitingPostCard
             {...waitingPost}
+            isReplyTarget={waitingPost.post.id === target?.post.id}
             onReply={() => startReply(waitingPost)}
           />
         )}

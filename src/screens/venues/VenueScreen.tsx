@@ -1,25 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import { VenueRoleRows } from '../../components/business/VenueRoleRows';
-import { CheckInButton } from '../../components/checkIn/CheckInButton';
 import { VenueReviewsSection } from '../../components/checkIn/VenueReviewsSection';
 import { VenueEventsSection } from '../../components/events/VenueEventsSection';
 import { VenueRecipesSection } from '../../components/recipes/VenueRecipesSection';
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import { VenueThreadPreview } from '../../components/threads/VenueThreadPreview';
 import { Banner } from '../../components/ui/Banner';
-import { Button } from '../../components/ui/Button';
-import { ButtonRow } from '../../components/ui/ButtonRow';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { RoasterSections } from '../../components/venues/RoasterSections';
+import { VenueActions } from '../../components/venues/VenueActions';
 import { VenueBarSection } from '../../components/venues/VenueBarSection';
 import { VenueFactsSection } from '../../components/venues/VenueFactsSection';
 import { VenueHero } from '../../components/venues/VenueHero';
 import { VenueResourceView } from '../../components/venues/VenueResourceView';
+import { VenueSkeleton } from '../../components/venues/VenueSkeleton';
 import { VenueSummary } from '../../components/venues/VenueSummary';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
 import { useExternalLinks } from '../../hooks/device/useExternalLinks';
@@ -30,12 +28,12 @@ import type { ScreenProps } from '../../navigation/types';
 export function VenueScreen({ route }: ScreenProps<'Venue'>) {
   const { venueId } = route.params;
   const { t } = useTranslation('venues');
-  const navigation = useNavigation();
   const { openDirections } = useExternalLinks();
   const resource = useVenue(venueId);
   const venueEvents = useVenueEvents(venueId);
   const refreshProps = usePullToRefresh(resource, venueEvents);
-  const loadedVenue = resource.data;
+  const loadedVenue = resource.data ?? undefined;
+  const isLoading = resource.data === undefined && !resource.errorReason;
 
   return (
     <Screen
@@ -55,21 +53,12 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>) {
           }
         />
       }
-      hero={loadedVenue && <VenueHero venue={loadedVenue} />}
+      hero={(loadedVenue || isLoading) && <VenueHero venue={loadedVenue} />}
       footer={
-        loadedVenue?.status === 'vetted' && (
-          <ButtonRow>
-            <Button
-              variant="tonal"
-              label={t('edit.title')}
-              onPress={() => navigation.navigate('SuggestEdit', { venueId })}
-            />
-            <CheckInButton venue={loadedVenue} />
-          </ButtonRow>
-        )
+        loadedVenue?.status === 'vetted' && <VenueActions venue={loadedVenue} />
       }
     >
-      <VenueResourceView resource={resource}>
+      <VenueResourceView resource={resource} skeleton={<VenueSkeleton />}>
         {venue => (
           <>
             <OfflineBanner />

@@ -3,12 +3,11 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { proposeIntervalAfter } from '../../../../domain/venues/editOpeningHours';
 import { MAX_DAILY_INTERVAL_COUNT } from '../../../../domain/venues/schemas';
 import type { OpeningInterval } from '../../../../domain/venues/types';
 import { useOpeningHoursText } from '../../../hooks/venues/useOpeningHoursText';
-import { SPACING } from '../../../theme/metrics';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
@@ -32,6 +31,7 @@ export function DayHoursEditor({
 }: DayHoursEditorProps) {
   const { t } = useTranslation('venues');
   const { formatWeekday } = useOpeningHoursText();
+  const styles = useStyles();
   const labelValues = { weekday: upperFirst(formatWeekday(weekday)) };
 
   function changeInterval(
@@ -106,12 +106,18 @@ export function DayHoursEditor({
   );
 }
 
-const styles = StyleSheet.create({
-  day: { rowGap: 0, paddingLeft: SPACING.xs },
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  day: {
+    rowGap: 0,
+    paddingLeft: spacing.xs,
+    paddingVertical: spacing.xxs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.outlineVariant,
+  },
   weekday: { minWidth: 34 },
   intervals: {
     alignSelf: 'stretch',
     marginLeft: 'auto',
-    paddingVertical: SPACING.sm,
+    paddingVertical: spacing.sm,
   },
-});
+}));
