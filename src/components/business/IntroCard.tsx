@@ -16,8 +16,8 @@ export function IntroCard({ illustration, message }: IntroCardProps) {
   return (
     <Card tone="primary" isHero padding="lg">
       <Row gap="lg">
-        <StateIllustration name={illustration} size={80} />
-        <AppText variant="bodyLarge">{message}</AppText>
+        <StateIllustration name={illustration} size={72} />
+        <AppText>{message}</AppText>
       </Row>
     </Card>
   );

@@ -13,15 +13,15 @@ import { SPACING } from '../../theme/metrics';
 import { CityStamp } from '../artwork/CityStamp';
 import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
+import { IconButton } from '../ui/IconButton';
 import { Stack } from '../ui/Stack';
 import { StampDesignFields } from './StampDesignFields';
 
 const DESIGN_HEIGHT_RATIO = 0.18;
 /** Uploaded artwork has no design fields below it, so its preview is larger. */
-const ARTWORK_HEIGHT_RATIO = 0.3;
+const ARTWORK_HEIGHT_RATIO = 0.28;
 /** Leaves room for the name field above the keyboard of a small phone. */
 const COMPACT_PREVIEW_SIZE = 88;
 
@@ -44,9 +44,8 @@ export function CityStampForm({ city, curatedStamp }: CityStampFormProps) {
   const fullSize =
     useSafeAreaFrame().height *
     (artworkUri ? ARTWORK_HEIGHT_RATIO : DESIGN_HEIGHT_RATIO);
-  const size = useKeyboardState(({ isVisible }) =>
-    isVisible ? COMPACT_PREVIEW_SIZE : fullSize,
-  );
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const size = isKeyboardVisible ? COMPACT_PREVIEW_SIZE : fullSize;
 
   const preview = (
     <Stack hasGutter style={styles.preview}>
@@ -67,13 +66,27 @@ export function CityStampForm({ city, curatedStamp }: CityStampFormProps) {
             <CityStamp citySlug={city.slug} design={design} size={size} />
           )}
         </Stack>
+        <IconButton
+          icon={ImageUp}
+          label={t('stamps.upload')}
+          tone="secondary"
+          onPress={pickArtwork}
+          style={styles.uploadButton}
+        />
       </Card>
     </Stack>
   );
 
   return (
     <FormScreen title={city.name} submission={submission} preview={preview}>
-      {!artworkUri && (
+      {artworkUri ? (
+        <Button
+          variant="tonal"
+          icon={StampIcon}
+          label={t('stamps.removeArtwork')}
+          onPress={removeArtwork}
+        />
+      ) : (
         <>
           <StampDesignFields
             citySlug={city.slug}
@@ -89,25 +102,11 @@ export function CityStampForm({ city, curatedStamp }: CityStampFormProps) {
           />
         </>
       )}
-      <ListGroup>
-        <ListRow
-          icon={ImageUp}
-          title={t('stamps.upload')}
-          onPress={pickArtwork}
-        />
-        {!!artworkUri && (
-          <ListRow
-            icon={StampIcon}
-            title={t('stamps.removeArtwork')}
-            hasChevron={false}
-            onPress={removeArtwork}
-          />
-        )}
-      </ListGroup>
     </FormScreen>
   );
 }
 
 const styles = StyleSheet.create({
   preview: { paddingBottom: SPACING.md },
+  uploadButton: { position: 'absolute', right: SPACING.md, bottom: SPACING.md },
 });

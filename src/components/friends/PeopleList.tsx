@@ -1,11 +1,13 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Friend } from '../../../domain/friends/types';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
 import { useFriends } from '../../hooks/friends/useFriends';
 import { useFormatters } from '../../hooks/i18n/useFormatters';
 import { useSharedRecipes } from '../../hooks/recipes/useSharedRecipes';
+import { SPACING } from '../../theme/metrics';
 import { OfflineBanner } from '../shell/OfflineBanner';
 import { ResourceView } from '../shell/ResourceView';
 import { Avatar } from '../ui/Avatar';
@@ -60,7 +62,7 @@ export function PeopleList() {
           <PullToRefresh refreshing={isRefreshing} onRefresh={onRefresh} />
         }
         ListHeaderComponent={
-          <Stack>
+          <Stack style={styles.header}>
             <OfflineBanner />
             <MyQrCard />
             <PendingFriendList />
@@ -98,3 +100,5 @@ export function PeopleList() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingBottom: SPACING.sm } });

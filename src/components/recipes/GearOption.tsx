@@ -8,6 +8,9 @@ import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
 const GRID_CELL_PERCENT = 28;
+const WIDE_GRID_CELL_PERCENT = 62;
+/** A word that does not fit one grid column at 320 pt. Its option spans two columns. */
+const LONG_WORD_PATTERN = /[^\s-]{13}/;
 
 interface GearOptionProps {
   label: string;
@@ -29,8 +32,11 @@ export function GearOption({
   onPress,
 }: GearOptionProps) {
   const styles = useStyles();
+  const cellPercent = LONG_WORD_PATTERN.test(label)
+    ? WIDE_GRID_CELL_PERCENT
+    : GRID_CELL_PERCENT;
   const flexBasis =
-    `${GRID_CELL_PERCENT * useWindowDimensions().fontScale}%` as const;
+    `${cellPercent * useWindowDimensions().fontScale}%` as const;
 
   return (
     <Touchable

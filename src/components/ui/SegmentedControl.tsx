@@ -66,7 +66,7 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     gap: 6,
     maxWidth: '100%',
     minHeight: 40,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderRadius: radius.large,
   },
   selected: { backgroundColor: colors.primary },

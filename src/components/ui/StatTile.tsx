@@ -28,7 +28,7 @@ export function StatTile({
 }: StatTileProps) {
   return (
     <Card tone={tone} gap="xxs" onPress={onPress} style={styles.tile}>
-      <Row justify="space-between" isWrapping>
+      <Row justify="space-between" isWrapping style={styles.iconRow}>
         <Icon icon={icon} />
         {trailing}
       </Row>
@@ -38,4 +38,8 @@ export function StatTile({
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1 },
+  // As tall as a `Tag`, so values align across tiles with and without one.
+  iconRow: { minHeight: 24 },
+});

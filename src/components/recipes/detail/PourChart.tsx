@@ -11,8 +11,8 @@ import { AppText } from '../../ui/AppText';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 
-const MIN_BAR_HEIGHT = 22;
-const MAX_BAR_HEIGHT = 96;
+const MIN_BAR_HEIGHT = 26;
+const MAX_BAR_HEIGHT = 104;
 const MIN_POUR_COUNT = 2;
 /** More weight labels than this do not fit a 320 pt screen. */
 const MAX_BAR_COUNT = 6;
@@ -61,7 +61,7 @@ export function PourChart({ recipe: { steps, waterG } }: { recipe: Recipe }) {
             >
               <AppText
                 variant="labelMedium"
-                color={isPour ? 'onSecondary' : 'onSecondaryContainer'}
+                color="onSecondaryContainer"
                 maxFontSizeMultiplier={1}
               >
                 {stepNumber}
@@ -89,8 +89,9 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
     paddingBottom: 3,
-    borderRadius: radius.small,
+    borderBottomLeftRadius: radius.small,
+    borderBottomRightRadius: radius.small,
     backgroundColor: colors.secondaryContainer,
   },
-  pourBar: { backgroundColor: colors.secondary },
+  pourBar: { borderTopWidth: 3, borderTopColor: colors.secondary },
 }));

@@ -9,6 +9,7 @@ import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Tag } from '../../ui/Tag';
 import { useHeroTopInset } from '../../ui/useHeroTopInset';
+import { useIsCompactWidth } from '../../ui/useIsCompactWidth';
 import { AUTHOR_TYPE_ICONS, VISIBILITY_ICONS } from '../recipeIcons';
 
 const MAX_LARGE_TITLE_LENGTH = 22;
@@ -17,6 +18,7 @@ export function RecipeHero({ recipe }: { recipe: Recipe }) {
   const { t } = useTranslation(['recipes', 'brewing']);
   const styles = useStyles();
   const paddingTop = useHeroTopInset();
+  const isCompact = useIsCompactWidth();
 
   return (
     <Stack hasGutter style={[styles.hero, { paddingTop }]}>
@@ -25,7 +27,7 @@ export function RecipeHero({ recipe }: { recipe: Recipe }) {
           <AppText variant="overline">{recipe.authorName}</AppText>
           <AppText
             variant={
-              recipe.title.length > MAX_LARGE_TITLE_LENGTH
+              isCompact || recipe.title.length > MAX_LARGE_TITLE_LENGTH
                 ? 'headlineSmall'
                 : 'headlineLarge'
             }
@@ -36,7 +38,10 @@ export function RecipeHero({ recipe }: { recipe: Recipe }) {
           <AppText>{t(`brewing:methods.${recipe.method}`)}</AppText>
         </Stack>
         <View style={styles.artwork}>
-          <BrewMethodIllustration method={recipe.method} size={80} />
+          <BrewMethodIllustration
+            method={recipe.method}
+            size={isCompact ? 60 : 80}
+          />
         </View>
       </Row>
       <Row gap="xs" isWrapping>

@@ -2,6 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { MAX_STEP_TEXT_LENGTH } from '../../../../domain/recipes/recipeSchema';
 import type { RecipeForm } from '../../../hooks/recipes/recipeFormValues';
 import { GramsField } from '../../brewing/GramsField';
@@ -73,15 +74,16 @@ export function StepEditor({
         multiline
       />
       <Row align="flex-start">
-        <FormTextField
-          control={control}
-          name={`steps.${index}.seconds`}
-          {...getLabelProps(t('fields.time'))}
-          placeholder={t('steps.untimed')}
-          keyboardType="numbers-and-punctuation"
-          autoCorrect={false}
-          isExpanded
-        />
+        <View style={styles.timeField}>
+          <FormTextField
+            control={control}
+            name={`steps.${index}.seconds`}
+            {...getLabelProps(t('fields.time'))}
+            placeholder={t('steps.untimed')}
+            keyboardType="numbers-and-punctuation"
+            autoCorrect={false}
+          />
+        </View>
         <GramsField
           control={control}
           name={`steps.${index}.waterTargetG`}
@@ -91,3 +93,6 @@ export function StepEditor({
     </Card>
   );
 }
+
+// Wider than the weight field, so that the placeholder fits in every language.
+const styles = StyleSheet.create({ timeField: { flex: 1.4 } });

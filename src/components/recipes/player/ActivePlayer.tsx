@@ -56,12 +56,12 @@ export function ActivePlayer({
       }
       footer={<PlayerControls session={session} onCommand={onCommand} />}
     >
-      {isReady && (
-        <NotificationPermissionBanner message={t('player.alertsMessage')} />
-      )}
       {/* A new key reads the clock again, so no frame shows the time of the previous tick. */}
       <Countdown key={session.stepStartedAt} session={session} />
       <StepInstructions session={session} />
+      {isReady && (
+        <NotificationPermissionBanner message={t('player.alertsMessage')} />
+      )}
     </Screen>
   );
 }
