@@ -31,7 +31,7 @@ export function QueueScreen<Item extends { id: string }>({
 
   return (
     <CuratorGate>
-      <Screen layout="list" gap="xs" header={<ScreenHeader title={title} />}>
+      <Screen layout="list" gap="sm" header={<ScreenHeader title={title} />}>
         {!!tabs && <Stack hasGutter>{tabs}</Stack>}
         <ResourceList
           resource={resource}
