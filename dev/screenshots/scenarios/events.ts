@@ -9,6 +9,7 @@ export const scenarios: Scenario[] = [
     path: 'events',
     steps: ({ pressText, t }) => pressText(t('events:interested')),
   },
+  { name: 'events-loading', path: 'events', connection: 'stalled' },
   { name: 'events-error', path: 'events', connection: 'failing' },
   { name: 'events-cupping', path: 'event/ethiopia-cupping', login },
   { name: 'events-workshop', path: 'event/pour-over-basics', login },

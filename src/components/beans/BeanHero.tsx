@@ -12,6 +12,7 @@ import { applyOpacity, FLAVOR_FAMILY_COLORS } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
+import { MediaBlock } from '../ui/MediaBlock';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
@@ -37,24 +38,31 @@ export function BeanHero({ bean }: { bean: AnyBean }) {
 
   return (
     <Stack hasGutter style={[styles.hero, { paddingTop, backgroundColor }]}>
-      <Row align="flex-end">
-        <Stack gap="xs" isExpanded>
-          <RoasterLink bean={bean} />
-          <AppText
-            variant={
-              width < MIN_LARGE_TITLE_WIDTH ? 'headlineSmall' : 'headlineLarge'
-            }
-            role="heading"
-          >
-            {bean.name}
-          </AppText>
-          <BeanDetailsLine bean={bean} />
-        </Stack>
-        <BeanArtwork
-          bean={bean}
-          width={Math.round(width * ARTWORK_WIDTH_RATIO)}
-        />
-      </Row>
+      <MediaBlock
+        heading={
+          <>
+            <RoasterLink bean={bean} />
+            <AppText
+              variant={
+                width < MIN_LARGE_TITLE_WIDTH
+                  ? 'headlineSmall'
+                  : 'headlineLarge'
+              }
+              role="heading"
+            >
+              {bean.name}
+            </AppText>
+          </>
+        }
+        trailing={
+          <BeanArtwork
+            bean={bean}
+            width={Math.round(width * ARTWORK_WIDTH_RATIO)}
+          />
+        }
+      >
+        <BeanDetailsLine bean={bean} />
+      </MediaBlock>
       <Row gap="xs" isWrapping>
         {bean.notes.map(note => (
           <Tag

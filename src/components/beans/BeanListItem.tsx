@@ -6,9 +6,9 @@ import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Row';
+import { MediaBlock } from '../ui/MediaBlock';
 import { ScoreRing } from '../ui/ScoreRing';
-import { Stack } from '../ui/Stack';
+import { useIsCompactWidth } from '../ui/useIsCompactWidth';
 import { BeanArtwork } from './BeanArtwork';
 
 interface BeanListItemProps {
@@ -30,28 +30,34 @@ export function BeanListItem({
   children,
 }: BeanListItemProps) {
   const { describeBean, getNoteName } = useBeanLabels();
+  const isCompactWidth = useIsCompactWidth();
   const detail = description ?? joinDetails(...bean.notes.map(getNoteName));
 
   return (
     <Card padding="md" onPress={onPress}>
-      <Row gap="md">
-        <BeanArtwork bean={bean} width={50} />
-        <Stack gap="xs" isExpanded>
-          <AppText variant="titleMedium" numberOfLines={2}>
-            {bean.name}
-          </AppText>
-          <AppText variant="bodySmall" isMuted>
-            {describeBean(bean)}
-          </AppText>
-          {!!detail && <AppText variant="bodySmall">{detail}</AppText>}
-          {children}
-        </Stack>
-        {score === undefined ? (
-          <Icon icon={ChevronRight} size={18} />
-        ) : (
-          <ScoreRing score={score} />
-        )}
-      </Row>
+      <MediaBlock
+        leading={<BeanArtwork bean={bean} width={isCompactWidth ? 40 : 50} />}
+        heading={
+          <>
+            <AppText variant="titleMedium" numberOfLines={2}>
+              {bean.name}
+            </AppText>
+            <AppText variant="bodySmall" isMuted>
+              {describeBean(bean)}
+            </AppText>
+          </>
+        }
+        trailing={
+          score === undefined ? (
+            <Icon icon={ChevronRight} size={18} />
+          ) : (
+            <ScoreRing score={score} />
+          )
+        }
+      >
+        {!!detail && <AppText variant="bodySmall">{detail}</AppText>}
+        {children}
+      </MediaBlock>
     </Card>
   );
 }

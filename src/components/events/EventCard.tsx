@@ -14,7 +14,7 @@ import { EventPhaseTag } from './EventPhaseTag';
 export interface EventCardProps {
   event: CoffeeEvent;
   onPress: () => void;
-  /** Keeps each text on one line, for a card whose height is limited. */
+  /** Keeps the title and the location on one line each, for a card whose height is limited. */
   isTruncated?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -42,9 +42,9 @@ export function EventCard({
           <AppText variant="titleMedium" numberOfLines={numberOfLines}>
             {event.title}
           </AppText>
-          <AppText numberOfLines={numberOfLines}>{summary}</AppText>
+          <AppText>{summary}</AppText>
           <AppText variant="bodySmall" isMuted numberOfLines={numberOfLines}>
-            {joinDetails(event.locationName, event.city, distanceText)}
+            {joinDetails(distanceText, event.locationName, event.city)}
           </AppText>
         </Stack>
       </Row>

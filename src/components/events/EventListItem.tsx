@@ -7,6 +7,7 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { Skeleton } from '../ui/Skeleton';
+import { SkeletonGroup } from '../ui/SkeletonGroup';
 import { Stack } from '../ui/Stack';
 import { EventCard, type EventCardProps } from './EventCard';
 
@@ -30,13 +31,15 @@ export function EventListItem({ summary, ...cardProps }: EventListItemProps) {
   return (
     <Card padding="md" style={cardProps.style} onPress={openEvent}>
       <Row gap="md">
-        <Skeleton width={72} height={80} radius="medium" />
+        <Skeleton width={60} height={80} radius="medium" />
         <Stack gap="sm" isExpanded>
           <AppText variant="overline">{t(`kinds.${summary.kind}`)}</AppText>
           {errorReason ? (
             <AppText isMuted>{getErrorMessage(errorReason)}</AppText>
           ) : (
-            <Skeleton width="70%" height={18} />
+            <SkeletonGroup>
+              <Skeleton width="70%" height={18} />
+            </SkeletonGroup>
           )}
         </Stack>
       </Row>

@@ -10,6 +10,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
+import { useIsCompactWidth } from '../ui/useIsCompactWidth';
 import { MAP_EDGE_MARGIN } from './MapCarousel';
 
 interface MapControlsProps {
@@ -29,6 +30,7 @@ export function MapControls({
 }: MapControlsProps) {
   const { t } = useTranslation('map');
   const styles = useStyles();
+  const isCompactWidth = useIsCompactWidth();
   const isDenied = usePermission('location').status === 'denied';
 
   return (
@@ -36,7 +38,7 @@ export function MapControls({
       <Button
         variant="outlined"
         size="small"
-        icon={List}
+        icon={isCompactWidth ? undefined : List}
         label={venueCount > 0 ? t('listWithCount', { venueCount }) : t('list')}
         onPress={onShowList}
         style={[styles.button, styles.listButton]}
@@ -44,7 +46,7 @@ export function MapControls({
       <Button
         variant="outlined"
         size="small"
-        icon={CalendarDays}
+        icon={isCompactWidth ? undefined : CalendarDays}
         label={
           mapEvents.isInViewport
             ? t('eventCount', { count: mapEvents.events.length })

@@ -5,8 +5,10 @@ import { StateIllustration } from '../artwork/StateIllustration';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { MediaBlock } from '../ui/MediaBlock';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
+import { useIsCompactWidth } from '../ui/useIsCompactWidth';
 
 export function MapNoticeCard({
   notice,
@@ -15,17 +17,27 @@ export function MapNoticeCard({
   notice: MapNotice;
   style: StyleProp<ViewStyle>;
 }) {
+  const isCompactWidth = useIsCompactWidth();
+
   return (
     <Card padding="md" gap="sm" style={style}>
-      <Row gap="md" aria-live="polite">
-        <StateIllustration name={notice.illustration} size={64} />
-        <Stack gap="none" isExpanded>
-          <AppText variant="titleLarge" role="heading">
-            {notice.title}
-          </AppText>
+      <Stack aria-live="polite">
+        <MediaBlock
+          leading={
+            <StateIllustration
+              name={notice.illustration}
+              size={isCompactWidth ? 44 : 64}
+            />
+          }
+          heading={
+            <AppText variant="titleLarge" role="heading">
+              {notice.title}
+            </AppText>
+          }
+        >
           {!!notice.message && <AppText isMuted>{notice.message}</AppText>}
-        </Stack>
-      </Row>
+        </MediaBlock>
+      </Stack>
       <Row isWrapping>
         {notice.secondaryAction && (
           <Button

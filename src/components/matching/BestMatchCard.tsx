@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import type { Venue } from '../../../domain/venues/types';
 import { useDistanceText } from '../../hooks/map/useDistanceText';
 import type { BeanMatch } from '../../hooks/matching/useBeanMatch';
@@ -10,17 +9,17 @@ import { BeanArtwork } from '../beans/BeanArtwork';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
+import { MediaBlock } from '../ui/MediaBlock';
 import { Row } from '../ui/Row';
 import { ScoreRing } from '../ui/ScoreRing';
 import { Stack } from '../ui/Stack';
+import { useIsCompactWidth } from '../ui/useIsCompactWidth';
 import { MatchReason } from './MatchReason';
-
-const ARTWORK_WIDTH_RATIO = 0.22;
 
 export function BestMatchCard({ match }: { match: BeanMatch }) {
   const { t } = useTranslation('matching');
   const navigation = useNavigation();
-  const { width } = useWindowDimensions();
+  const isCompactWidth = useIsCompactWidth();
   const {
     bean,
     score,
@@ -34,19 +33,19 @@ export function BestMatchCard({ match }: { match: BeanMatch }) {
       isHero
       onPress={() => navigation.navigate('Bean', { beanId: bean.id })}
     >
-      <Row gap="md" align="flex-start">
-        <Stack gap="xs" isExpanded>
-          <AppText variant="overline">
-            {verdict === 'poor' ? t('lab.closestBean') : t('lab.bestMatch')}
-          </AppText>
-          <AppText variant="headlineSmall">{bean.name}</AppText>
-          <MatchReason match={match} />
-        </Stack>
-        <BeanArtwork
-          bean={bean}
-          width={Math.round(width * ARTWORK_WIDTH_RATIO)}
-        />
-      </Row>
+      <MediaBlock
+        heading={
+          <>
+            <AppText variant="overline">
+              {verdict === 'poor' ? t('lab.closestBean') : t('lab.bestMatch')}
+            </AppText>
+            <AppText variant="headlineSmall">{bean.name}</AppText>
+          </>
+        }
+        trailing={<BeanArtwork bean={bean} width={isCompactWidth ? 52 : 86} />}
+      >
+        <MatchReason match={match} />
+      </MediaBlock>
       <Row gap="md">
         <ScoreRing score={score} />
         {nearestVenue ? (

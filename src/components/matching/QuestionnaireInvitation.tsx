@@ -5,24 +5,28 @@ import { StateIllustration } from '../artwork/StateIllustration';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Row } from '../ui/Row';
-import { Stack } from '../ui/Stack';
+import { MediaBlock } from '../ui/MediaBlock';
+import { useIsCompactWidth } from '../ui/useIsCompactWidth';
 
 export function QuestionnaireInvitation() {
   const { t } = useTranslation('matching');
   const navigation = useNavigation();
+  const isCompactWidth = useIsCompactWidth();
 
   return (
     <Card tone="primary" isHero>
-      <Row gap="md">
-        <Stack gap="xs" isExpanded>
+      <MediaBlock
+        heading={
           <AppText variant="headlineSmall" role="heading">
             {t('lab.invitation.title')}
           </AppText>
-          <AppText>{t('lab.invitation.message')}</AppText>
-        </Stack>
-        <StateIllustration name="beans" size={96} />
-      </Row>
+        }
+        trailing={
+          <StateIllustration name="beans" size={isCompactWidth ? 64 : 96} />
+        }
+      >
+        <AppText>{t('lab.invitation.message')}</AppText>
+      </MediaBlock>
       <Button
         label={t('lab.invitation.action')}
         icon={Sparkles}

@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme/metrics';
 import type { Tone } from '../../theme/tones';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
-import { TitleBlock } from './TitleBlock';
 
 interface BentoTileProps {
   icon: LucideIcon;
@@ -26,32 +26,40 @@ export function BentoTile({
   size = 'small',
   onPress,
 }: BentoTileProps) {
+  const isLarge = size === 'large';
+
   return (
     <Card
       tone={tone}
-      padding={size === 'large' ? 'lg' : 'md'}
+      padding={isLarge ? 'lg' : 'md'}
       onPress={onPress}
       style={styles[size]}
     >
-      <Icon icon={icon} size={size === 'large' ? 24 : 22} />
-      {size === 'large' ? (
-        <Stack gap="none">
-          <AppText variant="titleLarge">{title}</AppText>
-          {!!subtitle && <AppText variant="bodySmall">{subtitle}</AppText>}
-        </Stack>
-      ) : (
-        <TitleBlock title={title} subtitle={subtitle} />
-      )}
+      <Icon icon={icon} size={isLarge ? 24 : 22} />
+      <Stack gap="xxs" style={styles.text}>
+        <AppText variant={isLarge ? 'titleLarge' : 'titleMedium'}>
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="bodySmall" isMuted={!isLarge}>
+            {subtitle}
+          </AppText>
+        )}
+      </Stack>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  large: { flexGrow: 1, minHeight: 144, justifyContent: 'space-between' },
+  large: { flexGrow: 1, justifyContent: 'space-between' },
   small: {
     flexGrow: 1,
     minHeight: 66,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
+    rowGap: SPACING.xs,
   },
+  text: { maxWidth: '100%' },
 });

@@ -3,11 +3,14 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Row } from './Row';
 import { Stack } from './Stack';
 
-const MIN_COLUMN_WIDTH = 130;
+interface TileRowProps extends PropsWithChildren {
+  /** In points, at the default text size. */
+  minColumnWidth?: number;
+}
 
 /** Gives each child an equal column, and stacks the columns when large text needs the width. */
-export function TileRow({ children }: PropsWithChildren) {
-  const flexBasis = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
+export function TileRow({ minColumnWidth = 130, children }: TileRowProps) {
+  const flexBasis = minColumnWidth * useWindowDimensions().fontScale;
 
   return (
     <Row gap="md" align="stretch" isWrapping>

@@ -33,7 +33,7 @@ export function BrewTiles({ entries }: { entries: BrewEntry[] }) {
   }
 
   return (
-    <TileRow>
+    <TileRow minColumnWidth={152}>
       <BentoTile
         icon={Sparkles}
         title={t('insights.title')}
