@@ -16,6 +16,8 @@ import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Stack } from './Stack';
 
+const CLOSE_BUTTON_SIZE = 36;
+
 // The handle and a strip of the backdrop stay visible below the status bar.
 const TOP_CLEARANCE = 40;
 
@@ -65,7 +67,7 @@ export function SheetContent({
       onAccessibilityEscape={onClose}
       style={[{ maxHeight, paddingBottom }, isTall && { height: maxHeight }]}
     >
-      <Row hasGutter>
+      <Row align="flex-start" hasGutter>
         <Row
           justify="space-between"
           isWrapping
@@ -84,7 +86,12 @@ export function SheetContent({
             />
           )}
         </Row>
-        <IconButton icon={X} label={t('close')} size={36} onPress={onClose} />
+        <IconButton
+          icon={X}
+          label={t('close')}
+          size={CLOSE_BUTTON_SIZE}
+          onPress={onClose}
+        />
       </Row>
       {!!header && <Stack hasGutter>{header}</Stack>}
       {!!children && isScrollable && (
@@ -117,9 +124,14 @@ export function SheetContent({
 }
 
 const styles = StyleSheet.create({
-  titleRow: { rowGap: 0, columnGap: SPACING.xl },
+  titleRow: {
+    minHeight: CLOSE_BUTTON_SIZE,
+    alignContent: 'center',
+    rowGap: 0,
+    columnGap: SPACING.xl,
+  },
   // Aligns the label with the title when the action wraps.
-  action: { marginLeft: -SPACING.md },
+  action: { marginLeft: -SPACING.md, marginVertical: -SPACING.xs },
   // A scroll view grows by default, which makes Yoga stretch its parent to `maxHeight`.
   contentSized: { flexGrow: 0 },
   scrollContent: { paddingBottom: SPACING.md },

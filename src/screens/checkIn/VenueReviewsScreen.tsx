@@ -36,11 +36,12 @@ export function VenueReviewsScreen({ route }: ScreenProps<'VenueReviews'>) {
     <ScreenHeader title={t('reviews.title')} subtitle={venue?.name} />
   );
 
-  if (reviews.data?.length === 0 && !venue?.ratingCount) {
+  if (!reviews.data || (reviews.data.length === 0 && !venue?.ratingCount)) {
     return (
       <Screen header={header} isRefreshing={isRefreshing} onRefresh={onRefresh}>
-        <OfflineBanner />
-        <NoReviewsState venueId={venueId} />
+        <ResourceView resource={reviews} skeleton={<ListSkeleton />}>
+          {() => <NoReviewsState venueId={venueId} />}
+        </ResourceView>
       </Screen>
     );
   }
@@ -56,16 +57,11 @@ export function VenueReviewsScreen({ route }: ScreenProps<'VenueReviews'>) {
         )}
         ListHeaderComponent={
           <Stack>
-            {reviews.data && <OfflineBanner />}
+            <OfflineBanner />
             {venue && venue.ratingCount > 0 && (
               <RatingSummary aggregates={venue} />
             )}
           </Stack>
-        }
-        ListEmptyComponent={
-          <ResourceView resource={reviews} skeleton={<ListSkeleton />}>
-            {() => null}
-          </ResourceView>
         }
         ListFooterComponent={<PagedListFooter resource={reviews} />}
         onEndReached={reviews.loadMore.run}
