@@ -1,4 +1,3 @@
-import { TimeoutError, withTimeout } from 'es-toolkit';
 import { AppError } from './errors';
 
 /** Rejects with the reason `timeout` after `timeoutMs`. `operation` is not cancelled. */
@@ -6,9 +5,14 @@ export async function runWithTimeout<Result>(
   operation: () => Promise<Result>,
   timeoutMs: number,
 ): Promise<Result> {
+  // Unlike es-toolkit's `withTimeout`, this leaves no timer running after the operation.
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise<never>((_resolve, reject) => {
+    timer = setTimeout(() => reject(new AppError('timeout')), timeoutMs);
+  });
   try {
-    return await withTimeout(operation, timeoutMs);
-  } catch (error) {
-    throw error instanceof TimeoutError ? new AppError('timeout') : error;
+    return await Promise.race([operation(), timeout]);
+  } finally {
+    clearTimeout(timer);
   }
 }
