@@ -34,12 +34,10 @@ describe('permissions', () => {
   });
 
   it('counts an approximate location on Android as granted', async () => {
-    jest
-      .mocked(requestMultiple)
-      .mockResolvedValueOnce({
-        [ACCESS_COARSE_LOCATION]: 'granted',
-        [ACCESS_FINE_LOCATION]: 'denied',
-      });
+    jest.mocked(requestMultiple).mockResolvedValueOnce({
+      [ACCESS_COARSE_LOCATION]: 'granted',
+      [ACCESS_FINE_LOCATION]: 'denied',
+    });
 
     const status = await createNativePermissions().request('location');
 
