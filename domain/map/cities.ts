@@ -1,6 +1,7 @@
 import { memoize, once, uniq } from 'es-toolkit';
 import { computeDistanceMeters, type Coordinates } from '../shared/coordinates';
 import { sortByDistance } from '../shared/sortByDistance';
+import type { CityNames } from './cityNames';
 import { computeNameKey } from './nameKeys';
 import type { City } from './types';
 import { containsPoint, createViewport } from './viewport';
@@ -19,21 +20,36 @@ const loadCityList = once((): typeof import('./cities.generated.json') =>
   require('./cities.generated.json'),
 );
 
-const parseRow = memoize((row: string): City => {
-  const [slug = '', name = '', countryCode = '', lat, lon, timeZoneIndex] =
-    row.split('|');
-  const timeZone = loadCityList().timeZones[Number(timeZoneIndex)] ?? '';
-  return {
-    slug,
-    name,
-    countryCode,
-    lat: Number(lat),
-    lon: Number(lon),
-    timeZone,
-  };
-});
+function getRowSlug(row: string): string {
+  return row.slice(0, row.indexOf('|'));
+}
 
-const listCities = once(() => loadCityList().rows.map(parseRow));
+const parseRow = memoize(
+  (row: string): City => {
+    const [slug = '', name = '', countryCode = '', lat, lon, timeZoneIndex] =
+      row.split('|');
+    const timeZone = loadCityList().timeZones[Number(timeZoneIndex)] ?? '';
+    return {
+      slug,
+      name,
+      countryCode,
+      lat: Number(lat),
+      lon: Number(lon),
+      timeZone,
+    };
+  },
+  { getCacheKey: getRowSlug },
+);
+
+export const listCities = once(() => loadCityList().rows.map(parseRow));
+
+/** Returns the rows with the key of each name in `cityNames` inserted as the first key. */
+const listSearchRows = memoize((cityNames: CityNames): string[] =>
+  loadCityList().rows.map(row => {
+    const name = cityNames[getRowSlug(row)];
+    return name ? row.replace('| ', `| ${computeNameKey(name)} `) : row;
+  }),
+);
 
 function filterRowsByKeys(rows: string[], text: string): string[] {
   return rows.filter(row => row.includes(text, row.lastIndexOf('|')));
@@ -48,12 +64,12 @@ export function findCity(citySlug: string): City | undefined {
 }
 
 /** Ranks a whole name first, then the start of the displayed name, the start of any name, and any part. */
-export function searchCities(searchText: string): City[] {
+export function searchCities(searchText: string, cityNames: CityNames): City[] {
   const key = computeNameKey(searchText);
   if (key === '') {
     return [];
   }
-  const rows = filterRowsByKeys(loadCityList().rows, key);
+  const rows = filterRowsByKeys(listSearchRows(cityNames), key);
   const rankedRows = [` ${key} `, `| ${key}`, ` ${key}`].flatMap(text =>
     filterRowsByKeys(rows, text),
   );

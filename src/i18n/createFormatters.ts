@@ -2,9 +2,11 @@ import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { memoize, once } from 'es-toolkit';
 import { uses24HourClock, usesMetricSystem } from 'react-native-localize';
+import { getCityName, type CityReference } from '../../domain/map/cityNames';
 import { METERS_PER_KILOMETER } from '../../domain/shared/coordinates';
 import type { Language } from '../../domain/shared/languages';
 import type { LocalDate } from '../../domain/shared/localDate';
+import { CITY_NAME_LOADERS } from './cityNameLoaders';
 import { getLocaleTag } from './deviceLocale';
 import { getDateLocale } from './getDateLocale';
 import { getI18n } from './getI18n';
@@ -113,6 +115,9 @@ export function createFormatters(language: Language) {
       });
       return t(`formats:${units.large}`, { value });
     },
+
+    formatCity: (reference: CityReference): string =>
+      getCityName(reference, CITY_NAME_LOADERS[language]()),
 
     formatList: (items: readonly string[]): string =>
       getListFormat().format(items),

@@ -23,11 +23,11 @@ it.each([
   ['new york', 'new-york-city-us'],
   ['berl', 'berlin-de'],
 ])('ranks the expected city first for "%s"', (searchText, expectedSlug) => {
-  expect(searchCities(searchText)[0].slug).toBe(expectedSlug);
+  expect(searchCities(searchText, {})[0].slug).toBe(expectedSlug);
 });
 
 it.each(['', '   ', '.*(', 'zzzzqqq'])('finds no city for "%s"', searchText => {
-  expect(searchCities(searchText)).toEqual([]);
+  expect(searchCities(searchText, {})).toEqual([]);
 });
 
 it('has at least 4,000 cities, each with its own valid slug', () => {

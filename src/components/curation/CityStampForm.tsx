@@ -9,6 +9,7 @@ import { MAX_STAMP_LABEL_LENGTH } from '../../../domain/curation/schemas';
 import type { City } from '../../../domain/map/types';
 import type { CuratedCityStamp } from '../../../domain/passport/types';
 import { useCityStampEditor } from '../../hooks/curation/useCityStampEditor';
+import { useFormatters } from '../../hooks/i18n/useFormatters';
 import { SPACING } from '../../theme/metrics';
 import { CityStamp } from '../artwork/CityStamp';
 import { FormScreen } from '../forms/FormScreen';
@@ -32,6 +33,7 @@ interface CityStampFormProps {
 
 export function CityStampForm({ city, curatedStamp }: CityStampFormProps) {
   const { t } = useTranslation(['curation', 'passport']);
+  const { formatCity } = useFormatters();
   const {
     control,
     submission,
@@ -53,7 +55,7 @@ export function CityStampForm({ city, curatedStamp }: CityStampFormProps) {
         <Stack
           accessible
           role="img"
-          aria-label={t('passport:stampLabel', { city: city.name })}
+          aria-label={t('passport:stampLabel', { city: formatCity(city) })}
           align="center"
         >
           {artworkUri ? (
@@ -78,7 +80,11 @@ export function CityStampForm({ city, curatedStamp }: CityStampFormProps) {
   );
 
   return (
-    <FormScreen title={city.name} submission={submission} preview={preview}>
+    <FormScreen
+      title={formatCity(city)}
+      submission={submission}
+      preview={preview}
+    >
       {artworkUri ? (
         <Button
           variant="tonal"

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { sortBy } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
+import { computeNameKey } from '../../../domain/map/nameKeys';
 import type { VenueCity } from '../../../domain/map/types';
+import { useFormatters } from '../../hooks/i18n/useFormatters';
 import { useCuratedStamps } from '../../hooks/passport/useCuratedStamps';
 import { SPACING } from '../../theme/metrics';
 import { PassportStamp } from '../passport/PassportStamp';
@@ -13,8 +15,11 @@ import { Touchable } from '../ui/Touchable';
 
 export function CityStampGrid({ cities }: { cities: VenueCity[] }) {
   const { navigate } = useNavigation();
+  const { formatCity } = useFormatters();
   const stampSize = useGridStampSize();
-  const sortedCities = sortBy(cities, ['name']);
+  const sortedCities = sortBy(cities, [
+    city => computeNameKey(formatCity(city)),
+  ]);
   const curatedStamps = useCuratedStamps(
     sortedCities.map(city => city.slug),
   ).data;
@@ -23,22 +28,24 @@ export function CityStampGrid({ cities }: { cities: VenueCity[] }) {
     <Card isHero padding="xs">
       <View style={styles.page}>
         <ThreeColumnGrid>
-          {sortedCities.map(({ slug: citySlug, name }) => (
+          {sortedCities.map(city => (
             <Touchable
-              key={citySlug}
-              aria-label={name}
-              onPress={() => navigate('CityStampEditor', { citySlug })}
+              key={city.slug}
+              aria-label={formatCity(city)}
+              onPress={() =>
+                navigate('CityStampEditor', { citySlug: city.slug })
+              }
             >
               <PassportStamp
                 earnedStamp={{
-                  stamp: { citySlug, city: name },
+                  stamp: { citySlug: city.slug, city: city.name },
                   curatedStamp:
-                    curatedStamps?.find(({ id }) => id === citySlug) ?? null,
+                    curatedStamps?.find(({ id }) => id === city.slug) ?? null,
                 }}
                 size={stampSize}
               />
               <AppText variant="labelLarge" align="center">
-                {name}
+                {formatCity(city)}
               </AppText>
             </Touchable>
           ))}

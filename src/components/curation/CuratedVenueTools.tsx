@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Venue } from '../../../domain/venues/types';
 import { useApprovedClaims } from '../../hooks/curation/useCuratorQueues';
 import { useVenueClosure } from '../../hooks/curation/useVenueClosure';
+import { useFormatters } from '../../hooks/i18n/useFormatters';
 import { joinDetails } from '../../utils/joinDetails';
 import { OfferingRows } from '../business/OfferingRows';
 import { VenueHeroCard } from '../business/VenueHeroCard';
@@ -24,6 +25,7 @@ import { ClaimReview } from './ClaimReview';
 
 export function CuratedVenueTools({ venue }: { venue: Venue }) {
   const { t } = useTranslation(['curation', 'business', 'venues']);
+  const { formatCity } = useFormatters();
   const { navigate } = useNavigation();
   const venueId = venue.id;
   const claims = useApprovedClaims(venueId);
@@ -35,7 +37,7 @@ export function CuratedVenueTools({ venue }: { venue: Venue }) {
     <Screen header={<ScreenHeader title={t('listed.tools')} />}>
       <OfflineBanner />
       <VenueHeroCard venue={venue}>
-        <AppText>{joinDetails(venue.address, venue.city)}</AppText>
+        <AppText>{joinDetails(venue.address, formatCity(venue))}</AppText>
         <Tag
           tone={isListed ? 'tertiary' : 'neutral'}
           variant="filled"

@@ -5,6 +5,7 @@ import type { CoffeeEvent } from '../../../domain/events/types';
 import type { Coordinates } from '../../../domain/shared/coordinates';
 import { MAX_TITLE_LENGTH } from '../../../domain/shared/limits';
 import { useFestivalEditor } from '../../hooks/curation/useFestivalEditor';
+import { useFormatters } from '../../hooks/i18n/useFormatters';
 import { EventFields } from '../business/events/EventFields';
 import { EventFormScreen } from '../business/events/EventFormScreen';
 import { FormTextField } from '../forms/FormTextField';
@@ -20,6 +21,7 @@ interface FestivalFormProps {
 
 export function FestivalForm({ event, initialPosition }: FestivalFormProps) {
   const { t } = useTranslation(['curation', 'venues']);
+  const { formatCity } = useFormatters();
   const { form, submission, position, city, cancelFestival } =
     useFestivalEditor(event, initialPosition);
   const [isCityPickerOpen, setIsCityPickerOpen] = useState(false);
@@ -46,11 +48,11 @@ export function FestivalForm({ event, initialPosition }: FestivalFormProps) {
       />
       <SelectField
         label={t('venues:fields.city')}
-        value={city?.name}
+        value={city && formatCity(city)}
         onPress={() => setIsCityPickerOpen(true)}
       />
       <FormProvider {...form}>
-        <EventFields city={city} />
+        <EventFields city={city && { ...city, name: formatCity(city) }} />
       </FormProvider>
       {isCityPickerOpen && (
         <CityPickerSheet

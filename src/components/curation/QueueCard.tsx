@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { Venue } from '../../../domain/venues/types';
+import { useFormatters } from '../../hooks/i18n/useFormatters';
 import { useVenue } from '../../hooks/venues/useVenue';
 import { joinDetails } from '../../utils/joinDetails';
 import { ResourceView } from '../shell/ResourceView';
@@ -16,6 +17,7 @@ interface QueueCardProps {
 /** A queue item under a link to its venue. The name is the venue's own, not what the submitter sent. */
 export function QueueCard({ venueId, children }: QueueCardProps) {
   const { navigate } = useNavigation();
+  const { formatCity } = useFormatters();
 
   return (
     <ResourceView
@@ -27,7 +29,7 @@ export function QueueCard({ venueId, children }: QueueCardProps) {
         venue && (
           <Card>
             <ContextLink
-              label={joinDetails(venue.name, venue.city)}
+              label={joinDetails(venue.name, formatCity(venue))}
               onPress={() => navigate('Venue', { venueId })}
             />
             {children(venue)}

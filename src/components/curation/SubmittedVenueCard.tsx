@@ -14,7 +14,7 @@ import { VenueThumbnail } from '../venues/VenueThumbnail';
 export function SubmittedVenueCard({ venue }: { venue: Venue }) {
   const { t } = useTranslation('venues');
   const { navigate } = useNavigation();
-  const { formatRelativeTime } = useFormatters();
+  const { formatRelativeTime, formatCity } = useFormatters();
 
   return (
     <Card
@@ -25,7 +25,7 @@ export function SubmittedVenueCard({ venue }: { venue: Venue }) {
         <VenueThumbnail venue={venue} size={84} />
         <Stack gap="xxs" isExpanded>
           <AppText variant="overline">
-            {joinDetails(t(`kinds.${venue.kind}`), venue.city)}
+            {joinDetails(t(`kinds.${venue.kind}`), formatCity(venue))}
           </AppText>
           <AppText variant="titleLarge">{venue.name}</AppText>
           <AppText>{venue.address}</AppText>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { CoffeeEvent } from '../../../domain/events/types';
 import { useEventScheduleText } from '../../hooks/events/useEventScheduleText';
+import { useFormatters } from '../../hooks/i18n/useFormatters';
 import { useDistanceText } from '../../hooks/map/useDistanceText';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../ui/AppText';
@@ -26,6 +27,7 @@ export function EventCard({
   style,
 }: EventCardProps) {
   const { t } = useTranslation('events');
+  const { formatCity } = useFormatters();
   const { summary } = useEventScheduleText(event);
   const distanceText = useDistanceText(event);
   const numberOfLines = isTruncated ? 1 : undefined;
@@ -44,7 +46,7 @@ export function EventCard({
           </AppText>
           <AppText>{summary}</AppText>
           <AppText variant="bodySmall" isMuted numberOfLines={numberOfLines}>
-            {joinDetails(distanceText, event.locationName, event.city)}
+            {joinDetails(distanceText, event.locationName, formatCity(event))}
           </AppText>
         </Stack>
       </Row>

@@ -2,6 +2,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import type { CoffeeEvent } from '../../../domain/events/types';
 import { useEventScheduleText } from '../../hooks/events/useEventScheduleText';
+import { useFormatters } from '../../hooks/i18n/useFormatters';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
@@ -15,6 +16,7 @@ import { EventPhaseTag } from './EventPhaseTag';
 
 export function EventDetailsSection({ event }: { event: CoffeeEvent }) {
   const { t } = useTranslation(['events', 'venues']);
+  const { formatCity } = useFormatters();
   const { dates, times } = useEventScheduleText(event);
 
   return (
@@ -40,7 +42,7 @@ export function EventDetailsSection({ event }: { event: CoffeeEvent }) {
         <ListRow
           leading={<EventDateTile event={event} size={52} />}
           title={dates}
-          subtitle={`${times}\n${t('venues:hours.localTime', { city: event.city })}`}
+          subtitle={`${times}\n${t('venues:hours.localTime', { city: formatCity(event) })}`}
         />
         <EventLocationRow event={event} />
       </ListGroup>

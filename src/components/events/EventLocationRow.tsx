@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { CoffeeEvent } from '../../../domain/events/types';
 import { useExternalLinks } from '../../hooks/device/useExternalLinks';
+import { useFormatters } from '../../hooks/i18n/useFormatters';
 import { useDistanceText } from '../../hooks/map/useDistanceText';
 import { useVenue } from '../../hooks/venues/useVenue';
 import { joinDetails } from '../../utils/joinDetails';
@@ -11,6 +12,7 @@ import { VenueListItem } from '../venues/VenueListItem';
 
 export function EventLocationRow({ event }: { event: CoffeeEvent }) {
   const navigation = useNavigation();
+  const { formatCity } = useFormatters();
   const { openDirections } = useExternalLinks();
   const distanceText = useDistanceText(event);
   const { data: venue } = useVenue(event.venueId);
@@ -28,7 +30,7 @@ export function EventLocationRow({ event }: { event: CoffeeEvent }) {
     <ListRow
       leading={<IconTile icon={MapPin} tone="primary" size={52} />}
       title={event.locationName}
-      subtitle={joinDetails(event.city, distanceText)}
+      subtitle={joinDetails(formatCity(event), distanceText)}
       onPress={() => openDirections(event)}
     />
   );

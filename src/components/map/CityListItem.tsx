@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { City, VenueCity } from '../../../domain/map/types';
+import { useFormatters } from '../../hooks/i18n/useFormatters';
 import { useDistanceText } from '../../hooks/map/useDistanceText';
 import { joinDetails } from '../../utils/joinDetails';
 import { CityThumbnail } from '../artwork/CityThumbnail';
@@ -17,6 +18,7 @@ export function CityListItem({
   onPress,
 }: CityListItemProps) {
   const { t } = useTranslation(['map', 'countries']);
+  const { formatCity } = useFormatters();
   const distanceText = useDistanceText(city);
   const countryName =
     'countryCode' in city &&
@@ -27,7 +29,7 @@ export function CityListItem({
       leading={
         <CityThumbnail citySlug={city.slug} cityName={city.name} size={52} />
       }
-      title={city.name}
+      title={formatCity(city)}
       subtitle={joinDetails(
         countryName,
         venueCount > 0 && t('venueCount', { count: venueCount }),

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { listEligibleCities, searchCities } from '../../../domain/map/cities';
 import type { City } from '../../../domain/map/types';
 import type { Coordinates } from '../../../domain/shared/coordinates';
+import { useLanguage } from '../../hooks/i18n/useLanguage';
+import { CITY_NAME_LOADERS } from '../../i18n/cityNameLoaders';
 import { EmptyState } from '../ui/EmptyState';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
@@ -24,6 +26,7 @@ export function CityPickerSheet({
   onClose,
 }: CityPickerSheetProps) {
   const { t } = useTranslation(['map', 'venues', 'common']);
+  const language = useLanguage();
   const [searchText, setSearchText] = useState('');
   const eligibleCities = useMemo(
     () => position && listEligibleCities(position),
@@ -31,7 +34,7 @@ export function CityPickerSheet({
   );
   const hasQuery = searchText.trim() !== '';
   const cities = hasQuery
-    ? searchCities(searchText).filter(
+    ? searchCities(searchText, CITY_NAME_LOADERS[language]()).filter(
         city => eligibleCities?.includes(city) ?? true,
       )
     : (eligibleCities ?? []);

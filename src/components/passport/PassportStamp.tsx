@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { getDefaultStampDesign } from '../../../domain/passport/stampDesigns';
 import type { CuratedCityStamp, Stamp } from '../../../domain/passport/types';
 import { pickByHash } from '../../../domain/shared/hashText';
+import { useFormatters } from '../../hooks/i18n/useFormatters';
 import { CityStamp } from '../artwork/CityStamp';
 import { MediaImage } from '../shell/MediaImage';
 
@@ -24,6 +25,7 @@ export function PassportStamp({
   size,
 }: PassportStampProps) {
   const { t } = useTranslation('passport');
+  const { formatCity } = useFormatters();
   const [failedUrl, setFailedUrl] = useState<string>();
   const artworkUrl = curatedStamp?.artworkUrl;
 
@@ -31,7 +33,7 @@ export function PassportStamp({
     <View
       accessible
       role="img"
-      aria-label={t('stampLabel', { city: stamp.city })}
+      aria-label={t('stampLabel', { city: formatCity(stamp) })}
       style={{
         transform: [
           { rotate: `${pickByHash(TILT_DEGREES, stamp.citySlug)}deg` },

@@ -3,6 +3,7 @@ import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EarnedStamp } from '../../../domain/passport/types';
+import { useFormatters } from '../../hooks/i18n/useFormatters';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -18,6 +19,7 @@ const SLOT_SIZE_RATIO = 0.92;
 
 export function StampGrid({ earnedStamps }: { earnedStamps: EarnedStamp[] }) {
   const { t } = useTranslation('passport');
+  const { formatCity } = useFormatters();
   const styles = useStyles();
   const navigation = useNavigation();
   const stampSize = useGridStampSize();
@@ -29,11 +31,13 @@ export function StampGrid({ earnedStamps }: { earnedStamps: EarnedStamp[] }) {
     <Card padding="sm" style={styles.page}>
       <ThreeColumnGrid>
         {earnedStamps.slice(0, visibleCount).map(earnedStamp => {
-          const { city, citySlug } = earnedStamp.stamp;
+          const { citySlug } = earnedStamp.stamp;
           return (
             <Touchable
               key={citySlug}
-              aria-label={t('stampLabel', { city })}
+              aria-label={t('stampLabel', {
+                city: formatCity(earnedStamp.stamp),
+              })}
               onPress={() => navigation.navigate('PassportCity', { citySlug })}
             >
               <PassportStamp earnedStamp={earnedStamp} size={stampSize} />

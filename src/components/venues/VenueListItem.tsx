@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Venue } from '../../../domain/venues/types';
+import { useFormatters } from '../../hooks/i18n/useFormatters';
 import { useDistanceText } from '../../hooks/map/useDistanceText';
 import { joinDetails } from '../../utils/joinDetails';
 import { ListRow } from '../ui/ListRow';
@@ -18,6 +19,7 @@ export function VenueListItem({
   onPress,
 }: VenueListItemProps) {
   const { t } = useTranslation('venues');
+  const { formatCity } = useFormatters();
   const distanceText = useDistanceText(venue);
   return (
     <ListRow
@@ -25,8 +27,12 @@ export function VenueListItem({
       title={venue.name}
       subtitle={
         description
-          ? joinDetails(description, distanceText ?? venue.city)
-          : joinDetails(t(`kinds.${venue.kind}`), venue.city, distanceText)
+          ? joinDetails(description, distanceText ?? formatCity(venue))
+          : joinDetails(
+              t(`kinds.${venue.kind}`),
+              formatCity(venue),
+              distanceText,
+            )
       }
       onPress={onPress}
     />

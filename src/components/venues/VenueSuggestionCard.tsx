@@ -33,12 +33,12 @@ export function VenueSuggestionCard({
 }) {
   const { t } = useTranslation('venues');
   const navigation = useNavigation();
-  const { formatRelativeTime } = useFormatters();
+  const { formatRelativeTime, formatCity } = useFormatters();
   const describeChange = useVenueChangeText();
   const isEdit = 'field' in suggestion;
   const valueText = isEdit
     ? describeChange(suggestion)
-    : joinDetails(suggestion.address, suggestion.city);
+    : joinDetails(suggestion.address, formatCity(suggestion));
 
   return (
     <Card

@@ -29,7 +29,7 @@ const ROW_HIT_SLOP = (MIN_TOUCH_SIZE - ROW_HEIGHT) / 2;
 
 export function VenueSummary({ venue }: { venue: Venue }) {
   const { t } = useTranslation('venues');
-  const { formatRating } = useFormatters();
+  const { formatRating, formatCity } = useFormatters();
   const distanceText = useDistanceText(venue);
   const [isWeekVisible, setIsWeekVisible] = useState(false);
   const isCompact = useIsCompactWidth();
@@ -100,7 +100,9 @@ export function VenueSummary({ venue }: { venue: Venue }) {
         )}
         <Row style={styles.row}>
           <Icon icon={MapPin} size={20} />
-          <AppText selectable>{joinDetails(venue.address, venue.city)}</AppText>
+          <AppText selectable>
+            {joinDetails(venue.address, formatCity(venue))}
+          </AppText>
           {!!distanceText && (
             <AppText isMuted style={styles.distance}>
               {distanceText}

@@ -7,6 +7,7 @@ import {
   sortIntervals,
 } from '../../../domain/venues/openingHours';
 import type { Venue } from '../../../domain/venues/types';
+import { useFormatters } from '../../hooks/i18n/useFormatters';
 import { useNow } from '../../hooks/time/useNow';
 import { useOpeningHoursText } from '../../hooks/venues/useOpeningHoursText';
 import { AppText } from '../ui/AppText';
@@ -16,9 +17,10 @@ import { Row } from '../ui/Row';
 export function WeeklyHours({
   venue,
 }: {
-  venue: Pick<Venue, 'openingHours' | 'timeZone' | 'city'>;
+  venue: Pick<Venue, 'openingHours' | 'timeZone' | 'city' | 'citySlug'>;
 }) {
   const { t } = useTranslation('venues');
+  const { formatCity } = useFormatters();
   const { formatWeekday, formatInterval } = useOpeningHoursText();
   const currentWeekday = getLocalWeekday(venue.timeZone, new Date(useNow()));
 
@@ -51,7 +53,7 @@ export function WeeklyHours({
         );
       })}
       <AppText variant="bodySmall" isMuted>
-        {t('hours.localTime', { city: venue.city })}
+        {t('hours.localTime', { city: formatCity(venue) })}
       </AppText>
     </Card>
   );

@@ -4,7 +4,7 @@ import { useLanguage } from './useLanguage';
 
 const getFormatters = memoize(createFormatters);
 
-/** Returns the number, date, distance and list formatters of the active language. */
+/** Returns the number, date, distance, city and list formatters of the active language. */
 export function useFormatters(): Formatters {
   return getFormatters(useLanguage());
 }

@@ -11,6 +11,7 @@ import { selectLastCity } from '../../store/map/mapSlice';
 import { AppError } from '../../utils/errors';
 import { usePermission } from '../device/usePermission';
 import { usePosition } from '../device/usePosition';
+import { useFormatters } from '../i18n/useFormatters';
 import { useAction } from '../useAction';
 import type { MapCamera } from './useMapCamera';
 
@@ -20,6 +21,7 @@ export function useLocateUser(
   onDenied: () => void,
 ) {
   const { t } = useTranslation(['map', 'common']);
+  const { formatCity } = useFormatters();
   const { showSnackbar } = useSnackbar();
   const isFocused = useIsFocused();
   const permission = usePermission('location');
@@ -29,7 +31,7 @@ export function useLocateUser(
   const explainLastCity = useEffectEvent(() => {
     if (lastCity && isFocused) {
       showSnackbar({
-        message: t('location.showingCity', { city: lastCity.name }),
+        message: t('location.showingCity', { city: formatCity(lastCity) }),
         action: {
           label: t('common:openSettings'),
           onPress: permission.openSettings,

@@ -11,6 +11,7 @@ import {
   selectLastCity,
   type MapCity,
 } from '../../store/map/mapSlice';
+import { useFormatters } from '../i18n/useFormatters';
 import type { MapCamera } from './useMapCamera';
 
 /** About 55 km. A taller viewport shows a region, not a city. */
@@ -21,6 +22,7 @@ export function useMapCity(
   { viewport, showViewport }: MapCamera,
   visibleVenues: Venue[],
 ) {
+  const { formatCity } = useFormatters();
   const dispatch = useAppDispatch();
   const lastCity = useAppSelector(selectLastCity);
   const isCityScale = viewport.latDelta <= MAX_CITY_LAT_DELTA;
@@ -42,5 +44,9 @@ export function useMapCity(
     isCityScale && lastCity && containsPoint(viewport, lastCity)
       ? lastCity
       : undefined;
-  return { cityName: centralVenue?.city ?? visibleLastCity?.name, showCity };
+  const visibleCity = centralVenue ?? visibleLastCity;
+  return {
+    cityName: visibleCity ? formatCity(visibleCity) : undefined,
+    showCity,
+  };
 }

@@ -48,7 +48,7 @@ export function useMapNotice({
   const { t } = useTranslation(['map', 'venues', 'common']);
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
-  const { formatDistance } = useFormatters();
+  const { formatDistance, formatCity } = useFormatters();
   const permission = usePermission('location');
   const hasOrigin = useReferencePosition() !== null;
   const { status, venueCount, matchingVenues, pinContent, resource } = venues;
@@ -116,11 +116,11 @@ export function useMapNotice({
       illustration: 'map',
       title: t('empty.title'),
       message: t('empty.nearestCity', {
-        city: city.name,
+        city: formatCity(city),
         distance: formatDistance(computeDistanceMeters(viewport, city)),
       }),
       action: {
-        label: t('empty.showCity', { city: city.name }),
+        label: t('empty.showCity', { city: formatCity(city) }),
         onPress: () => onShowCity(city),
       },
       secondaryAction: suggestAction,

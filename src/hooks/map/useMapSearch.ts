@@ -9,8 +9,10 @@ import {
   getNameSearchPrefix,
   listNameSearchKeys,
 } from '../../../domain/venues/queryFields';
+import { CITY_NAME_LOADERS } from '../../i18n/cityNameLoaders';
 import { useGetVenuesByNameQuery } from '../../store/venues/venuesApi';
 import { useStoredRead } from '../data/useStoredRead';
+import { useLanguage } from '../i18n/useLanguage';
 import { useDebouncedValue } from '../time/useDebouncedValue';
 import { useVenueCaches } from './useVenueCaches';
 
@@ -24,6 +26,7 @@ export function useMapSearch(
   origin: Coordinates,
   listedCities: VenueCity[],
 ) {
+  const language = useLanguage();
   const namePrefix = getNameSearchPrefix(searchText);
   const queriedPrefix = useDebouncedValue(namePrefix, DEBOUNCE_DELAY_MS);
   const serverVenues = useStoredRead(
@@ -51,8 +54,9 @@ export function useMapSearch(
     venue => venue.id,
   );
   const listedSlugs = new Set(listedCities.map(city => city.slug));
-  const cities = partition(searchCities(searchText), city =>
-    listedSlugs.has(city.slug),
+  const cities = partition(
+    searchCities(searchText, CITY_NAME_LOADERS[language]()),
+    city => listedSlugs.has(city.slug),
   ).flat();
 
   return {

@@ -16,6 +16,7 @@ import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Stack } from '../../components/ui/Stack';
+import { useFormatters } from '../../hooks/i18n/useFormatters';
 import { useShareStamp } from '../../hooks/passport/useShareStamp';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -33,6 +34,7 @@ function getOutcome({ visit, isNewVisit }: CheckInResult) {
 
 export function StampResultScreen({ route }: ScreenProps<'StampResult'>) {
   const { t } = useTranslation(['checkIn', 'passport', 'common']);
+  const { formatCity } = useFormatters();
   const navigation = useNavigation();
   const { cardRef, shareStamp, isSharing } = useShareStamp();
   const { result, photo } = route.params;
@@ -78,7 +80,9 @@ export function StampResultScreen({ route }: ScreenProps<'StampResult'>) {
         <Animated.View entering={FadeInDown.delay(LANDING_TIME_MS)}>
           <Stack gap="sm" aria-live="polite">
             <AppText variant="headlineLarge" role="heading" align="center">
-              {t(`result.titles.${getOutcome(result)}`, { city: stamp.city })}
+              {t(`result.titles.${getOutcome(result)}`, {
+                city: formatCity(stamp),
+              })}
             </AppText>
             <AppText variant="bodyLarge" isMuted align="center">
               {t(result.isNewVisit ? 'result.checkedIn' : 'result.rated', {

@@ -7,6 +7,7 @@ import { DetailSkeleton } from '../../components/ui/DetailSkeleton';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { useFormatters } from '../../hooks/i18n/useFormatters';
 import { useCuratedStamps } from '../../hooks/passport/useCuratedStamps';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -15,6 +16,7 @@ export function CityStampEditorScreen({
 }: ScreenProps<'CityStampEditor'>) {
   const { citySlug } = route.params;
   const { t } = useTranslation();
+  const { formatCity } = useFormatters();
   const city = findCity(citySlug);
   const resource = useCuratedStamps([citySlug]);
 
@@ -24,7 +26,12 @@ export function CityStampEditorScreen({
         <CityStampForm city={city} curatedStamp={resource.data[0]} />
       ) : (
         <Screen
-          header={<ScreenHeader title={city?.name} navigationIcon="close" />}
+          header={
+            <ScreenHeader
+              title={city && formatCity(city)}
+              navigationIcon="close"
+            />
+          }
         >
           <ResourceView resource={resource} skeleton={<DetailSkeleton />}>
             {() => <EmptyState illustration="search" title={t('noResults')} />}

@@ -14,12 +14,14 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useScreenContentInsets } from '../../components/ui/useScreenContentInsets';
 import { VirtualList } from '../../components/ui/VirtualList';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
+import { useFormatters } from '../../hooks/i18n/useFormatters';
 import { usePassportCity } from '../../hooks/passport/usePassportCity';
 import { useShareStamp } from '../../hooks/passport/useShareStamp';
 import type { ScreenProps } from '../../navigation/types';
 
 export function PassportCityScreen({ route }: ScreenProps<'PassportCity'>) {
   const { t } = useTranslation(['passport', 'checkIn']);
+  const { formatCity } = useFormatters();
   const navigation = useNavigation();
   const city = usePassportCity(route.params.citySlug);
   const { cardRef, shareStamp, isSharing } = useShareStamp();
@@ -61,7 +63,10 @@ export function PassportCityScreen({ route }: ScreenProps<'PassportCity'>) {
     <Screen
       layout="list"
       header={
-        <ScreenHeader title={earnedStamp.stamp.city} actions={shareButton} />
+        <ScreenHeader
+          title={formatCity(earnedStamp.stamp)}
+          actions={shareButton}
+        />
       }
     >
       <VirtualList

@@ -11,7 +11,7 @@ import { DateTimeField } from '../../forms/DateTimeField';
 import { FormTextField } from '../../forms/FormTextField';
 
 interface EventFieldsProps {
-  /** The city whose time zone the times are in. */
+  /** The city whose time zone the times are in, with its name in the active language. */
   city: Pick<City, 'name' | 'timeZone'> | undefined;
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EVENT_KINDS, type CoffeeEvent } from '../../../../domain/events/types';
 import type { Venue } from '../../../../domain/venues/types';
 import { useEventEditor } from '../../../hooks/business/useEventEditor';
+import { useFormatters } from '../../../hooks/i18n/useFormatters';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { EventFields } from './EventFields';
 import { EventFormScreen } from './EventFormScreen';
@@ -15,6 +16,7 @@ export function VenueEventForm({
   event: CoffeeEvent | undefined;
 }) {
   const { t } = useTranslation(['business', 'events', 'venues']);
+  const { formatCity } = useFormatters();
   const { form, submission, cancelEvent } = useEventEditor(venue, event);
   const { field: kind } = useController({
     control: form.control,
@@ -38,7 +40,9 @@ export function VenueEventForm({
         onChange={kind.onChange}
       />
       <FormProvider {...form}>
-        <EventFields city={{ name: venue.city, timeZone: venue.timeZone }} />
+        <EventFields
+          city={{ name: formatCity(venue), timeZone: venue.timeZone }}
+        />
       </FormProvider>
     </EventFormScreen>
   );

@@ -10,6 +10,7 @@ import { findCity } from '../../../../domain/map/cities';
 import type { VenueListing } from '../../../../domain/venues/schemas';
 import { VENUE_KINDS } from '../../../../domain/venues/types';
 import { useValidationMessage } from '../../../hooks/forms/useValidationMessage';
+import { useFormatters } from '../../../hooks/i18n/useFormatters';
 import { CityPickerSheet } from '../../map/CityPickerSheet';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SelectField } from '../../ui/SelectField';
@@ -27,10 +28,12 @@ const DETAIL_FIELDS = [
 /** Every field of a `VenueListing` except its position. Needs a `FormProvider` with those values. */
 export function VenueListingFields({ nameNotice }: { nameNotice?: ReactNode }) {
   const { t } = useTranslation('venues');
+  const { formatCity } = useFormatters();
   const getValidationMessage = useValidationMessage();
   const { control } = useFormContext<VenueListing>();
   const position = useWatch({ control, name: 'position' });
   const city = useController({ control, name: 'citySlug' });
+  const selectedCity = findCity(city.field.value);
   const [isCityPickerOpen, setIsCityPickerOpen] = useState(false);
   const kindOptions = VENUE_KINDS.map(value => ({
     value,
@@ -58,7 +61,7 @@ export function VenueListingFields({ nameNotice }: { nameNotice?: ReactNode }) {
       <SelectField
         label={t('fields.city')}
         placeholder={t('suggest.chooseCity')}
-        value={findCity(city.field.value)?.name}
+        value={selectedCity && formatCity(selectedCity)}
         error={getValidationMessage(city.fieldState.error, t('fields.city'))}
         onPress={() => setIsCityPickerOpen(true)}
       />
