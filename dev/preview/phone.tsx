@@ -11,6 +11,7 @@ import { forwardServerNotifications } from '../fakes/forwardServerNotifications'
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
 import { storeSession } from '../storeSession';
 import { storeSettings } from '../storeSettings';
+import { applyFontScale } from './applyFontScale';
 import { createConnectionControl } from './createConnectionControl';
 import { findLayoutProblems } from './findLayoutProblems';
 import { parsePhoneUrl, type PreviewSettings } from './previewSettings';
@@ -50,6 +51,7 @@ async function startPhone(settings: PreviewSettings): Promise<void> {
     simulateReturnToApp();
   }
 
+  applyFontScale(settings.fontScale);
   services.crashReporter.reportError = console.error;
   forwardServerNotifications(services.push, firebase);
   setPosition(settings.position);

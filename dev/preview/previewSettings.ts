@@ -19,6 +19,8 @@ export interface PreviewSettings {
   login: TestLoginId | 'guest';
   isOnboarded: boolean;
   language: Language;
+  /** The system text size; 2 is 200%. */
+  fontScale: number;
   /** A deep link without its scheme, such as `venue/lantern-room`. */
   path: string;
   /** With `null`, no position is available. */
@@ -32,6 +34,7 @@ const DEFAULT_PREVIEW_SETTINGS: PreviewSettings = {
   login: 'guest',
   isOnboarded: true,
   language: 'en',
+  fontScale: 1,
   path: '',
   position: DEFAULT_POSITION,
   connection: 'online',

@@ -24,8 +24,9 @@ export interface CaptureOptions {
   origin: string;
   language: Language;
   width: number;
+  fontScale: number;
   themes: ('light' | 'dark')[];
-  /** Keeps images of other languages and widths apart from the default ones. */
+  /** Keeps images of other languages, widths and font scales apart from the default ones. */
   fileNameSuffix: string;
 }
 
@@ -38,12 +39,12 @@ async function openScenario(
     steps,
     height = DEFAULT_HEIGHT,
     language = options.language,
+    fontScale = options.fontScale,
   } = scenario;
   await page.setViewportSize({ width: options.width, height });
   await page.emulateMedia({ colorScheme: options.themes[0] });
-  await page.goto(options.origin + formatPhoneUrl({ ...scenario, language }), {
-    timeout: PAGE_TIMEOUT_MS,
-  });
+  const phoneUrl = formatPhoneUrl({ ...scenario, language, fontScale });
+  await page.goto(options.origin + phoneUrl, { timeout: PAGE_TIMEOUT_MS });
   await page.evaluate(() => window.whenPreviewStarted);
   await waitUntilPageIdle(page);
   await steps?.(createScenarioActions(page, await createTranslator(language)));

@@ -1,4 +1,4 @@
-/** Usage: npm run screenshots -- [name…] [--language de] [--width 320] [--theme dark] */
+/** Usage: npm run screenshots -- [name…] [--language de] [--width 320] [--font-scale 2] [--theme dark] */
 import { parseArgs } from 'node:util';
 import { chromium } from 'playwright-core';
 import { number, object, string } from 'yup';
@@ -18,6 +18,7 @@ const MAX_ERROR_LENGTH = 700;
 const optionsSchema = object({
   language: string().oneOf(LANGUAGES),
   width: number().integer().min(240).max(1400),
+  fontScale: number().label('font-scale').min(0.8).max(3.6),
   theme: string().oneOf(THEMES),
 });
 
@@ -27,16 +28,21 @@ function parseCommandLine() {
     options: {
       language: { type: 'string' },
       width: { type: 'string' },
+      'font-scale': { type: 'string' },
       theme: { type: 'string' },
     },
   });
-  const { language, width, theme } = optionsSchema.validateSync({ ...values });
+  const { language, width, fontScale, theme } = optionsSchema.validateSync({
+    ...values,
+    fontScale: values['font-scale'],
+  });
   return {
     nameFilters: positionals,
     language: language ?? FALLBACK_LANGUAGE,
     width: width ?? DEFAULT_WIDTH,
+    fontScale: fontScale ?? 1,
     themes: theme ? [theme] : [...THEMES],
-    fileNameSuffix: [language, width]
+    fileNameSuffix: [language, width, fontScale && `${fontScale}x`]
       .map(value => (value ? `-${value}` : ''))
       .join(''),
   };
