@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { VisitBean } from '../../hooks/checkIn/useVisitBean';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { BeanArtwork } from '../beans/BeanArtwork';
@@ -10,6 +11,8 @@ import { Stack } from '../ui/Stack';
 import { StarRatingInput } from '../ui/StarRatingInput';
 import { Touchable } from '../ui/Touchable';
 
+const OPTION_WIDTH = 96;
+
 export function VisitBeanField({
   beans,
   selectedBean,
@@ -18,6 +21,7 @@ export function VisitBeanField({
   toggleBean,
 }: VisitBean) {
   const { t } = useTranslation('checkIn');
+  const width = OPTION_WIDTH * useWindowDimensions().fontScale;
   const styles = useStyles();
 
   if (beans.length === 0) {
@@ -36,7 +40,11 @@ export function VisitBeanField({
                 key={bean.id}
                 aria-selected={isSelected}
                 onPress={() => toggleBean(bean)}
-                style={[styles.option, isSelected && styles.selectedOption]}
+                style={[
+                  styles.option,
+                  { width },
+                  isSelected && styles.selectedOption,
+                ]}
               >
                 <BeanArtwork bean={bean} width={40} />
                 <AppText variant="labelMedium" align="center" numberOfLines={2}>
@@ -65,7 +73,6 @@ export function VisitBeanField({
 
 const useStyles = createThemedStyles(({ colors, spacing, radius }) => ({
   option: {
-    width: 96,
     alignSelf: 'stretch',
     alignItems: 'center',
     gap: spacing.xs,

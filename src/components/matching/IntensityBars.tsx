@@ -15,6 +15,7 @@ import { ColorDot } from '../ui/ColorDot';
 import { TRACK_OPACITY } from '../ui/progressTrack';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
+import { useIsLargeText } from '../ui/useIsLargeText';
 
 const SEGMENT_HEIGHT = 10;
 const MARKER_SIZE = 18;
@@ -27,6 +28,7 @@ interface IntensityBarsProps {
 
 export function IntensityBars({ values, preferredValues }: IntensityBarsProps) {
   const { t } = useTranslation('matching');
+  const isLargeText = useIsLargeText();
   const { colors } = useAppTheme();
   const styles = useStyles();
 
@@ -40,7 +42,9 @@ export function IntensityBars({ values, preferredValues }: IntensityBarsProps) {
 
     return (
       <Row key={axis} accessible role="img" aria-label={summary} isWrapping>
-        <AppText style={styles.label}>{name}</AppText>
+        <AppText style={isLargeText ? styles.stackedLabel : styles.label}>
+          {name}
+        </AppText>
         <Row gap="xs" style={styles.bar}>
           {INTENSITIES.map(intensity => (
             <View
@@ -79,6 +83,7 @@ export function IntensityBars({ values, preferredValues }: IntensityBarsProps) {
 
 const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   label: { minWidth: 84 },
+  stackedLabel: { width: '100%' },
   bar: { flexGrow: 1, flexBasis: 140 },
   segment: {
     flex: 1,

@@ -18,6 +18,7 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { RICH_TEXT_COMPONENTS } from '../ui/RichText';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
+import { useIsLargeText } from '../ui/useIsLargeText';
 
 const GROUP_APPEARANCES = {
   ratesHigher: { icon: TrendingUp, tone: 'tertiary' },
@@ -55,6 +56,7 @@ interface PreferenceGroupProps {
 function PreferenceGroup({ kind, entries }: PreferenceGroupProps) {
   const { t } = useTranslation('matching');
   const { formatList } = useFormatters();
+  const isLargeText = useIsLargeText();
   const { icon, tone } = GROUP_APPEARANCES[kind];
   const getName = ({ attribute }: WeightedAttribute) =>
     t(`learnedAttributes.${attribute}`);
@@ -74,7 +76,11 @@ function PreferenceGroup({ kind, entries }: PreferenceGroupProps) {
       </Row>
       {entries.map(entry => (
         <Row key={entry.attribute} aria-hidden>
-          <AppText variant="bodySmall" isMuted style={styles.label}>
+          <AppText
+            variant="bodySmall"
+            isMuted
+            style={isLargeText ? styles.wideLabel : styles.label}
+          >
             {upperFirst(getName(entry))}
           </AppText>
           <ProgressBar
@@ -88,4 +94,7 @@ function PreferenceGroup({ kind, entries }: PreferenceGroupProps) {
   );
 }
 
-const styles = StyleSheet.create({ label: { width: '36%' } });
+const styles = StyleSheet.create({
+  label: { width: '36%' },
+  wideLabel: { width: '60%' },
+});

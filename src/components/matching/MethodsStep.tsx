@@ -12,6 +12,7 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Touchable } from '../ui/Touchable';
+import { useIsLargeText } from '../ui/useIsLargeText';
 
 interface MethodsStepProps {
   value: BrewMethod[];
@@ -20,6 +21,7 @@ interface MethodsStepProps {
 
 export function MethodsStep({ value, onChange }: MethodsStepProps) {
   const { t } = useTranslation('brewing');
+  const isLargeText = useIsLargeText();
   const styles = useStyles();
 
   return (
@@ -32,7 +34,11 @@ export function MethodsStep({ value, onChange }: MethodsStepProps) {
             accessibilityRole="checkbox"
             aria-checked={isSelected}
             onPress={() => onChange(xor(value, [method]))}
-            style={[styles.option, isSelected && styles.selected]}
+            style={[
+              styles.option,
+              isLargeText && styles.wideOption,
+              isSelected && styles.selected,
+            ]}
           >
             <BrewMethodTile method={method} size={56} />
             <AppText variant="labelMedium" align="center">
@@ -63,6 +69,7 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surfaceContainerLowest,
   },
+  wideOption: { flexBasis: '45%' },
   selected: {
     borderColor: colors.primary,
     backgroundColor: colors.secondaryContainer,

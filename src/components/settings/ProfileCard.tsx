@@ -11,6 +11,7 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { StatRow } from '../ui/StatRow';
+import { useIsLargeText } from '../ui/useIsLargeText';
 
 const STAT_NAMES = ['level', 'miles', 'cityCount', 'visitCount'] as const;
 
@@ -22,6 +23,7 @@ export function ProfileCard({
   contact?: string;
 }) {
   const { t } = useTranslation(['settings', 'passport']);
+  const isLargeText = useIsLargeText();
   const styles = useStyles();
   const { formatNumber } = useFormatters();
   const { level, fraction, milesToNextLevel } = computeLevelProgress(
@@ -36,11 +38,14 @@ export function ProfileCard({
         </View>
         <Stack gap="xs" isExpanded>
           <AppText variant="headlineSmall">{user.displayName}</AppText>
-          <AppText isMuted numberOfLines={1}>
-            {contact}
-          </AppText>
+          {!isLargeText && (
+            <AppText isMuted numberOfLines={1}>
+              {contact}
+            </AppText>
+          )}
         </Stack>
       </Row>
+      {isLargeText && <AppText isMuted>{contact}</AppText>}
       <StatRow
         stats={STAT_NAMES.map(name => ({
           value: formatNumber(user[name]),

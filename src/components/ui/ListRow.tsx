@@ -5,9 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { listRowStyles } from './listRowStyles';
+import { Row } from './Row';
 import { Tag } from './Tag';
 import { TitleBlock } from './TitleBlock';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ListRowProps {
   title: string;
@@ -39,17 +41,24 @@ export function ListRow({
   isDisabled,
 }: ListRowProps) {
   const color = isDestructive ? 'error' : undefined;
+  const isLargeText = useIsLargeText();
+  const badge = badgeCount > 0 && (
+    <Tag label={String(badgeCount)} tone="accent" />
+  );
   const content = (
     <>
       {icon && <Icon icon={icon} color={color} />}
       {leading}
-      <TitleBlock title={title} subtitle={subtitle} color={color} />
-      {!!value && (
+      <TitleBlock title={title} subtitle={subtitle} color={color}>
+        {isLargeText && !!value && <AppText isMuted>{value}</AppText>}
+        {isLargeText && badge && <Row>{badge}</Row>}
+      </TitleBlock>
+      {!isLargeText && !!value && (
         <AppText isMuted align="right" style={styles.value}>
           {value}
         </AppText>
       )}
-      {badgeCount > 0 && <Tag label={String(badgeCount)} tone="accent" />}
+      {!isLargeText && badge}
       {trailing}
       {hasChevron && <Icon icon={ChevronRight} size={18} />}
     </>

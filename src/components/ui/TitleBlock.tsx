@@ -1,8 +1,9 @@
+import type { PropsWithChildren } from 'react';
 import type { ColorRole } from '../../theme/colors';
 import { AppText } from './AppText';
 import { Stack } from './Stack';
 
-interface TitleBlockProps {
+interface TitleBlockProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
   subtitleVariant?: 'bodySmall' | 'bodyMedium';
@@ -15,6 +16,7 @@ export function TitleBlock({
   subtitle,
   subtitleVariant = 'bodySmall',
   color,
+  children,
 }: TitleBlockProps) {
   return (
     <Stack gap="xxs" isExpanded>
@@ -26,6 +28,7 @@ export function TitleBlock({
           {subtitle}
         </AppText>
       )}
+      {children}
     </Stack>
   );
 }

@@ -9,6 +9,7 @@ import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { Row } from '../../ui/Row';
 import { StarShape } from '../../ui/StarShape';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 
 interface RankingListProps {
   title: string;
@@ -27,6 +28,7 @@ export function RankingList({
   onPress,
 }: RankingListProps) {
   const { t } = useTranslation('journal');
+  const isLargeText = useIsLargeText();
   const { formatRating } = useFormatters();
   if (groups.length === 0) {
     return null;
@@ -39,9 +41,10 @@ export function RankingList({
           title={getLabel(entry)}
           subtitle={t('brewCount', { count: brewCount })}
           leading={
-            renderArtwork?.(entry) ?? (
+            !isLargeText &&
+            (renderArtwork?.(entry) ?? (
               <BrewMethodTile method={entry.method} size={40} />
-            )
+            ))
           }
           trailing={
             <Row gap="xs">

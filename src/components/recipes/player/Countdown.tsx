@@ -20,6 +20,7 @@ import { CountdownRing } from './CountdownRing';
 const MAX_RING_SIZE = 270;
 const RING_HEIGHT_RATIO = 0.35;
 const RING_CONTENT_RATIO = 0.8;
+const MAX_RING_FONT_SCALE = 1.4;
 /** The longest time that fits the ring in the display size. */
 const MAX_LARGE_TIME_LENGTH = '59:59'.length;
 
@@ -70,7 +71,11 @@ export function Countdown({ session }: { session: BrewSession }) {
             align="center"
             style={{ maxWidth: ringSize * RING_CONTENT_RATIO }}
           >
-            <AppText variant="overline" align="center">
+            <AppText
+              variant="overline"
+              align="center"
+              maxFontSizeMultiplier={MAX_RING_FONT_SCALE}
+            >
               {t('player.stepOf', { step: stepIndex + 1, stepCount })}
             </AppText>
             {isTimed ? (
@@ -89,7 +94,11 @@ export function Countdown({ session }: { session: BrewSession }) {
             ) : (
               <BrewMethodTile method={recipe.method} size={ringSize / 3} />
             )}
-            <AppText isMuted align="center">
+            <AppText
+              isMuted
+              align="center"
+              maxFontSizeMultiplier={MAX_RING_FONT_SCALE}
+            >
               {isTimed ? elapsedText : t('player.untimed')}
             </AppText>
           </Stack>

@@ -6,6 +6,7 @@ import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 
 const UPCOMING_STEP_COUNT = 2;
 
@@ -16,6 +17,7 @@ export function StepInstructions({
   session: BrewSession;
 }) {
   const { t } = useTranslation('recipes');
+  const isLargeText = useIsLargeText();
   const { formatWaterTarget, formatStepDuration } = useRecipeLabels();
   const [currentStep, ...upcomingSteps] = recipe.steps.slice(
     stepIndex,
@@ -51,7 +53,7 @@ export function StepInstructions({
                 <AppText
                   variant={index === 0 ? 'labelLarge' : 'bodyMedium'}
                   isMuted={index > 0}
-                  numberOfLines={1}
+                  numberOfLines={isLargeText ? 3 : 1}
                 >
                   {formatWaterTarget(step, recipe.method) ?? step.text}
                 </AppText>
