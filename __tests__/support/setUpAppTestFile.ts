@@ -1,5 +1,6 @@
 import { configure } from '@testing-library/react-native';
 import { setLogLevel } from 'firebase/firestore';
+import { Dimensions } from 'react-native';
 
 configure({ asyncUtilTimeout: 20000 });
 
@@ -13,3 +14,6 @@ beforeEach(() => {
 
 // React captures a stack trace for every element; at Jest's 100 frames that dominates rendering.
 Error.stackTraceLimit = 5;
+
+// React Native's Jest preset reports 200% text.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
