@@ -52,6 +52,7 @@ function buildBundle(platform: string, bundlePath: string): string[] {
     `--platform=${platform}`,
     `--max-workers=${METRO_WORKER_COUNT}`,
     `--bundle-output=${bundlePath}`,
+    `--assets-dest=${path.dirname(bundlePath)}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);
   const { sources }: { sources: string[] } = JSON.parse(

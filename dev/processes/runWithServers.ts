@@ -1,5 +1,5 @@
 import { spawn } from 'node:child_process';
-import { createWriteStream } from 'node:fs';
+import { appendFileSync, writeFileSync } from 'node:fs';
 import { createConcurrently, KillOnSignal, type Command } from 'concurrently';
 import { once } from 'es-toolkit';
 
@@ -14,9 +14,14 @@ export interface Server {
 }
 
 function forwardOutput(command: Command, { logFile }: Server): void {
-  const output = logFile ? createWriteStream(logFile) : process.stdout;
-  command.stdout.subscribe(chunk => output.write(chunk));
-  command.stderr.subscribe(chunk => output.write(chunk));
+  if (logFile) {
+    writeFileSync(logFile, '');
+  }
+  // Synchronous, so the log is complete when the server's exit is reported.
+  const writeOutput = (chunk: Buffer) =>
+    logFile ? appendFileSync(logFile, chunk) : process.stdout.write(chunk);
+  command.stdout.subscribe(writeOutput);
+  command.stderr.subscribe(writeOutput);
 }
 
 function waitUntilReady(
