@@ -65,4 +65,10 @@ export const scenarios: Scenario[] = [
       await fillField(t('auth:code.label'), '4821');
     },
   },
+  {
+    name: 'auth-sign-in-saving',
+    path: 'sign-in',
+    connection: 'stalled',
+    steps: ({ pressText, t }) => pressText(t('auth:methods.passkey')),
+  },
 ];

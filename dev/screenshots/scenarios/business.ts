@@ -99,4 +99,20 @@ export const scenarios: Scenario[] = [
     login: 'regular-drinker',
     path: 'venue/little-owl/claim',
   },
+  {
+    name: 'business-code-replace',
+    login,
+    path: CODE_PATH,
+    steps: ({ pressText, t }) => pressText(t('business:code.replace')),
+  },
+  {
+    name: 'business-event-cancel',
+    login,
+    path: EVENTS_PATH,
+    async steps({ pressText, t }) {
+      await pressText('Pour-over basics');
+      await pressText(t('business:events.cancel'));
+    },
+  },
+  { name: 'business-claim-guest', path: 'venue/little-owl/claim' },
 ];

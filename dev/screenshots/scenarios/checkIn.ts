@@ -167,4 +167,18 @@ export const scenarios: Scenario[] = [
     connection: 'offline',
   },
   { name: 'check-in-reviews-empty', path: 'venue/depot-seven/reviews' },
+  { name: 'check-in-rate-loading', ...RATE_VISIT, connection: 'stalled' },
+  { name: 'check-in-rate-missing', path: 'venue/unknown/rate', login },
+  {
+    name: 'check-in-venue-picker-empty',
+    path: 'rate',
+    login,
+    position: { lat: 49.195, lon: 16.608 },
+  },
+  {
+    name: 'check-in-venue-picker-denied',
+    path: 'rate',
+    login,
+    permissions: { location: 'denied' },
+  },
 ];

@@ -61,4 +61,11 @@ export const scenarios: Scenario[] = [
     path: 'curator/festivals',
     steps: ({ pressText }) => pressText('Prague Filter Days'),
   },
+  {
+    name: 'curation-venue-close',
+    login,
+    path: 'curator/venues/little-owl',
+    steps: ({ pressText, t }) => pressText(t('curation:listed.close')),
+  },
+  { name: 'curation-stamp-missing', login, path: 'curator/stamps/unknown' },
 ];

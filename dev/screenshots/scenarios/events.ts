@@ -14,4 +14,16 @@ export const scenarios: Scenario[] = [
   { name: 'events-cupping', path: 'event/ethiopia-cupping', login },
   { name: 'events-workshop', path: 'event/pour-over-basics', login },
   { name: 'events-festival', path: 'event/berlin-bean-week' },
+  {
+    name: 'events-empty',
+    path: 'events',
+    login: 'new-drinker',
+    steps: ({ pressText, t }) => pressText(t('events:interested')),
+  },
+  { name: 'events-missing', path: 'event/unknown' },
+  {
+    name: 'events-detail-loading',
+    path: 'event/ethiopia-cupping',
+    connection: 'stalled',
+  },
 ];

@@ -87,4 +87,21 @@ export const scenarios: Scenario[] = [
     path: 'journal/bag?beanId=personal-finca-la-loma',
     login,
   },
+  { name: 'journal-tab-loading', path: 'brew', login, connection: 'stalled' },
+  { name: 'journal-tab-error', path: 'brew', login, connection: 'offline' },
+  {
+    name: 'journal-editor-discard',
+    path: 'journal/editor',
+    async steps({ fillField, pressText, t }) {
+      await fillField(t('journal:fields.doseG'), '17');
+      await pressText(t('common:close'));
+    },
+  },
+  { name: 'journal-detail-missing', path: 'journal/entry/unknown', login },
+  {
+    name: 'journal-insights-empty',
+    path: 'journal/what-worked',
+    login: 'new-drinker',
+  },
+  { name: 'journal-insights-guest', path: 'journal/what-worked' },
 ];

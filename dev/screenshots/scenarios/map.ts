@@ -80,4 +80,10 @@ export const scenarios: Scenario[] = [
   },
   { name: 'map-loading', path: 'map', connection: 'stalled' },
   { name: 'map-error', path: 'map', connection: 'failing' },
+  {
+    name: 'map-locate-denied',
+    path: 'map',
+    permissions: { location: 'denied' },
+    steps: ({ pressText, t }) => pressText(t('map:locate')),
+  },
 ];

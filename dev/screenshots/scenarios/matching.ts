@@ -130,4 +130,5 @@ export const scenarios: Scenario[] = [
   { name: 'matching-bean-excluded', path: 'bean/night-tram-espresso', login },
   { name: 'matching-bean-guest', path: 'bean/huehuetenango-la-bolsa' },
   { name: 'matching-bean-missing', path: 'bean/unknown' },
+  { name: 'matching-profile-empty', path: 'taste-profile' },
 ];

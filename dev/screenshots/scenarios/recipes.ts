@@ -102,4 +102,21 @@ export const scenarios: Scenario[] = [
     steps: playToSecondStep,
   },
   { name: 'recipes-player-empty', path: 'brewing' },
+  {
+    name: 'recipes-player-stop',
+    path: RECIPE_PATH,
+    async steps(actions) {
+      await playToSecondStep(actions);
+      await actions.pressText(actions.t('recipes:player.stop'));
+    },
+  },
+  {
+    name: 'recipes-detail-delete',
+    path: 'recipe/marta-guji-v60',
+    login,
+    async steps({ pressText, t }) {
+      await pressText(t('common:moreActions'));
+      await pressText(t('common:delete'));
+    },
+  },
 ];

@@ -30,4 +30,28 @@ export const scenarios: Scenario[] = [
     steps: ({ pressText, t }) => pressText(t('auth:name')),
   },
   { name: 'settings-about', path: 'about', height: 1180 },
+  {
+    name: 'settings-deletion-confirm',
+    ...settings,
+    async steps({ pressText, t }) {
+      await pressText(t('settings:deletion.title'));
+      await pressText(t('settings:deletion.action'));
+    },
+  },
+  {
+    name: 'settings-sign-out',
+    ...settings,
+    steps: ({ pressText, t }) => pressText(t('settings:signOut.action')),
+  },
+  {
+    name: 'settings-refused-writes-empty',
+    path: 'not-saved',
+    login: 'regular-drinker',
+  },
+  {
+    name: 'settings-profile-loading',
+    path: 'profile',
+    login: 'regular-drinker',
+    connection: 'stalled',
+  },
 ];

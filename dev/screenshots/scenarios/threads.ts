@@ -119,4 +119,18 @@ export const scenarios: Scenario[] = [
     path: 'settings/blocked',
     login: 'new-drinker',
   },
+  {
+    name: 'threads-block-confirm',
+    ...SINGLE_POST,
+    async steps({ pressText, t }) {
+      await pressText(t('common:moreActions'));
+      await pressText(t('threads:safety.block'));
+    },
+  },
+  { name: 'threads-blocked-guest', path: 'settings/blocked' },
+  {
+    name: 'threads-waiting-denied',
+    ...WAITING,
+    permissions: { notifications: 'denied' },
+  },
 ];
