@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EduTile } from '../../components/glossary/EduTile';
 import { StreakHero } from '../../components/journal/streak/StreakHero';
@@ -7,6 +8,7 @@ import { BrewTabRecipesSection } from '../../components/recipes/BrewTabRecipesSe
 import { ErrorBanner } from '../../components/shell/ErrorBanner';
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import { TabHeader } from '../../components/shell/TabHeader';
+import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { SkeletonGroup } from '../../components/ui/SkeletonGroup';
@@ -18,7 +20,8 @@ import { useStreak } from '../../hooks/journal/useStreak';
 const HERO_HEIGHT = 220;
 
 export function BrewScreen() {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'journal']);
+  const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
   const { isGuest, entries, resource } = useJournal();
   const streak = useStreak(entries);
@@ -29,18 +32,25 @@ export function BrewScreen() {
   return (
     <Screen header={<TabHeader title={t('tabs.Brew')} />} {...pullToRefresh}>
       {errorReason ? (
-        <ErrorBanner
-          message={getErrorMessage(errorReason)}
-          onRetry={resource.refresh}
-        />
+        <>
+          <ErrorBanner
+            message={getErrorMessage(errorReason)}
+            onRetry={resource.refresh}
+          />
+          <Button
+            label={t('journal:logBrew')}
+            onPress={() => navigation.navigate('BrewEntryEditor')}
+          />
+        </>
       ) : (
         <OfflineBanner />
       )}
-      {isLoading ? (
+      {isLoading && (
         <SkeletonGroup>
           <Skeleton height={HERO_HEIGHT} radius="extraLarge" />
         </SkeletonGroup>
-      ) : (
+      )}
+      {!isLoading && !errorReason && (
         <StreakHero streak={streak} latestEntry={entries[0]} />
       )}
       <BrewTiles entries={entries} />
