@@ -10,10 +10,6 @@ import {
   type TestUser,
 } from './users';
 
-// Under concurrent writes the emulator can corrupt a listener's stream, after which the SDK waits
-// a minute: https://github.com/firebase/firebase-tools/issues/8654. The first failure is printed.
-jest.retryTimes(1, { logErrorsBeforeRetry: true });
-
 export interface DeviceOptions {
   /** The user who signed in during an earlier launch. Without one, the app starts as a guest. */
   user?: TestUser;
