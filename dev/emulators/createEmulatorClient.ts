@@ -9,6 +9,7 @@ import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import type { FirebaseClient } from '../../src/api/firebaseClient';
 import {
+  DEFAULT_DATABASE_ID,
   EMULATOR_PROJECT_ID,
   LOOPBACK_HOST,
   type EmulatorSuite,
@@ -22,6 +23,8 @@ interface EmulatorClientOptions {
   persistence?: Persistence;
   /** Triggers and callables exist only under the default project id. */
   projectId?: string;
+  /** Rules, triggers and callables use only the default database. */
+  databaseId?: string;
 }
 
 export function createEmulatorClient({
@@ -30,10 +33,11 @@ export function createEmulatorClient({
   host = LOOPBACK_HOST,
   persistence = inMemoryPersistence,
   projectId = EMULATOR_PROJECT_ID,
+  databaseId = DEFAULT_DATABASE_ID,
 }: EmulatorClientOptions): FirebaseClient {
   const app = initializeApp({ projectId, apiKey: 'emulator' }, appName);
   const auth = initializeAuth(app, { persistence });
-  const firestore = getFirestore(app);
+  const firestore = getFirestore(app, databaseId);
   const functions = getFunctions(app);
   connectAuthEmulator(auth, `http://${host}:${emulators.auth.port}`, {
     disableWarnings: true,

@@ -2,6 +2,7 @@ import developmentConfig from '../../firebase.json';
 import testConfig from '../../firebase.test.json';
 
 export const EMULATOR_PROJECT_ID = 'demo-peaberry';
+export const DEFAULT_DATABASE_ID = '(default)';
 export const LOOPBACK_HOST = '127.0.0.1';
 
 export interface EmulatorSuite {

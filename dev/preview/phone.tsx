@@ -23,7 +23,10 @@ function simulateReturnToApp(): void {
 }
 
 async function startPhone(settings: PreviewSettings): Promise<void> {
-  const firebase = createEmulatorClient({ suite: DEVELOPMENT_SUITE });
+  const firebase = createEmulatorClient({
+    suite: DEVELOPMENT_SUITE,
+    databaseId: settings.databaseId,
+  });
   const services = { ...createFakeServices(), firebase };
   const { activity, setConnection } = createConnectionControl(
     firebase.firestore,

@@ -3,6 +3,7 @@ import type {
   PermissionKind,
   PermissionStatus,
 } from '../../src/services/permissions';
+import { DEFAULT_DATABASE_ID } from '../emulators/emulatorSuites';
 import {
   DEFAULT_POSITION,
   type FakePosition,
@@ -28,6 +29,7 @@ export interface PreviewSettings {
   connection: Connection;
   /** An omitted permission is granted. */
   permissions: Partial<Record<PermissionKind, PermissionStatus>>;
+  databaseId: string;
 }
 
 const DEFAULT_PREVIEW_SETTINGS: PreviewSettings = {
@@ -39,6 +41,7 @@ const DEFAULT_PREVIEW_SETTINGS: PreviewSettings = {
   position: DEFAULT_POSITION,
   connection: 'online',
   permissions: {},
+  databaseId: DEFAULT_DATABASE_ID,
 };
 
 /** Lets the controls and the screenshot runner script the phone page from outside. */

@@ -8,6 +8,7 @@ import {
 } from './createScenarioActions';
 import { createTranslator } from './createTranslator';
 import type { Scenario } from './scenario';
+import { seedScenarioDatabase } from './seedScenarioDatabase';
 
 export const OUTPUT_DIRECTORY = 'screenshots';
 const DEFAULT_HEIGHT = 844;
@@ -37,13 +38,21 @@ async function openScenario(
 ) {
   const {
     steps,
+    seedSteps,
     height = DEFAULT_HEIGHT,
     language = options.language,
     fontScale = options.fontScale,
+    ...settings
   } = scenario;
+  const databaseId = seedSteps && (await seedScenarioDatabase(seedSteps));
   await page.setViewportSize({ width: options.width, height });
   await page.emulateMedia({ colorScheme: options.themes[0] });
-  const phoneUrl = formatPhoneUrl({ ...scenario, language, fontScale });
+  const phoneUrl = formatPhoneUrl({
+    ...settings,
+    language,
+    fontScale,
+    databaseId,
+  });
   await page.goto(options.origin + phoneUrl, { timeout: PAGE_TIMEOUT_MS });
   await page.evaluate(() => window.whenPreviewStarted);
   await waitUntilPageIdle(page);

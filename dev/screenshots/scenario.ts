@@ -1,6 +1,7 @@
 import type { i18n } from 'i18next';
 import type { Page } from 'playwright-core';
 import type { Connection, PreviewSettings } from '../preview/previewSettings';
+import type { SeedStep } from '../seed/seedContext';
 
 /**
  * A string matches a whole visible text or accessibility label; a pattern matches a part. Each
@@ -24,5 +25,7 @@ export interface Scenario extends Partial<PreviewSettings> {
   name: string;
   /** The viewport height in points, to show a long screen whole. */
   height?: number;
+  /** Replaces the shared database by a new one with the users and what these steps write. */
+  seedSteps?: SeedStep[];
   steps?: (actions: ScenarioActions) => Promise<void>;
 }

@@ -15,3 +15,5 @@ export interface SeedContext {
     documents: readonly Document[],
   ): Promise<void>;
 }
+
+export type SeedStep = (context: SeedContext) => Promise<void>;

@@ -1,4 +1,4 @@
-import type { SeedContext } from './seedContext';
+import type { SeedStep } from './seedContext';
 import { seedBarItems } from './seedBarItems';
 import { seedBeans } from './seedBeans';
 import { seedBusiness } from './seedBusiness';
@@ -7,6 +7,7 @@ import { seedDialIns } from './seedDialIns';
 import { seedEvents } from './seedEvents';
 import { seedFriends } from './seedFriends';
 import { seedJournal } from './seedJournal';
+import { seedLogins } from './seedLogins';
 import { seedMatching } from './seedMatching';
 import { seedPassport } from './seedPassport';
 import { seedRecipes } from './seedRecipes';
@@ -15,7 +16,8 @@ import { seedUsers } from './seedUsers';
 import { seedVenues } from './seedVenues';
 
 /** In dependency order: a step may read what an earlier step wrote. */
-export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
+export const seedSteps: SeedStep[] = [
+  seedLogins,
   seedUsers,
   seedVenues,
   seedBeans,

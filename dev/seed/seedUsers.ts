@@ -3,12 +3,11 @@ import { buildNewUser } from '../../domain/auth/buildNewUser';
 import type { User } from '../../domain/auth/types';
 import { COMMUNITY_MEMBERS } from './communityMembers';
 import type { SeedContext } from './seedContext';
-import { TEST_LOGINS, TEST_PASSWORD } from './testLogins';
+import { TEST_LOGINS } from './testLogins';
 
 const ACCOUNT_AGE_DAYS = 300;
 
 export async function seedUsers({
-  auth,
   now,
   writeDocuments,
 }: SeedContext): Promise<void> {
@@ -32,20 +31,13 @@ export async function seedUsers({
     ...overridesByUserId[id],
   });
 
-  await auth.deleteUsers(Object.keys(TEST_LOGINS));
-  for (const [uid, { displayName, email, role }] of Object.entries(
-    TEST_LOGINS,
-  )) {
-    await auth.createUser({
-      uid,
-      displayName,
-      email,
-      emailVerified: true,
-      password: TEST_PASSWORD,
-    });
-    await auth.setCustomUserClaims(uid, { role });
-    await writeDocuments('users', [{ ...buildUser(uid, displayName), role }]);
-  }
+  await writeDocuments(
+    'users',
+    Object.entries(TEST_LOGINS).map(([id, { displayName, role }]) => ({
+      ...buildUser(id, displayName),
+      role,
+    })),
+  );
   await writeDocuments(
     'users',
     Object.entries(COMMUNITY_MEMBERS).map(([id, displayName]) =>

@@ -25,6 +25,12 @@ export const scenarios: Scenario[] = [
     path: 'curator/venues/lantern-coffee/listing',
     steps: ({ pressText, t }) => pressText(t('curation:venues.movePin')),
   },
+  {
+    name: 'curation-claims-empty',
+    login,
+    path: 'curator/claims',
+    seedSteps: [],
+  },
   { name: 'curation-claims', login, path: 'curator/claims' },
   {
     name: 'curation-reason',
