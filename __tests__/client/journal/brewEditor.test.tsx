@@ -80,7 +80,7 @@ it('shows a message at a zero dose, and no ratio', async () => {
   await rateAndSave();
 
   expect(
-    await screen.findByText('Dose: the minimum is 0.1.'),
+    await screen.findByText('“Dose” must be at least 0.1.'),
   ).toBeOnTheScreen();
   expect(screen.queryByText(/^Ratio/)).not.toBeOnTheScreen();
 });

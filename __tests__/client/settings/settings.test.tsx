@@ -56,7 +56,7 @@ it('names the limit of a display name', async () => {
   await renameUser('x'.repeat(51));
 
   expect(
-    await screen.findByText('Your name: the limit is 50 characters.'),
+    await screen.findByText('“Your name” can have at most 50 characters.'),
   ).toBeOnTheScreen();
 });
 
