@@ -7,6 +7,7 @@ import { ColorDot } from './ColorDot';
 import { ContentColorContext } from './contentColor';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useRevealSelectedChip } from './useChipScroller';
 
 const CHIP_HEIGHT = 36;
 
@@ -37,6 +38,7 @@ export function Chip({
 }: ChipProps) {
   const styles = useStyles();
   const { colors } = useAppTheme();
+  const handleLayout = useRevealSelectedChip(isSelected);
 
   return (
     <Touchable
@@ -44,6 +46,7 @@ export function Chip({
       aria-selected={isSelected}
       disabled={isDisabled}
       hitSlop={(MIN_TOUCH_SIZE - CHIP_HEIGHT) / 2}
+      onLayout={handleLayout}
       onPress={() => onPress()}
       style={[
         styles.chip,
