@@ -78,8 +78,14 @@ export interface Recipe extends RecipeContent {
   authorType: AuthorType;
   venueId: string | null;
   createdAt: number;
+  /** Present while a curator has hidden the recipe, which is then private and cannot be edited. */
+  visibilityBeforeHiding?: RecipeVisibility;
 }
 
 export function isPublicRecipe(recipe: Recipe): boolean {
   return recipe.visibility === 'public';
+}
+
+export function isHiddenRecipe(recipe: Recipe): boolean {
+  return recipe.visibilityBeforeHiding !== undefined;
 }
