@@ -3,6 +3,7 @@ import {
   buildAdminEnvironment,
   TEST_SUITE,
 } from '../../dev/emulators/emulatorSuites';
+import { startFirestoreProxy } from './firestoreProxy/startFirestoreProxy';
 import { runTeardowns } from './teardown';
 
 Object.assign(
@@ -11,11 +12,19 @@ Object.assign(
   buildAdminEnvironment(TEST_SUITE),
 );
 
+let firestoreProxy: Awaited<ReturnType<typeof startFirestoreProxy>>;
+
+beforeAll(async () => {
+  firestoreProxy = await startFirestoreProxy(
+    TEST_SUITE.emulators.firestore.port,
+  );
+  process.env.FIRESTORE_PROXY_PORT = String(firestoreProxy.port);
+});
+
 afterEach(runTeardowns);
+
+afterAll(() => firestoreProxy.stop());
 
 // A killed app's pending timeouts, such as Firebase Auth's 30 s, must not keep the worker running.
 const startTimer = globalThis.setTimeout;
 globalThis.setTimeout = (...args) => startTimer(...args).unref();
-
-// The emulators fail sporadically under load; see docs/development.md. The first failure is printed.
-jest.retryTimes(1, { logErrorsBeforeRetry: true });

@@ -42,8 +42,11 @@ export async function closeClient({
 }
 
 export function createGuestClient(): FirebaseClient {
+  const { emulators } = TEST_SUITE;
+  const port = Number(process.env.FIRESTORE_PROXY_PORT);
+  const firestore = { ...emulators.firestore, port };
   const client = createEmulatorClient({
-    suite: TEST_SUITE,
+    suite: { ...TEST_SUITE, emulators: { ...emulators, firestore } },
     appName: createId('app'),
   });
   registerTeardown(() => closeClient(client));

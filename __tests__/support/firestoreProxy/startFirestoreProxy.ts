@@ -1,0 +1,81 @@
+/**
+ * A gRPC proxy between the client SDK and the Firestore emulator, whose Listen streams are not
+ * thread-safe (https://github.com/firebase/firebase-tools/issues/8654).
+ */
+import { once } from 'node:events';
+import {
+  connect,
+  constants,
+  createServer,
+  type ClientHttp2Stream,
+  type Http2Session,
+  type ServerHttp2Stream,
+} from 'node:http2';
+import type { AddressInfo } from 'node:net';
+import { LOOPBACK_HOST } from '../../../dev/emulators/emulatorSuites';
+import { createListenValidator } from './createListenValidator';
+
+const LISTEN_PATH = '/google.firestore.v1.Firestore/Listen';
+
+function forwardMetadata(
+  client: ServerHttp2Stream,
+  upstream: ClientHttp2Stream,
+): void {
+  upstream.on('response', headers => {
+    // A call that fails at once has its status in the headers, and no trailers.
+    const endStream = 'grpc-status' in headers;
+    if (!client.closed && !client.destroyed) {
+      client.respond(headers, { endStream, waitForTrailers: !endStream });
+    }
+  });
+  upstream.on('trailers', trailers =>
+    client.once('wantTrailers', () => client.sendTrailers(trailers)),
+  );
+}
+
+function forwardListenStream(
+  client: ServerHttp2Stream,
+  upstream: ClientHttp2Stream,
+): void {
+  // After this reset the SDK resumes its targets at once. After a corrupt frame it waits a minute.
+  const resetClient = () => client.close(constants.NGHTTP2_REFUSED_STREAM);
+  const validator = createListenValidator().on('error', resetClient);
+  upstream.pipe(validator).pipe(client);
+
+  // The emulator fails a commit that notifies a closing stream, so `upstream` stays open.
+  client.pipe(upstream, { end: false });
+  client.on('end', resetClient);
+  client.on('close', () => upstream.unpipe().resume());
+}
+
+/** Starts a proxy for the emulator at `emulatorPort`, on a free port. */
+export async function startFirestoreProxy(emulatorPort: number) {
+  const server = createServer();
+  const sessions: Http2Session[] = [];
+
+  server.on('session', clientSession => {
+    const upstreamSession = connect(`http://${LOOPBACK_HOST}:${emulatorPort}`);
+    sessions.push(clientSession, upstreamSession);
+    clientSession.on('stream', (client, headers) => {
+      const upstream = upstreamSession.request(headers);
+      upstream.on('error', error => client.destroy(error));
+      // Node reports each reset as an error; the SDK receives it through the stream.
+      client.on('error', () => upstream.unpipe().resume());
+      forwardMetadata(client, upstream);
+      if (headers[':path'] === LISTEN_PATH) {
+        forwardListenStream(client, upstream);
+      } else {
+        client.pipe(upstream).pipe(client);
+      }
+    });
+  });
+  await once(server.listen(0, LOOPBACK_HOST), 'listening');
+
+  return {
+    port: (server.address() as AddressInfo).port,
+    stop() {
+      sessions.forEach(session => session.destroy());
+      server.close();
+    },
+  };
+}
