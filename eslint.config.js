@@ -27,6 +27,10 @@ function restrictImports(files, group) {
               importNames: ['FlashList'],
               message: 'Use VirtualList, which is safe when its data shrinks.',
             },
+            {
+              name: 'es-toolkit/compat',
+              message: 'Import each function by its path.',
+            },
             { name: 'date-fns', message: 'Import each function by its path.' },
             {
               name: 'date-fns/locale',

@@ -84,7 +84,7 @@ function checkBytecode(bundlePath: string): string[] {
     return [];
   }
   const bytecodePath = `${bundlePath}.hbc`;
-  // The flags of React Native's Gradle plugin; the source map takes the debug information.
+  // The flags of both release builds; the source map takes the debug information.
   runTool(HERMES_COMPILER, [
     '-w',
     '-O',
