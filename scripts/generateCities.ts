@@ -57,10 +57,11 @@ function readCityRecords() {
 
 type CityRecord = ReturnType<typeof readCityRecords>[number];
 
-/** Hermes throws for a name that the phone's time zone database lacks. These equivalents exist from Android 7. */
+/** Hermes throws for a name that the system does not list: Android 7 lacks recent names, and iOS `Asia/Kolkata`. */
 const PORTABLE_TIME_ZONES: Record<string, string> = {
   'America/Ciudad_Juarez': 'America/Denver',
   'America/Nuuk': 'America/Godthab',
+  'Asia/Kolkata': 'Asia/Calcutta',
   'Asia/Qostanay': 'Asia/Almaty',
   'Asia/Yangon': 'Asia/Rangoon',
   'Europe/Kyiv': 'Europe/Kiev',

@@ -1,6 +1,7 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { mapValues } from 'es-toolkit';
 import { parse as parsePlist } from 'plist';
+import { findCity } from '../../../domain/map/cities';
 import { LANGUAGES } from '../../../domain/shared/languages';
 import { version } from '../../../package.json';
 import englishPermissionTexts from '../../../src/i18n/locales/en/permissions.json';
@@ -50,4 +51,15 @@ it.each(
 
 it('gives the iOS app the version of package.json', () => {
   expect(xcodeProject).toContain(`MARKETING_VERSION = ${version};`);
+});
+
+it('gives Indian cities the time zone name that Hermes accepts on iOS', () => {
+  expect(findCity('mumbai-in').timeZone).toBe('Asia/Calcutta');
+});
+
+it('allows no cleartext traffic in an iOS release', () => {
+  expect(infoPlist.NSAppTransportSecurity).toEqual({
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: false,
+  });
 });
