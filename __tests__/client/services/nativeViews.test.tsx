@@ -16,6 +16,7 @@ import {
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 import { createFakeCrypto } from '../../../dev/fakes/createFakeCrypto';
 import { FakeDateTimePicker } from '../../../dev/fakes/FakeDateTimePicker';
+import { createFakeCrashReporter } from '../../../dev/fakes/recordingFakes';
 import { DateTimeField } from '../../../src/components/forms/DateTimeField';
 import { ServicesContext } from '../../../src/context/ServicesContext';
 import { getI18n } from '../../../src/i18n/getI18n';
@@ -88,10 +89,14 @@ describe('DateTimeField', () => {
   const VALUE = Date.parse('2027-03-04T00:30Z');
   const PICKED_DATE = new Date('2027-03-02T00:30Z');
 
-  async function openPicker(DateTimePicker, part = 'date') {
+  async function openPicker(
+    DateTimePicker,
+    part = 'date',
+    crashReporter = createFakeCrashReporter(),
+  ) {
     const onChange = jest.fn();
     render(
-      <ServicesContext value={{ DateTimePicker }}>
+      <ServicesContext value={{ DateTimePicker, crashReporter }}>
         <I18nextProvider i18n={getI18n('en')}>
           <BottomSheetModalProvider>
             <DateTimeField
@@ -143,6 +148,19 @@ describe('DateTimeField', () => {
     act(() => getLastArgument(DateTimePickerAndroid.open).onDismiss());
     await pressButton('Starts: date');
 
+    expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(2);
+  });
+
+  it('reports a failure of the Android dialog, which can then open again', async () => {
+    const crashReporter = createFakeCrashReporter();
+    const error = new Error('The activity is not attached');
+    jest.mocked(DateTimePickerAndroid.open).mockClear();
+    await openPicker(AndroidDateTimePicker, 'date', crashReporter);
+
+    act(() => getLastArgument(DateTimePickerAndroid.open).onError(error));
+    await pressButton('Starts: date');
+
+    expect(crashReporter.errors).toEqual([error]);
     expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(2);
   });
 

@@ -6,7 +6,8 @@ import notifee, {
 } from '@notifee/react-native';
 import NetInfo from '@react-native-community/netinfo';
 import { captureException, init } from '@sentry/react-native';
-import { BackgroundTaskResult } from 'expo-background-task';
+import { waitFor } from '@testing-library/react-native';
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { createFakeCrashReporter } from '../../../dev/fakes/recordingFakes';
@@ -96,6 +97,16 @@ describe('local notifications', () => {
     await expect(result).rejects.toThrow('Not authorized');
   });
 
+  it('reports a failure to read the launching notification', async () => {
+    const crashReporter = createFakeCrashReporter();
+    const error = new Error('The native module failed');
+    jest.mocked(notifee.getInitialNotification).mockRejectedValueOnce(error);
+
+    createNotifeeNotifications(crashReporter);
+
+    await waitFor(() => expect(crashReporter.errors).toEqual([error]));
+  });
+
   it('cancels each id', async () => {
     await (await startNotifications()).cancel(['step-1', 'step-2']);
 
@@ -166,6 +177,16 @@ describe('the background task', () => {
 
     expect(result).toBe(BackgroundTaskResult.Failed);
     expect(crashReporter.errors).toEqual([error]);
+  });
+
+  it('reports that the system refused the registration', async () => {
+    const crashReporter = createFakeCrashReporter();
+    const error = new Error('Background tasks are not permitted');
+    jest.mocked(registerTaskAsync).mockRejectedValueOnce(error);
+
+    registerBackgroundTask(jest.fn(), crashReporter);
+
+    await waitFor(() => expect(crashReporter.errors).toEqual([error]));
   });
 });
 

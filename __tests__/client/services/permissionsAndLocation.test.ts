@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import {
   check,
   checkNotifications,
+  openSettings,
   PERMISSIONS,
   requestMultiple,
   requestNotifications,
@@ -75,6 +76,22 @@ describe('permissions', () => {
       expect(await permissions.check('camera')).toBe(expected);
     },
   );
+
+  it('rejects when the prompt cannot be shown', async () => {
+    jest
+      .mocked(requestMultiple)
+      .mockRejectedValueOnce(new Error('No activity'));
+
+    await expect(createNativePermissions().request('camera')).rejects.toThrow(
+      'No activity',
+    );
+  });
+
+  it("opens the app's page in the system settings", async () => {
+    await createNativePermissions().openSettings();
+
+    expect(openSettings).toHaveBeenCalledWith('application');
+  });
 
   it('checks notifications through their own call', async () => {
     jest

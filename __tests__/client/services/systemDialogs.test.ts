@@ -3,6 +3,7 @@ import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { printAsync } from 'expo-print';
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { Passkey } from 'react-native-passkey';
 import Share from 'react-native-share';
@@ -34,6 +35,27 @@ describe('sharing', () => {
       url: 'data:image/png;base64,AA==',
       useInternalStorage: true,
     });
+  });
+
+  it.each([
+    ['ios', 'Peaberry.png'],
+    ['android', undefined],
+  ])('on %s, gives an image the file name %s', async (platform, expected) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+
+    await nativeShare.shareImage({ uri: 'data:image/png;base64,AA==' });
+
+    expect(getLastArgument(Share.open).filename).toBe(expected);
+  });
+
+  it('resolves when the user cancels', async () => {
+    jest
+      .mocked(Share.open)
+      .mockResolvedValueOnce({ success: false, dismissedAction: true });
+
+    await expect(
+      nativeShare.shareText({ message: 'V60' }),
+    ).resolves.toBeUndefined();
   });
 
   it('shares text as a file with its name', async () => {
@@ -126,6 +148,19 @@ describe('the image picker', () => {
     expect(await nativeImagePicker.pickImage('library')).toBeUndefined();
   });
 
+  it('rejects a file that cannot be decoded', async () => {
+    jest
+      .mocked(launchImageLibrary)
+      .mockResolvedValueOnce({ assets: [{ uri: 'file:///broken.png' }] });
+    jest.mocked(ImageManipulator.manipulate).mockReturnValueOnce({
+      renderAsync: () => Promise.reject(new Error('Could not load the image')),
+    });
+
+    await expect(nativeImagePicker.pickImage('library')).rejects.toThrow(
+      'Could not load the image',
+    );
+  });
+
   it('rejects without the camera permission', async () => {
     jest
       .mocked(launchCamera)
@@ -208,6 +243,18 @@ describe.each([
     libraryMock.mockRejectedValueOnce({ error: 'UserCancelled' });
 
     expect(await nativePasskeys[method](options)).toBeUndefined();
+  });
+
+  it.each([
+    ['NoCredentials', 'passkeyMissing'],
+    ['CredentialAlreadyExists', 'passkeyExists'],
+    ['NoCreateOption', 'passkeyProviderMissing'],
+  ])('rejects %s with the reason %s', async (error, reason) => {
+    libraryMock.mockRejectedValueOnce({ error });
+
+    await expect(nativePasskeys[method](options)).rejects.toMatchObject({
+      reason,
+    });
   });
 
   it('rejects with an Error for another failure', async () => {

@@ -1,6 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 import { uses24HourClock } from 'react-native-localize';
+import { useServices } from '../../context/ServicesContext';
 import type { DateTimePickerProps } from '../dateTimePicker';
 
 /** Uses the imperative API, because the library's component resets its dialog on each render. */
@@ -11,6 +12,7 @@ export function NativeDateTimePicker({
   onConfirm,
   onCancel,
 }: DateTimePickerProps) {
+  const { crashReporter } = useServices();
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode,
@@ -19,6 +21,10 @@ export function NativeDateTimePicker({
       is24Hour: uses24HourClock(),
       onValueChange: (_event, date) => onConfirm(date),
       onDismiss: onCancel,
+      onError(error) {
+        crashReporter.reportError(error);
+        onCancel();
+      },
     }),
   );
 

@@ -1,13 +1,24 @@
 import type { PublicKeyCredentialDescriptorJSON } from '@simplewebauthn/server';
 import { invariant, pick } from 'es-toolkit';
 import { Passkey, type PasskeyError } from 'react-native-passkey';
+import { AppError } from '../../utils/errors';
 import type { PasskeyService } from '../passkeys';
 
+const REASON_BY_ERROR_CODE: Record<string, string> = {
+  NoCredentials: 'passkeyMissing',
+  CredentialAlreadyExists: 'passkeyExists',
+  NoCreateOption: 'passkeyProviderMissing',
+};
+
 /** The library rejects with plain objects, also for a cancellation. */
-function ignoreCancellation({ error, message }: PasskeyError): undefined {
-  if (error !== 'UserCancelled') {
-    throw new Error(`The passkey request failed with ${error}: ${message}`);
+function handleRejection({ error, message }: PasskeyError): undefined {
+  if (error === 'UserCancelled') {
+    return undefined;
   }
+  const reason = REASON_BY_ERROR_CODE[error];
+  throw reason
+    ? new AppError(reason)
+    : new Error(`The passkey request failed with ${error}: ${message}`);
 }
 
 function convertDescriptors(
@@ -42,7 +53,7 @@ export const nativePasskeys: PasskeyService = {
       ]),
       rp: { id: rp.id, name: rp.name },
       excludeCredentials: convertDescriptors(excludeCredentials),
-    }).catch(ignoreCancellation);
+    }).catch(handleRejection);
     return (
       result &&
       buildCredentialJson(
@@ -58,7 +69,7 @@ export const nativePasskeys: PasskeyService = {
       ...pick(options, ['challenge', 'timeout', 'userVerification']),
       rpId,
       allowCredentials: convertDescriptors(allowCredentials),
-    }).catch(ignoreCancellation);
+    }).catch(handleRejection);
     return result && buildCredentialJson(result.id, result.response);
   },
 };
