@@ -1,6 +1,9 @@
 import { buildEntries } from '../../domain/glossary/buildEntries';
 import { createGlossarySearch } from '../../domain/glossary/createGlossarySearch';
-import { createTermFinder } from '../../domain/glossary/createTermFinder';
+import {
+  createTermFinder,
+  narrowTermFinder,
+} from '../../domain/glossary/createTermFinder';
 import { hasSections } from '../../domain/glossary/parseArticle';
 import { listBeanSlugs, SLUG_BY_METHOD } from '../../domain/glossary/termUsage';
 import { LANGUAGES } from '../../domain/shared/languages';
@@ -108,6 +111,50 @@ describe('term links', () => {
 
   it('prefers the longest keyword', () => {
     expect(findTerms('grinder')).toMatchObject([{ slug: 'grinder' }]);
+  });
+
+  it.each([
+    ['en', 'Use your finest cups'],
+    ['en', 'Finca El Burro'],
+    ['en', 'It cools naturally'],
+    ['en', 'Fill the basket'],
+    ['cs', 'Nalévej poměrně rychle'],
+    ['de', 'Licht kann blenden'],
+    ['fr', 'Avec finesse, naturellement'],
+    ['it', 'Naturalmente dolce'],
+    ['nb', 'En blomstret kopp'],
+    ['sk', 'Koľko sa zmestí'],
+    ['sv', 'Finca Dos Jefes'],
+  ])('links nothing in the %s text %j', (language, text) => {
+    expect(createTermFinder(listEntries(language))(text)).toEqual([]);
+  });
+
+  it.each(['"fines"', '“fines”', '« fines »'])(
+    'links only the whole word for the keyword %s',
+    keywords => {
+      const entry = { ...loadEntries('en').get('fines'), keywords };
+
+      expect(createTermFinder([entry])('finest fines')).toEqual([
+        { slug: 'fines', startIndex: 7, endIndex: 12 },
+      ]);
+    },
+  );
+
+  it('ends a Japanese link before a number', () => {
+    expect(createTermFinder(listEntries('ja'))('蒸らし30秒')).toEqual([
+      { slug: 'bloom', startIndex: 0, endIndex: 3 },
+    ]);
+  });
+
+  it("does not count another entry's longer keyword as a mention", () => {
+    const findGrindSize = narrowTermFinder(
+      findTerms,
+      loadEntries('en').get('grind-size'),
+    );
+
+    expect(findGrindSize('A grinder sets the grind')).toEqual([
+      { slug: 'grind-size', startIndex: 19, endIndex: 24 },
+    ]);
   });
 
   it('links a term once in a text', () => {

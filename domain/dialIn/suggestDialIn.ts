@@ -30,32 +30,40 @@ interface DialInSuggestion {
   targetYieldG: number;
 }
 
-function diagnoseShot({ doseG, yieldG, timeS, taste }: Shot): DialInReason {
-  const ratioDeviation = round(
+export function isRatioOnTarget({ doseG, yieldG }: Shot): boolean {
+  const deviation = round(
     yieldG / doseG - TARGET_RATIO,
     DEVIATION_DECIMAL_COUNT,
   );
-  if (Math.abs(ratioDeviation) > RATIO_TOLERANCE) {
-    return ratioDeviation < 0 ? 'ratioLow' : 'ratioHigh';
+  return Math.abs(deviation) <= RATIO_TOLERANCE;
+}
+
+export function isTimeOnTarget({ timeS }: Shot): boolean {
+  return timeS >= TARGET_TIME_RANGE_S.min && timeS <= TARGET_TIME_RANGE_S.max;
+}
+
+function diagnoseShot(shot: Shot): DialInReason {
+  const { doseG, yieldG, timeS, taste } = shot;
+  if (!isRatioOnTarget(shot)) {
+    return yieldG / doseG < TARGET_RATIO ? 'ratioLow' : 'ratioHigh';
+  }
+  if (isTimeOnTarget(shot)) {
+    return taste;
   }
   if (timeS < TARGET_TIME_RANGE_S.min) {
     return taste === 'bitter' ? 'bitterButFast' : 'fast';
   }
-  if (timeS > TARGET_TIME_RANGE_S.max) {
-    return taste === 'sour' ? 'sourButSlow' : 'slow';
-  }
-  return taste;
+  return taste === 'sour' ? 'sourButSlow' : 'slow';
 }
 
 /** Suggests one change: the ratio takes precedence over the time, and the time over the taste. */
 export function suggestDialIn(shot: Shot): DialInSuggestion {
   const reason = diagnoseShot(shot);
-  const isRatioOff = reason === 'ratioLow' || reason === 'ratioHigh';
   return {
     action: ACTIONS_BY_REASON[reason],
     reason,
-    targetYieldG: isRatioOff
-      ? roundWeight(shot.doseG * TARGET_RATIO)
-      : shot.yieldG,
+    targetYieldG: isRatioOnTarget(shot)
+      ? shot.yieldG
+      : roundWeight(shot.doseG * TARGET_RATIO),
   };
 }

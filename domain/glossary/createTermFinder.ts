@@ -2,9 +2,12 @@ import { escapeRegExp } from 'es-toolkit';
 import { JAPANESE_CHARACTERS } from './japaneseScript';
 import type { GlossaryEntry } from './types';
 
-/** Digits, Latin and Cyrillic letters. */
-const WORD_CHARACTER = '[0-9a-z\\u00c0-\\u024f\\u0400-\\u04ff]';
+/** Latin and Cyrillic letters, as the content of a character class. */
+const LETTERS = 'a-z\\u00c0-\\u024f\\u0400-\\u04ff';
 const JAPANESE_TEXT = new RegExp(`[${JAPANESE_CHARACTERS}]`);
+
+/** Includes the typographic quotes that phone keyboards substitute. */
+const QUOTES = /["“”„«»「」]/g;
 
 export interface TermMatch {
   slug: string;
@@ -14,16 +17,31 @@ export interface TermMatch {
 
 export type TermFinder = (text: string) => TermMatch[];
 
-function listKeywords({ keywords }: GlossaryEntry): string[] {
-  return keywords
-    .split(/[,、，]/)
-    .map(keyword => keyword.trim().toLowerCase())
-    .filter(keyword => keyword !== '');
+interface Keyword {
+  slug: string;
+  /** Lowercase, without quotes. */
+  text: string;
+  isWholeWord: boolean;
 }
 
-function createKeywordPattern(keyword: string): string {
-  const wordStart = JAPANESE_TEXT.test(keyword) ? '' : `(?<!${WORD_CHARACTER})`;
-  return wordStart + escapeRegExp(keyword);
+function parseKeywords({ slug, keywords }: GlossaryEntry): Keyword[] {
+  return keywords
+    .split(/[,、，]/)
+    .map(source => {
+      const unquoted = source.replace(QUOTES, '');
+      return {
+        slug,
+        text: unquoted.trim().toLowerCase(),
+        isWholeWord: unquoted !== source,
+      };
+    })
+    .filter(({ text }) => text !== '');
+}
+
+function createKeywordPattern({ text, isWholeWord }: Keyword): string {
+  const wordStart = JAPANESE_TEXT.test(text) ? '' : `(?<![0-9${LETTERS}])`;
+  const wordEnd = isWholeWord ? `(?![${LETTERS}])` : '';
+  return wordStart + escapeRegExp(text) + wordEnd;
 }
 
 /**
@@ -33,16 +51,14 @@ function createKeywordPattern(keyword: string): string {
 export function createTermFinder(
   entries: readonly GlossaryEntry[],
 ): TermFinder {
+  const keywords = entries
+    .flatMap(parseKeywords)
+    .sort((first, second) => second.text.length - first.text.length);
   const slugsByKeyword = new Map(
-    entries.flatMap(entry =>
-      listKeywords(entry).map(keyword => [keyword, entry.slug]),
-    ),
-  );
-  const keywords = [...slugsByKeyword.keys()].sort(
-    (first, second) => second.length - first.length,
+    keywords.map(({ text, slug }) => [text, slug]),
   );
   const pattern = new RegExp(
-    `(${keywords.map(createKeywordPattern).join('|')})${WORD_CHARACTER}*`,
+    `(${keywords.map(createKeywordPattern).join('|')})[${LETTERS}]*`,
     'gi',
   );
 
@@ -61,4 +77,19 @@ export function createTermFinder(
     }
     return matches;
   };
+}
+
+/**
+ * Returns a finder for the mentions of `entry` alone, fast enough for a whole catalog. `findTerms`
+ * confirms each candidate, because another entry's longer keyword wins: "grinder" is not "grind".
+ */
+export function narrowTermFinder(
+  findTerms: TermFinder,
+  entry: GlossaryEntry,
+): TermFinder {
+  const findCandidates = createTermFinder([entry]);
+  return text =>
+    findCandidates(text).length > 0
+      ? findTerms(text).filter(({ slug }) => slug === entry.slug)
+      : [];
 }

@@ -11,7 +11,7 @@ import { GLOSSARY_CATEGORIES } from './types';
 
 export const MAX_ARTICLE_LENGTH = 8000;
 export const MAX_KEYWORDS_LENGTH = 200;
-const MAX_RELATED_COUNT = 8;
+export const MAX_RELATED_COUNT = 8;
 
 export const termListSchema = array(idSchema)
   .max(MAX_RELATED_COUNT, { code: 'tooMany', limit: MAX_RELATED_COUNT })

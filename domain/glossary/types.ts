@@ -5,7 +5,7 @@ export type GlossaryCategory = (typeof GLOSSARY_CATEGORIES)[number];
 
 export interface GlossaryText {
   title: string;
-  /** Comma-separated word beginnings that link to the entry. */
+  /** Comma-separated word prefixes that link to the entry. A quoted keyword matches only a whole word. */
   keywords: string;
   /** Each line is a paragraph, or a heading if it starts with `##`. */
   body: string;

@@ -18,7 +18,7 @@ const VERDICT_THRESHOLDS = [
   { verdict: 'fair', minScore: 50 },
 ] as const;
 
-export type ComparedAttribute = (typeof COMPARED_ATTRIBUTES)[number];
+type ComparedAttribute = (typeof COMPARED_ATTRIBUTES)[number];
 export type MatchVerdict =
   (typeof VERDICT_THRESHOLDS)[number]['verdict'] | 'poor';
 

@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { listMatchingDocuments } from '../../support/database';
+import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { buildDialInAttempt } from '../../support/buildDialInAttempt';
+import { listMatchingDocuments, storeDocument } from '../../support/database';
 import {
   fillField,
   pressButton,
@@ -9,7 +11,12 @@ import { launchApp } from '../../support/launchApp';
 import { createUser } from '../../support/users';
 import { waitUntil } from '../../support/waitUntil';
 
-async function submitShot({ dose, shotYield, time, taste }) {
+async function submitShot({
+  dose,
+  shotYield,
+  time,
+  taste,
+}: Record<'dose' | 'shotYield' | 'time' | 'taste', string>) {
   await fillField('Dose', dose);
   await fillField('Yield', shotYield);
   await fillField('Time', time);
@@ -66,4 +73,26 @@ it('asks for the taste when it is missing', async () => {
   expect(
     await screen.findByText('Choose how the shot tasted.'),
   ).toBeOnTheScreen();
+});
+
+it('shows the ratio and time of the latest shot against their targets', async () => {
+  const user = await createUser();
+  await storeDocument('dialIns', buildDialInAttempt(user.id, { timeS: 39 }));
+
+  await launchApp({ user, path: 'dial-in' });
+
+  expect(
+    await screen.findByLabelText(/^Time: 39\ss\. Target: 25–32\ss$/),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Ratio: 1:2. Target: 1:2')).toBeOnTheScreen();
+});
+
+it('offers a first shot offline without reporting an error', async () => {
+  const device = createFakeServices();
+  device.network.setOnline(false);
+
+  await launchApp({ user: await createUser(), device, path: 'dial-in' });
+
+  await screen.findByText('Your target');
+  expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
 });

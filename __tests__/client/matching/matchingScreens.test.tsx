@@ -1,12 +1,18 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { getFamilyNotes } from '../../../domain/beans/flavorNotes';
 import type { TasteAnswers } from '../../../domain/matching/types';
+import { buildPersonalBean } from '../../support/beanBuilders';
 import {
   createBean,
   createBeanRating,
   createTasteProfile,
 } from '../../support/beanFactories';
-import { createId, listMatchingDocuments } from '../../support/database';
+import {
+  createId,
+  listMatchingDocuments,
+  storeDocument,
+} from '../../support/database';
 import {
   fillField,
   pressButton,
@@ -21,6 +27,13 @@ async function createUserWithProfile(answers: Partial<TasteAnswers> = {}) {
   const user = await createUser();
   await createTasteProfile(user.id, answers);
   return user;
+}
+
+function createUnscoredPersonalBean(userId: string) {
+  return storeDocument('personalBeans', {
+    ...buildPersonalBean({ userId }),
+    updatedAt: Date.now(),
+  });
 }
 
 function expectStoredDocuments(
@@ -64,6 +77,17 @@ describe('the questionnaire', () => {
     expect(screen.getByRole('radio', { name: 'Juicy' })).toBeChecked();
   });
 
+  it('opens for a guest on a first launch without a connection', async () => {
+    const device = createFakeServices();
+    device.network.setOnline(false);
+
+    await launchApp({ device, path: 'questionnaire' });
+
+    expect(
+      await screen.findByRole('radio', { name: 'Juicy' }),
+    ).toBeOnTheScreen();
+  });
+
   it('asks before discarding an answer', async () => {
     await launchApp({ path: 'questionnaire' });
     await pressControl('radio', 'Juicy');
@@ -88,6 +112,18 @@ describe('the questionnaire', () => {
   });
 });
 
+describe('the summary', () => {
+  it('lists no top matches without a profile', async () => {
+    const user = await createUser();
+    await createUnscoredPersonalBean(user.id);
+
+    await launchApp({ user, path: 'taste-summary' });
+
+    await screen.findByRole('button', { name: 'Find my taste' });
+    expect(screen.queryByText('Your top matches')).not.toBeOnTheScreen();
+  });
+});
+
 describe('the profile editor', () => {
   async function openProfileWithRating() {
     const user = await createUserWithProfile();
@@ -109,6 +145,17 @@ describe('the profile editor', () => {
     await expectStoredDocuments('tasteProfiles', user.id, [
       { acidity: 2, excludedNotes: getFamilyNotes('roasted') },
     ]);
+  });
+
+  it('confirms a changed answer', async () => {
+    const user = await createUserWithProfile();
+    await launchApp({ user, path: 'taste-profile' });
+    await pressButton('Roast');
+    await pressControl('radio', 'Dark roast');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Saved')).toBeOnTheScreen();
   });
 
   it('describes what the ratings have taught', async () => {
@@ -152,6 +199,27 @@ describe('Bean', () => {
     expect(screen.getByLabelText('Match score 0')).toBeOnTheScreen();
   });
 
+  it('names a close roast instead of describing it', async () => {
+    const user = await createUserWithProfile({ body: 2 });
+    const bean = await createBean({ acidity: 4, body: 2, sweetness: 4 });
+
+    await launchApp({ user, path: `bean/${bean.id}` });
+
+    expect(
+      await screen.findByText('Your kind of body and roast.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens the editor of a personal bean that has no score', async () => {
+    const user = await createUser();
+    const bean = await createUnscoredPersonalBean(user.id);
+    await launchApp({ user, path: `bean/${bean.id}` });
+
+    await pressButton('Add details');
+
+    expect(await screen.findByDisplayValue(bean.name)).toBeOnTheScreen();
+  });
+
   it('says what a rating moved while offline', async () => {
     const user = await createUserWithProfile();
     const bean = await createBean({ notes: ['blueberry', 'jasmine'] });
@@ -178,6 +246,17 @@ describe('Bean', () => {
     await expectStoredDocuments('wanted', user.id, [
       { beanId: bean.id, radiusKm: 25 },
     ]);
+  });
+
+  it('stops suggesting Want for a bean that is wanted', async () => {
+    const bean = await createBean();
+    await launchApp({ user: await createUser(), path: `bean/${bean.id}` });
+    await screen.findByText(/^Tap Want/);
+
+    await pressButton('Want');
+
+    await screen.findByRole('button', { name: 'Wanted' });
+    expect(screen.queryByText(/^Tap Want/)).not.toBeOnTheScreen();
   });
 
   it('explains a link to an unknown bean', async () => {

@@ -63,15 +63,17 @@ export function BeanHero({ bean }: { bean: AnyBean }) {
       >
         <BeanDetailsLine bean={bean} />
       </MediaBlock>
-      <Row gap="xs" isWrapping>
-        {bean.notes.map(note => (
-          <Tag
-            key={note}
-            label={getNoteName(note)}
-            dotColor={FLAVOR_FAMILY_COLORS[getFlavorFamily(note)]}
-          />
-        ))}
-      </Row>
+      {bean.notes.length > 0 && (
+        <Row gap="xs" isWrapping>
+          {bean.notes.map(note => (
+            <Tag
+              key={note}
+              label={getNoteName(note)}
+              dotColor={FLAVOR_FAMILY_COLORS[getFlavorFamily(note)]}
+            />
+          ))}
+        </Row>
+      )}
     </Stack>
   );
 }

@@ -8,6 +8,7 @@ import { useBeanLabels } from '../../hooks/beans/useBeanLabels';
 import { useBeanSearch } from '../../hooks/beans/useBeanSearch';
 import { joinDetails } from '../../utils/joinDetails';
 import { ResourceView } from '../shell/ResourceView';
+import { EmptyState } from '../ui/EmptyState';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { ListSkeleton } from '../ui/ListSkeleton';
@@ -102,7 +103,11 @@ function BeanPicker({
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}
             ListEmptyComponent={
-              <NoSearchResults onClear={() => setQuery('')} />
+              orderedBeans.length > 0 ? (
+                <NoSearchResults onClear={() => setQuery('')} />
+              ) : (
+                <NoBeansState />
+              )
             }
             renderItem={({ item: bean }) => (
               <OptionRow
@@ -120,5 +125,17 @@ function BeanPicker({
         )}
       </ResourceView>
     </>
+  );
+}
+
+function NoBeansState() {
+  const { t } = useTranslation('matching');
+  return (
+    <EmptyState
+      illustration="beans"
+      title={t('lab.empty.all.title')}
+      message={t('lab.empty.all.message')}
+      isCompact
+    />
   );
 }

@@ -18,11 +18,16 @@ const INITIAL_VENUE_COUNT = 4;
 
 interface BeanVenuesSectionProps {
   beanId: string;
+  isWanted: boolean;
   /** Nearest first. */
   venues: Resource<Venue[]>;
 }
 
-export function BeanVenuesSection({ beanId, venues }: BeanVenuesSectionProps) {
+export function BeanVenuesSection({
+  beanId,
+  isWanted,
+  venues,
+}: BeanVenuesSectionProps) {
   const { t } = useTranslation('beans');
   const [visibleCount, setVisibleCount] = useState(INITIAL_VENUE_COUNT);
   const venueCount = venues.data?.length ?? 0;
@@ -46,7 +51,7 @@ export function BeanVenuesSection({ beanId, venues }: BeanVenuesSectionProps) {
           data.length === 0 ? (
             <ListRow
               title={t('detail.notOnBar')}
-              subtitle={t('detail.notOnBarHint')}
+              subtitle={isWanted ? undefined : t('detail.notOnBarHint')}
               leading={<IconTile icon={Store} tone="neutral" size={56} />}
             />
           ) : (

@@ -1,6 +1,7 @@
 import type { Bean } from '../../../domain/beans/types';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
 import { useTasteProfile } from '../../hooks/matching/useTasteProfile';
+import { useWantedBean } from '../../hooks/matching/useWantedBean';
 import { useBeanVenues } from '../../hooks/venues/useBeanVenues';
 import { BeanTerms } from '../glossary/BeanTerms';
 import { BeanRatingCard } from '../matching/BeanRatingCard';
@@ -17,6 +18,7 @@ import { LogBrewButton } from './LogBrewButton';
 
 export function CatalogBeanDetail({ bean }: { bean: Bean }) {
   const venues = useBeanVenues([bean.id]);
+  const isWanted = useWantedBean(bean).wantedBean !== undefined;
   const pullToRefresh = usePullToRefresh(venues, useTasteProfile().resource);
 
   return (
@@ -35,7 +37,7 @@ export function CatalogBeanDetail({ bean }: { bean: Bean }) {
       <BeanTasteCard bean={bean} />
       <BeanRatingCard bean={bean} />
       <WantAlertCard bean={bean} />
-      <BeanVenuesSection beanId={bean.id} venues={venues} />
+      <BeanVenuesSection beanId={bean.id} isWanted={isWanted} venues={venues} />
       <BeanTerms bean={bean} />
     </Screen>
   );

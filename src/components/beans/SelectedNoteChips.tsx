@@ -1,12 +1,8 @@
 import { difference } from 'es-toolkit';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import {
-  getFamilyNotes,
-  type FlavorNote,
-} from '../../../domain/beans/flavorNotes';
-import { groupNoteSelection } from '../../../domain/beans/noteSelection';
-import { useBeanLabels } from '../../hooks/beans/useBeanLabels';
+import type { FlavorNote } from '../../../domain/beans/flavorNotes';
+import { useNoteSelectionItems } from '../../hooks/beans/useNoteSelectionItems';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 
@@ -18,15 +14,7 @@ interface SelectedNoteChipsProps {
 /** One removable chip for each selected note or whole family. */
 export function SelectedNoteChips({ value, onChange }: SelectedNoteChipsProps) {
   const { t } = useTranslation('beans');
-  const { getFamilyName, getNoteName } = useBeanLabels();
-  const { wholeFamilies, singleNotes } = groupNoteSelection(value);
-  const items = [
-    ...wholeFamilies.map(family => ({
-      name: t('notePicker.wholeFamilyOf', { family: getFamilyName(family) }),
-      notes: getFamilyNotes(family),
-    })),
-    ...singleNotes.map(note => ({ name: getNoteName(note), notes: [note] })),
-  ];
+  const items = useNoteSelectionItems(value);
 
   return (
     <ChipRow>

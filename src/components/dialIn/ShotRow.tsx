@@ -2,6 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DialInAttempt } from '../../../domain/dialIn/types';
+import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { useShotLabels } from '../../hooks/dialIn/useShotLabels';
 import { useFormatters } from '../../hooks/i18n/useFormatters';
 import type { Overlaid } from '../../store/writeQueue/overlay';
@@ -25,6 +26,7 @@ export function ShotRow({ attempt, shotNumber, onDelete }: ShotRowProps) {
   const { t } = useTranslation('dialIn');
   const { formatRelativeTime } = useFormatters();
   const { formatAmounts } = useShotLabels();
+  const isOnline = useIsOnline();
   const styles = useStyles();
   const { solid, onSolid } = useAppTheme().tones[TASTE_TONES[attempt.taste]];
 
@@ -50,7 +52,7 @@ export function ShotRow({ attempt, shotNumber, onDelete }: ShotRowProps) {
           </AppText>
         </Row>
       </Stack>
-      {attempt.isPending && <PendingMark isCompact />}
+      {attempt.isPending && !isOnline && <PendingMark isCompact />}
       <IconButton
         icon={Trash}
         label={t('deleteShot', { number: shotNumber })}

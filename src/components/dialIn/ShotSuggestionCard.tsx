@@ -13,6 +13,7 @@ import { useShotLabels } from '../../hooks/dialIn/useShotLabels';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { AdviceCard } from './AdviceCard';
+import { ShotGauges } from './ShotGauges';
 
 const ACTION_ICONS: Record<DialInAction, LucideIcon> = {
   increaseYield: ArrowUp,
@@ -49,6 +50,7 @@ export function ShotSuggestionCard({
       title={title}
       explanation={explanation}
     >
+      <ShotGauges shot={attempt} />
       {attempt.taste === 'balanced' && entryId === null && (
         <Button
           label={t('saveToJournal')}

@@ -1,14 +1,12 @@
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { parseArticle } from '../../../domain/glossary/parseArticle';
 import type { GlossaryEntry } from '../../../domain/glossary/types';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SCREEN_PADDING } from '../../theme/metrics';
-import { useAppTheme } from '../../theme/useAppTheme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Stack } from '../ui/Stack';
-import { CATEGORY_TONES } from './categoryTones';
-import { EntryArtwork } from './EntryArtwork';
+import { EntryCover } from './EntryCover';
 
 const CARD_WIDTH = 228;
 const MAX_CARD_SCALE = 1.3;
@@ -20,8 +18,12 @@ interface ArticleCarouselProps {
 
 export function ArticleCarousel({ articles, onSelect }: ArticleCarouselProps) {
   const styles = useStyles();
-  const { tones } = useAppTheme();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const cardWidth =
+    articles.length === 1
+      ? width - 2 * SCREEN_PADDING
+      : CARD_WIDTH * Math.min(fontScale, MAX_CARD_SCALE);
+
   return (
     <ScrollView
       horizontal
@@ -32,23 +34,12 @@ export function ArticleCarousel({ articles, onSelect }: ArticleCarouselProps) {
       {articles.map(article => (
         <Card
           key={article.slug}
-
           gap="none"
           padding="xs"
-          style={{ width: CARD_WIDTH * Math.min(fontScale, MAX_CARD_SCALE) }}
+          style={{ width: cardWidth }}
           onPress={() => onSelect(article.slug)}
         >
-          <View
-            style={[
-              styles.cover,
-              {
-                backgroundColor:
-                  tones[CATEGORY_TONES[article.category]].container,
-              },
-            ]}
-          >
-            <EntryArtwork entry={article} size={72} />
-          </View>
+          <EntryCover entry={article} />
           <Stack gap="xxs" style={styles.text}>
             <AppText variant="titleMedium">{article.title}</AppText>
             <AppText variant="bodySmall" isMuted numberOfLines={2}>
@@ -61,13 +52,8 @@ export function ArticleCarousel({ articles, onSelect }: ArticleCarouselProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ spacing, radius }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   carousel: { marginHorizontal: -SCREEN_PADDING },
   content: { gap: spacing.sm, paddingHorizontal: SCREEN_PADDING },
-  cover: {
-    alignItems: 'center',
-    padding: spacing.md,
-    borderRadius: radius.field,
-  },
   text: { padding: spacing.md },
 }));

@@ -1,32 +1,30 @@
-import { xor } from 'es-toolkit';
 import { useState } from 'react';
 import type { FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useValidationMessage } from '../../hooks/forms/useValidationMessage';
 import { useGlossary } from '../../hooks/glossary/useGlossary';
 import { joinDetails } from '../../utils/joinDetails';
-import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chip';
-import { ChipRow } from '../ui/ChipRow';
 import { SelectField } from '../ui/SelectField';
-import { Sheet } from '../ui/Sheet';
+import { TermPickerSheet } from './TermPickerSheet';
 
 interface RelatedTermsFieldProps {
   slugs: string[];
   onChange: (slugs: string[]) => void;
+  /** The entry being edited, which cannot be related to itself. */
+  excludedSlug?: string;
   error?: FieldError;
 }
 
 export function RelatedTermsField({
   slugs,
   onChange,
+  excludedSlug,
   error,
 }: RelatedTermsFieldProps) {
   const { t } = useTranslation(['glossary', 'common']);
-  const { entries, listEntries } = useGlossary();
+  const { listEntries } = useGlossary();
   const getValidationMessage = useValidationMessage();
   const [isOpen, setIsOpen] = useState(false);
-  const closeSheet = () => setIsOpen(false);
 
   return (
     <>
@@ -37,24 +35,14 @@ export function RelatedTermsField({
         error={getValidationMessage(error, t('related'))}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet
-        isOpen={isOpen}
-        onClose={closeSheet}
-        title={t('related')}
-        isTall
-        footer={<Button label={t('common:done')} onPress={closeSheet} />}
-      >
-        <ChipRow isWrapping>
-          {entries.map(({ slug, title }) => (
-            <Chip
-              key={slug}
-              label={title}
-              isSelected={slugs.includes(slug)}
-              onPress={() => onChange(xor(slugs, [slug]))}
-            />
-          ))}
-        </ChipRow>
-      </Sheet>
+      {isOpen && (
+        <TermPickerSheet
+          slugs={slugs}
+          onChange={onChange}
+          excludedSlug={excludedSlug}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

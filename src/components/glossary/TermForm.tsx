@@ -76,6 +76,7 @@ export function TermForm({
       <RelatedTermsField
         slugs={related.field.value}
         onChange={related.field.onChange}
+        excludedSlug={entry?.slug}
         error={related.fieldState.error}
       />
     </FormScreen>

@@ -5,6 +5,7 @@ import { useGlossary } from '../../hooks/glossary/useGlossary';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { ArticleBody } from './ArticleBody';
+import { EntryCover } from './EntryCover';
 
 interface TermSheetProps {
   slug: string;
@@ -37,6 +38,7 @@ export function TermSheet({ slug, isOpen, onClose }: TermSheetProps) {
           />
         }
       >
+        <EntryCover entry={entry} />
         <ArticleBody body={entry.body} />
       </Sheet>
     )

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { toScorableBean } from '../../../domain/beans/toScorableBean';
@@ -6,9 +7,10 @@ import type { AnyBean } from '../../../domain/beans/types';
 import { useBeanMatch } from '../../hooks/matching/useBeanMatch';
 import { useTasteProfile } from '../../hooks/matching/useTasteProfile';
 import { AppText } from '../ui/AppText';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { EstimateNote } from './EstimateNote';
 import { IntensityBars } from './IntensityBars';
 import { MatchCard } from './MatchCard';
 
@@ -25,7 +27,20 @@ export function BeanTasteCard({ bean }: { bean: AnyBean }) {
   }
   if (!scorableBean) {
     return (
-      <Banner tone="secondary" icon={Sparkles} message={t('match.unscored')} />
+      <Card>
+        <EmptyState
+          illustration="beans"
+          title={t('match.unscoredTitle')}
+          message={t('match.unscored')}
+          action={{
+            label: t('match.addDetails'),
+            icon: Pencil,
+            onPress: () =>
+              navigation.navigate('PersonalBeanEditor', { beanId: bean.id }),
+          }}
+          isCompact
+        />
+      </Card>
     );
   }
   return (
@@ -34,6 +49,7 @@ export function BeanTasteCard({ bean }: { bean: AnyBean }) {
         {t('match.inTheCup')}
       </AppText>
       <IntensityBars values={scorableBean} />
+      <EstimateNote bean={bean} />
       {resource.data === null && (
         <Button
           label={t('match.getScore')}

@@ -112,7 +112,10 @@ function NoBeansState({ lab }: { lab: Lab }) {
       message={t(`lab.empty.${lab.view}.message`)}
       action={
         lab.view === 'all'
-          ? undefined
+          ? {
+              label: t('beans:picker.addOwn'),
+              onPress: () => navigation.navigate('PersonalBeanEditor'),
+            }
           : { label: t('beans:browse'), onPress: () => lab.setView('all') }
       }
       isCompact

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Lab } from '../../hooks/matching/useLab';
 import { LAB_VIEWS } from '../../hooks/matching/useLabView';
 import { SPACING } from '../../theme/metrics';
-import { OfflineBanner } from '../shell/OfflineBanner';
+import { ReadErrorBanner } from '../shell/ReadErrorBanner';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { SearchField } from '../ui/SearchField';
@@ -15,7 +15,6 @@ import { ProfileSwitchCard } from './ProfileSwitchCard';
 import { QuestionnaireInvitation } from './QuestionnaireInvitation';
 
 export function LabListHeader({ lab }: { lab: Lab }) {
-  const { t } = useTranslation(['matching', 'beans', 'common']);
   const profileCard = lab.profile ? (
     <ProfileSwitchCard profile={lab.profile} isOn={lab.isOn} />
   ) : (
@@ -29,9 +28,19 @@ export function LabListHeader({ lab }: { lab: Lab }) {
 
   return (
     <Stack style={styles.header}>
-      <OfflineBanner />
+      <ReadErrorBanner resource={lab.resource} />
       {isProfileCardVisible && profileCard}
       {lab.bestMatch && <BestMatchCard match={lab.bestMatch} />}
+      {lab.hasBeans && <ListControls lab={lab} />}
+    </Stack>
+  );
+}
+
+function ListControls({ lab }: { lab: Lab }) {
+  const { t } = useTranslation(['matching', 'beans', 'common']);
+
+  return (
+    <>
       {lab.isSearchVisible && (
         <SearchField
           value={lab.query}
@@ -67,7 +76,7 @@ export function LabListHeader({ lab }: { lab: Lab }) {
           }
         />
       )}
-    </Stack>
+    </>
   );
 }
 

@@ -5,7 +5,7 @@ import { Skeleton } from '../ui/Skeleton';
 import { SkeletonGroup } from '../ui/SkeletonGroup';
 import { Stack } from '../ui/Stack';
 
-function BeanCardSkeleton({ isHero }: { isHero?: boolean }) {
+export function BeanCardSkeleton({ isHero }: { isHero?: boolean }) {
   const bagHeight = isHero ? 132 : 64;
   return (
     <Card isHero={isHero}>

@@ -7,6 +7,7 @@ import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { ScoreRing } from '../ui/ScoreRing';
 import { Stack } from '../ui/Stack';
+import { EstimateNote } from './EstimateNote';
 import { IntensityBars } from './IntensityBars';
 import { MatchReason } from './MatchReason';
 
@@ -48,6 +49,7 @@ export function MatchCard({ match }: { match: BeanMatch }) {
       </Row>
       {!isExcluded && <MatchReason match={match} />}
       <IntensityBars values={bean} preferredValues={profile} />
+      <EstimateNote bean={bean} />
     </Card>
   );
 }

@@ -1,5 +1,3 @@
-import Ban from 'lucide-react-native/icons/ban';
-import Heart from 'lucide-react-native/icons/heart';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -11,8 +9,7 @@ import {
 import { FlavorNotePicker } from '../beans/FlavorNotePicker';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Stack } from '../ui/Stack';
-
-const LIST_ICONS = { excludedNotes: Ban, favoriteNotes: Heart };
+import { NOTE_LIST_ICONS } from './noteListIcons';
 
 interface NotesStepProps {
   value: NoteLists;
@@ -29,7 +26,7 @@ export function NotesStep({ value, onChange }: NotesStepProps) {
         options={NOTE_LIST_NAMES.map(name => ({
           value: name,
           label: t(`questionnaire.notes.${name}`),
-          icon: LIST_ICONS[name],
+          icon: NOTE_LIST_ICONS[name],
         }))}
         value={listName}
         onChange={setListName}

@@ -1,5 +1,5 @@
 import type { TasteAnswers } from '../../../domain/matching/types';
-import { useAnswerSummaries } from '../../hooks/matching/useAnswerSummaries';
+import { useBeanLabels } from '../../hooks/beans/useBeanLabels';
 import { useMatchText } from '../../hooks/matching/useMatchText';
 import { RoastSample } from '../artwork/RoastSample';
 import { AppText } from '../ui/AppText';
@@ -10,13 +10,13 @@ import { IntensityBars } from './IntensityBars';
 
 export function TasteOverviewCard({ answers }: { answers: TasteAnswers }) {
   const { describeTaste } = useMatchText();
-  const summaries = useAnswerSummaries(answers);
+  const { getRoastName } = useBeanLabels();
 
   return (
     <Card tone="primary" isHero>
       <Row gap="md">
         <Stack gap="xs" isExpanded>
-          <AppText variant="overline">{summaries.roast}</AppText>
+          <AppText variant="overline">{getRoastName(answers.roast)}</AppText>
           <AppText variant="headlineSmall" role="heading">
             {describeTaste(answers)}
           </AppText>
@@ -24,7 +24,6 @@ export function TasteOverviewCard({ answers }: { answers: TasteAnswers }) {
         <RoastSample roast={answers.roast} size={64} />
       </Row>
       <IntensityBars values={answers} />
-      {!!summaries.notes && <AppText>{summaries.notes}</AppText>}
     </Card>
   );
 }

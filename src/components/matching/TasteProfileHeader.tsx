@@ -1,33 +1,33 @@
 import { useTranslation } from 'react-i18next';
 import type { TasteProfile } from '../../../domain/matching/types';
 import { useSetTasteProfileOn } from '../../hooks/matching/useSetTasteProfileOn';
-import { OfflineBanner } from '../shell/OfflineBanner';
+import { useTasteProfile } from '../../hooks/matching/useTasteProfile';
+import { ReadErrorBanner } from '../shell/ReadErrorBanner';
 import { ListGroup } from '../ui/ListGroup';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Stack } from '../ui/Stack';
 import { SwitchRow } from '../ui/SwitchRow';
-import { AnswerList } from './AnswerList';
+import { AnswerCards } from './AnswerCards';
 import { LearnedPreferencesCard } from './LearnedPreferencesCard';
 import { TasteOverviewCard } from './TasteOverviewCard';
 
 interface TasteProfileHeaderProps {
   profile: TasteProfile;
-  isOn: boolean;
   ratingCount: number;
 }
 
 /** The profile editor's content above its list of ratings. */
 export function TasteProfileHeader({
   profile,
-  isOn,
   ratingCount,
 }: TasteProfileHeaderProps) {
   const { t } = useTranslation('matching');
+  const { isOn, resource } = useTasteProfile();
   const setTasteProfileOn = useSetTasteProfileOn();
 
   return (
     <Stack>
-      <OfflineBanner />
+      <ReadErrorBanner resource={resource} />
       <TasteOverviewCard answers={profile} />
       <ListGroup>
         <SwitchRow
@@ -40,7 +40,7 @@ export function TasteProfileHeader({
       <SectionHeader title={t('profile.learned')} />
       <LearnedPreferencesCard weights={profile.learnedWeights} />
       <SectionHeader title={t('profile.answers')} />
-      <AnswerList answers={profile} />
+      <AnswerCards answers={profile} />
       {ratingCount > 0 && (
         <SectionHeader
           title={t('profile.ratings')}

@@ -37,7 +37,7 @@ export function WantAlertCard({ bean }: { bean: Bean }) {
           onPress={() => setIsSheetOpen(true)}
         />
       </ListGroup>
-      <NotificationPermissionBanner />
+      <NotificationPermissionBanner message={t('want.notificationsOff')} />
       <OptionSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}

@@ -1,6 +1,6 @@
 import { orderBy } from 'es-toolkit';
 import { useMemo } from 'react';
-import { createTermFinder } from '../../../domain/glossary/createTermFinder';
+import { narrowTermFinder } from '../../../domain/glossary/createTermFinder';
 import {
   listBeanSlugs,
   listRecipeSlugs,
@@ -9,6 +9,7 @@ import type { GlossaryEntry } from '../../../domain/glossary/types';
 import { useBeanCatalog } from '../beans/useBeanCatalog';
 import { useBeanScores } from '../matching/useBeanScores';
 import { useRecipeFeed } from '../recipes/useRecipeFeed';
+import { useGlossary } from './useGlossary';
 
 const MAX_EXAMPLE_COUNT = 3;
 
@@ -17,7 +18,11 @@ export function useTermUsage(entry: GlossaryEntry) {
   const catalog = useBeanCatalog().beans;
   const scores = useBeanScores();
   const feedRecipes = useRecipeFeed(null).resource.data;
-  const findTerm = useMemo(() => createTermFinder([entry]), [entry]);
+  const { findTerms } = useGlossary();
+  const findTerm = useMemo(
+    () => narrowTermFinder(findTerms, entry),
+    [findTerms, entry],
+  );
 
   const beans = useMemo(() => {
     const matchingBeans = catalog.filter(bean =>

@@ -5,12 +5,12 @@ import {
   filterBeans,
 } from '../../../domain/beans/filterBeans';
 import { CATALOG_BEANS } from '../../store/beans/beanCatalog';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectBeansByScore } from '../../store/matching/selectors';
 import { syncCollectionIfDue } from '../../store/sync/syncCollection';
 import { useBeanCatalog } from '../beans/useBeanCatalog';
 import { useBeanSearch } from '../beans/useBeanSearch';
 import { useBeanMatch } from './useBeanMatch';
-import { useBeansByScore } from './useBeansByScore';
 import { useLabView } from './useLabView';
 import { useTasteProfile } from './useTasteProfile';
 
@@ -20,7 +20,7 @@ export function useLab() {
   const dispatch = useAppDispatch();
   const { profile, isOn, resource } = useTasteProfile();
   const { beans: allBeans } = useBeanCatalog();
-  const beansByScore = useBeansByScore();
+  const beansByScore = useAppSelector(selectBeansByScore);
   const { view, setView, detailsByBeanId, viewResource } = useLabView();
   const [query, setQuery] = useState('');
   const [isSearchOpen, setIsSearchOpen] = useState(false);
@@ -65,6 +65,7 @@ export function useLab() {
     viewResource: viewResource ?? resource,
     profile,
     isOn,
+    hasBeans: allBeans.length > 0,
     bestMatch,
     /** The rows. The view of all beans does not repeat the best match. */
     beans,

@@ -1,14 +1,13 @@
 import { compact, upperFirst } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { FlavorNote } from '../../../domain/beans/flavorNotes';
-import { SENSORY_AXES, type BeanTraits } from '../../../domain/beans/types';
-import type {
-  ComparedAttribute,
-  MatchExplanation,
-} from '../../../domain/matching/explainMatch';
+import {
+  SENSORY_AXES,
+  type SensoryAxis,
+  type TasteAttributes,
+} from '../../../domain/beans/types';
+import type { MatchExplanation } from '../../../domain/matching/explainMatch';
 import { useFormatters } from '../i18n/useFormatters';
-
-type Taste = Pick<BeanTraits, ComparedAttribute>;
 
 /** Returns functions that put tastes and match explanations into words. */
 export function useMatchText() {
@@ -17,13 +16,11 @@ export function useMatchText() {
 
   /** `Juicy, light and sweet` */
   function describeTaste(
-    taste: Taste,
-    attributes: readonly ComparedAttribute[] = SENSORY_AXES,
+    taste: TasteAttributes,
+    axes: readonly SensoryAxis[] = SENSORY_AXES,
   ): string {
-    const descriptors = attributes.map(attribute =>
-      attribute === 'roast'
-        ? t(`descriptors.roast.${taste.roast}`)
-        : t(`descriptors.${attribute}.${taste[attribute]}`),
+    const descriptors = axes.map(axis =>
+      t(`descriptors.${axis}.${taste[axis]}`),
     );
     return upperFirst(formatList(descriptors));
   }
@@ -43,12 +40,17 @@ export function useMatchText() {
     return upperFirst(t(`why.${fit}`, { attributes }));
   }
 
-  /** `Juicy and sweet, as you like it.` A weaker fit only names the attributes. */
-  function describeFit(bean: Taste, explanation: MatchExplanation): string {
+  /** `Juicy and sweet, as you like it.` A weaker fit, or one in roast, only names the attributes. */
+  function describeFit(
+    bean: TasteAttributes,
+    explanation: MatchExplanation,
+  ): string {
     const { fit, closestAttributes } = explanation;
-    return fit === 'exact' || fit === 'close'
+    const axes = closestAttributes.filter(attribute => attribute !== 'roast');
+    const hasOnlyAxes = axes.length === closestAttributes.length;
+    return hasOnlyAxes && (fit === 'exact' || fit === 'close')
       ? t(`why.${fit}Descriptors`, {
-          descriptors: describeTaste(bean, closestAttributes),
+          descriptors: describeTaste(bean, axes),
         })
       : describeClosestAttributes(explanation);
   }

@@ -4,6 +4,7 @@ import {
   useNavigation,
 } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 import type { User } from '../../../domain/auth/types';
 import {
@@ -15,6 +16,7 @@ import {
 } from '../../../domain/matching/questionnaire';
 import { tasteAnswersSchema } from '../../../domain/matching/schemas';
 import type { TasteAnswers } from '../../../domain/matching/types';
+import { useSnackbar } from '../../context/SnackbarContext';
 import { useRequireSignIn } from '../auth/useRequireSignIn';
 import { useUpdatePreferences } from '../auth/useUpdatePreferences';
 import { useDiscardGuard } from '../forms/useDiscardGuard';
@@ -27,7 +29,9 @@ export function useQuestionnaire(
   savedAnswers: TasteAnswers | null,
   editedStep?: QuestionnaireStep,
 ) {
+  const { t } = useTranslation('common');
   const navigation = useNavigation();
+  const { showSnackbar } = useSnackbar();
   const saveTasteAnswers = useSaveTasteAnswers();
   const updatePreferences = useUpdatePreferences();
   const defaultValues: DraftAnswers = savedAnswers ?? EMPTY_DRAFT_ANSWERS;
@@ -48,6 +52,7 @@ export function useQuestionnaire(
     allowLeaving();
     if (editedStep) {
       navigation.goBack();
+      showSnackbar({ message: t('saved') });
       return;
     }
     if (!user.tasteProfileOn) {

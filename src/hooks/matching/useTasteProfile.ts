@@ -1,11 +1,12 @@
 import type { TasteProfile } from '../../../domain/matching/types';
 import { useAppSelector } from '../../store/hooks';
-import { BEAN_RATINGS, TASTE_PROFILES } from '../../store/matching/collections';
+import { BEAN_RATINGS } from '../../store/matching/collections';
 import { selectTasteProfile } from '../../store/matching/selectors';
 import { useSession } from '../auth/useSession';
 import { useBeanCatalog } from '../beans/useBeanCatalog';
 import { combineResources, type Resource } from '../data/resource';
 import { useSyncedCollection } from '../data/useSyncedCollection';
+import { useTasteAnswers } from './useTasteAnswers';
 
 interface TasteProfileState {
   /** Null for a guest, while loading, and until the questionnaire is answered. */
@@ -19,7 +20,7 @@ interface TasteProfileState {
 export function useTasteProfile(): TasteProfileState {
   const { userId, user } = useSession();
   const catalog = useBeanCatalog().resource;
-  const answers = useSyncedCollection(TASTE_PROFILES);
+  const answers = useTasteAnswers();
   const ratings = useSyncedCollection(BEAN_RATINGS);
   const profile = useAppSelector(selectTasteProfile);
 

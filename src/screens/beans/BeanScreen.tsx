@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { isPersonalBean } from '../../../domain/beans/types';
+import { BeanSkeleton } from '../../components/beans/BeanSkeleton';
 import { CatalogBeanDetail } from '../../components/beans/CatalogBeanDetail';
 import { PersonalBeanDetail } from '../../components/beans/PersonalBeanDetail';
 import { ResourceView } from '../../components/shell/ResourceView';
-import { DetailSkeleton } from '../../components/ui/DetailSkeleton';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -26,7 +26,7 @@ export function BeanScreen({ route }: ScreenProps<'Bean'>) {
   }
   return (
     <Screen header={<ScreenHeader />}>
-      <ResourceView resource={resource} skeleton={<DetailSkeleton />}>
+      <ResourceView resource={resource} skeleton={<BeanSkeleton />}>
         {() => (
           <EmptyState
             illustration="beans"

@@ -1,14 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { DialInAdvice } from '../../components/dialIn/DialInAdvice';
 import { DialInBeanField } from '../../components/dialIn/DialInBeanField';
 import { NextShotHeader } from '../../components/dialIn/NextShotHeader';
 import { ShotFields } from '../../components/dialIn/ShotFields';
 import { ShotHistory } from '../../components/dialIn/ShotHistory';
-import { ShotSuggestionCard } from '../../components/dialIn/ShotSuggestionCard';
-import { TargetCard } from '../../components/dialIn/TargetCard';
-import { OfflineBanner } from '../../components/shell/OfflineBanner';
-import { ResourceView } from '../../components/shell/ResourceView';
+import { ReadErrorBanner } from '../../components/shell/ReadErrorBanner';
 import { Button } from '../../components/ui/Button';
-import { ListSkeleton } from '../../components/ui/ListSkeleton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
@@ -22,10 +19,9 @@ export function DialInScreen() {
   const { beanId } = useDialInBean();
   const resource = useDialInAttempts(beanId);
   const attempts = resource.data ?? [];
-  const latestAttempt = attempts.at(-1);
   const { form, savedShotCount, isSaving, submitShot } = useShotForm(
     beanId,
-    latestAttempt,
+    attempts.at(-1),
   );
   const refreshProps = usePullToRefresh(resource);
   useDiscardGuard(form.formState.isDirty);
@@ -40,25 +36,12 @@ export function DialInScreen() {
         <Button label={t('submit')} isBusy={isSaving} onPress={submitShot} />
       }
     >
-      <OfflineBanner />
+      <ReadErrorBanner resource={resource} />
       <DialInBeanField />
-      {latestAttempt ? (
-        <ShotSuggestionCard
-          attempt={latestAttempt}
-          shotNumber={attempts.length}
-        />
-      ) : (
-        <TargetCard />
-      )}
+      <DialInAdvice attempts={resource} />
       <NextShotHeader form={form} />
       <ShotFields form={form} />
-      <ResourceView
-        resource={resource}
-        skeleton={<ListSkeleton rowCount={2} />}
-        isCompact
-      >
-        {() => <ShotHistory attempts={attempts} />}
-      </ResourceView>
+      <ShotHistory attempts={attempts} />
     </Screen>
   );
 }

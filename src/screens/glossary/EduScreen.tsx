@@ -35,10 +35,14 @@ export function EduScreen() {
     navigation.navigate('GlossaryTerm', { slug });
 
   const overview = (
-    <Stack style={styles.spaceBelow}>
+    <Stack style={styles.overview}>
       <CategoryTiles value={category} onChange={setCategory} />
-      <SectionHeader title={t('articles')} />
-      <ArticleCarousel articles={articles} onSelect={openEntry} />
+      {articles.length > 0 && (
+        <>
+          <SectionHeader title={t('articles')} />
+          <ArticleCarousel articles={articles} onSelect={openEntry} />
+        </>
+      )}
       <SectionHeader
         title={category ? t(`categories.${category}`) : t('common:all')}
         detail={t('entryCount', { count: results.length })}
@@ -89,5 +93,5 @@ export function EduScreen() {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  spaceBelow: { paddingBottom: spacing.sm },
+  overview: { paddingBottom: spacing.sm },
 }));

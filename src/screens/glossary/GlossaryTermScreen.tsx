@@ -29,7 +29,7 @@ export function GlossaryTermScreen({ route }: ScreenProps<'GlossaryTerm'>) {
               title={t('missing')}
               action={{
                 label: t('browse'),
-                onPress: () => navigation.navigate('Edu'),
+                onPress: () => navigation.dispatch(StackActions.popTo('Edu')),
               }}
             />
           )}

@@ -35,7 +35,7 @@ export function LabScreen() {
     lab.toggleSearch();
   }
 
-  const searchButton = lab.isOn && (
+  const searchButton = lab.isOn && lab.hasBeans && (
     <IconButton
       icon={lab.isSearchVisible ? X : Search}
       label={lab.isSearchVisible ? t('common:close') : t('common:search')}

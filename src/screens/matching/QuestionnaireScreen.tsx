@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { QUESTIONNAIRE_STEPS } from '../../../domain/matching/questionnaire';
 import { QuestionnaireForm } from '../../components/matching/QuestionnaireForm';
+import { QuestionnaireSkeleton } from '../../components/matching/QuestionnaireSkeleton';
 import { ResourceView } from '../../components/shell/ResourceView';
-import { ListSkeleton } from '../../components/ui/ListSkeleton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { useTasteProfile } from '../../hooks/matching/useTasteProfile';
+import { useTasteAnswers } from '../../hooks/matching/useTasteAnswers';
 import type { ScreenProps } from '../../navigation/types';
 
 export function QuestionnaireScreen({ route }: ScreenProps<'Questionnaire'>) {
-  const { resource } = useTasteProfile();
-  // Set once: a guest's sign-in reloads the profile, which must not unmount the form.
+  const resource = useTasteAnswers();
+  // Set once: a guest's sign-in reloads the answers, which must not unmount the form.
   const [savedAnswers, setSavedAnswers] = useState(resource.data);
   if (savedAnswers === undefined && resource.data !== undefined) {
     setSavedAnswers(resource.data);
@@ -19,7 +19,7 @@ export function QuestionnaireScreen({ route }: ScreenProps<'Questionnaire'>) {
   if (savedAnswers === undefined) {
     return (
       <Screen header={<ScreenHeader />}>
-        <ResourceView resource={resource} skeleton={<ListSkeleton />}>
+        <ResourceView resource={resource} skeleton={<QuestionnaireSkeleton />}>
           {() => null}
         </ResourceView>
       </Screen>

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { QuestionnaireInvitation } from '../../components/matching/QuestionnaireInvitation';
+import { NoProfileState } from '../../components/matching/NoProfileState';
 import { RatingRow } from '../../components/matching/RatingRow';
 import { TasteProfileHeader } from '../../components/matching/TasteProfileHeader';
+import { TasteProfileSkeleton } from '../../components/matching/TasteProfileSkeleton';
 import { ResourceView } from '../../components/shell/ResourceView';
-import { DetailSkeleton } from '../../components/ui/DetailSkeleton';
 import { PullToRefresh } from '../../components/ui/PullToRefresh';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -17,14 +17,22 @@ import { SPACING } from '../../theme/metrics';
 
 export function TasteProfileScreen() {
   const { t } = useTranslation('matching');
-  const { isOn, resource } = useTasteProfile();
+  const { resource } = useTasteProfile();
   const ratings = useBeanRatings();
   const contentInsets = useScreenContentInsets();
   const { isRefreshing, onRefresh } = usePullToRefresh(resource);
+  const header = <ScreenHeader title={t('profile.title')} />;
 
+  if (resource.data === null) {
+    return (
+      <Screen header={header}>
+        <NoProfileState />
+      </Screen>
+    );
+  }
   return (
-    <Screen layout="list" header={<ScreenHeader title={t('profile.title')} />}>
-      <ResourceView resource={resource} skeleton={<DetailSkeleton hasGutter />}>
+    <Screen layout="list" header={header}>
+      <ResourceView resource={resource} skeleton={<TasteProfileSkeleton />}>
         {profile => (
           <VirtualList
             data={ratings}
@@ -35,14 +43,11 @@ export function TasteProfileScreen() {
               </View>
             )}
             ListHeaderComponent={
-              profile ? (
+              profile && (
                 <TasteProfileHeader
                   profile={profile}
-                  isOn={isOn}
                   ratingCount={ratings.length}
                 />
-              ) : (
-                <QuestionnaireInvitation />
               )
             }
             contentContainerStyle={contentInsets}

@@ -1,30 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { LabBeanRow } from '../../components/matching/LabBeanRow';
-import { QuestionnaireInvitation } from '../../components/matching/QuestionnaireInvitation';
-import { TasteOverviewCard } from '../../components/matching/TasteOverviewCard';
+import { NoProfileState } from '../../components/matching/NoProfileState';
+import { TasteHero } from '../../components/matching/TasteHero';
+import { TopMatches } from '../../components/matching/TopMatches';
+import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import { ResourceView } from '../../components/shell/ResourceView';
 import { Button } from '../../components/ui/Button';
 import { DetailSkeleton } from '../../components/ui/DetailSkeleton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { SectionHeader } from '../../components/ui/SectionHeader';
-import { useBeansByScore } from '../../hooks/matching/useBeansByScore';
-import { useTasteProfile } from '../../hooks/matching/useTasteProfile';
-
-const TOP_BEAN_COUNT = 3;
+import { useTasteAnswers } from '../../hooks/matching/useTasteAnswers';
 
 export function TasteSummaryScreen() {
   const { t } = useTranslation('matching');
   const navigation = useNavigation();
-  const { resource } = useTasteProfile();
-  const topBeans = useBeansByScore().slice(0, TOP_BEAN_COUNT);
+  const answers = useTasteAnswers();
+  const header = (
+    <ScreenHeader title={t('profile.title')} navigationIcon="close" />
+  );
 
+  if (!answers.data) {
+    return (
+      <Screen header={header}>
+        <ResourceView resource={answers} skeleton={<DetailSkeleton />}>
+          {() => <NoProfileState />}
+        </ResourceView>
+      </Screen>
+    );
+  }
   return (
     <Screen
-      header={
-        <ScreenHeader title={t('profile.title')} navigationIcon="close" />
-      }
+      header={header}
+      hero={<TasteHero answers={answers.data} />}
       footer={
         <Button
           label={t('questionnaire.seeAll')}
@@ -34,23 +41,8 @@ export function TasteSummaryScreen() {
         />
       }
     >
-      <ResourceView resource={resource} skeleton={<DetailSkeleton />}>
-        {profile => (
-          <>
-            {profile ? (
-              <TasteOverviewCard answers={profile} />
-            ) : (
-              <QuestionnaireInvitation />
-            )}
-            {topBeans.length > 0 && (
-              <SectionHeader title={t('questionnaire.topMatches')} />
-            )}
-            {topBeans.map(bean => (
-              <LabBeanRow key={bean.id} bean={bean} isScored />
-            ))}
-          </>
-        )}
-      </ResourceView>
+      <OfflineBanner />
+      <TopMatches />
     </Screen>
   );
 }

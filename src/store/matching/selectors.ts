@@ -10,7 +10,7 @@ import { selectSyncedDocuments } from '../sync/selectSyncedDocuments';
 import type { RootState } from '../types';
 import { BEAN_RATINGS, TASTE_PROFILES } from './collections';
 
-const selectTasteAnswers = createSelector(
+export const selectTasteAnswers = createSelector(
   (state: RootState) => selectSyncedDocuments(state, TASTE_PROFILES),
   ([document]): TasteAnswers | null =>
     document
@@ -59,7 +59,7 @@ const selectScorableBeans = createSelector(selectBeans, beans =>
 );
 
 /** The one ranking that every screen reads. Empty without a profile. */
-const selectRanking = createSelector(
+export const selectRanking = createSelector(
   selectScorableBeans,
   selectTasteProfile,
   (beans, profile) => (profile ? rankBeans(beans, profile) : []),
