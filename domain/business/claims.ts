@@ -5,6 +5,8 @@ import {
   MAX_DISPLAY_NAME_LENGTH,
   MAX_TITLE_LENGTH,
 } from '../shared/limits';
+import { isVenueOwner } from '../venues/isVenueOwner';
+import type { Venue } from '../venues/types';
 
 /** What a claimant tells the curators. */
 export interface ClaimDetails {
@@ -32,6 +34,23 @@ export const claimDetailsSchema = object({
 
 export function getClaimId(userId: string, venueId: string): string {
   return `${userId}_${venueId}`;
+}
+
+/** Why the rules would refuse a new claim. */
+export type ClaimObstacle = 'owned' | 'pending' | 'unlisted';
+
+export function findClaimObstacle(
+  userId: string,
+  venue: Venue,
+  previousClaim: OwnerClaim | undefined,
+): ClaimObstacle | undefined {
+  if (isVenueOwner(venue, userId)) {
+    return 'owned';
+  }
+  if (venue.status !== 'vetted') {
+    return 'unlisted';
+  }
+  return previousClaim?.status === 'pending' ? 'pending' : undefined;
 }
 
 export function buildClaim(

@@ -7,7 +7,7 @@ import { useSelectBusinessVenue } from '../../hooks/business/useBusinessVenue';
 import { useVenueStatistics } from '../../hooks/business/useVenueStatistics';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
 import { joinDetails } from '../../utils/joinDetails';
-import { OfflineBanner } from '../shell/OfflineBanner';
+import { ReadErrorBanner } from '../shell/ReadErrorBanner';
 import { ResourceView } from '../shell/ResourceView';
 import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
@@ -50,7 +50,7 @@ export function BusinessDashboard({ venue, venues }: BusinessDashboardProps) {
         />
       }
     >
-      <OfflineBanner />
+      {statistics.data && <ReadErrorBanner resource={statistics} />}
       {venue.status === 'closed' && (
         <Banner
           tone="secondary"

@@ -6,7 +6,7 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
 
-export interface IntroCardProps {
+interface IntroCardProps {
   illustration: StateIllustrationName;
   message: string;
 }

@@ -3,16 +3,14 @@ import type { ReactNode } from 'react';
 import type { Resource } from '../../hooks/data/resource';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
 import { useIsOnline } from '../../hooks/device/useIsOnline';
-import { OfflineBanner } from '../shell/OfflineBanner';
+import { ReadErrorBanner } from '../shell/ReadErrorBanner';
 import { ResourceView } from '../shell/ResourceView';
 import { Button, type ButtonAction } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
 import { ListSkeleton } from '../ui/ListSkeleton';
 import { PendingMark } from '../ui/PendingMark';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Stack } from '../ui/Stack';
-import { IntroCard, type IntroCardProps } from './IntroCard';
 
 interface ManagedListProps<Item> {
   title: string;
@@ -20,9 +18,9 @@ interface ManagedListProps<Item> {
   resource: Resource<(Item & { isPending?: boolean })[]>;
   addAction: ButtonAction;
   renderItem: (item: Item) => ReactNode;
-  emptyTitle: string;
-  /** Shown above the items, or in the empty state. */
-  intro: IntroCardProps;
+  emptyState: ReactNode;
+  /** Shown above the items. */
+  header?: ReactNode;
 }
 
 /** A whole screen: a short list of the user's own items, and the button that adds one. */
@@ -32,8 +30,8 @@ export function ManagedList<Item extends { id: string }>({
   resource,
   addAction,
   renderItem,
-  emptyTitle,
-  intro,
+  emptyState,
+  header,
 }: ManagedListProps<Item>) {
   const refreshProps = usePullToRefresh(resource);
   const isOnline = useIsOnline();
@@ -44,14 +42,14 @@ export function ManagedList<Item extends { id: string }>({
       header={<ScreenHeader title={title} subtitle={subtitle} />}
       footer={<Button {...addAction} icon={Plus} />}
     >
-      <OfflineBanner />
+      {resource.data && <ReadErrorBanner resource={resource} />}
       <ResourceView resource={resource} skeleton={<ListSkeleton />}>
         {items =>
           items.length === 0 ? (
-            <EmptyState {...intro} title={emptyTitle} />
+            emptyState
           ) : (
             <>
-              <IntroCard {...intro} />
+              {header}
               {items.map(item => (
                 <Stack key={item.id} gap="xs">
                   {renderItem(item)}

@@ -8,9 +8,8 @@ import { useOwnedVenues } from '../../hooks/business/useOwnedVenues';
 import { useQueueSummary } from '../../hooks/curation/useCuratorQueues';
 import { useWaitingPostCount } from '../../hooks/threads/useWaitingPosts';
 import { joinDetails } from '../../utils/joinDetails';
-import { IconTile } from '../ui/IconTile';
 import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
+import { MenuRow } from '../ui/MenuRow';
 
 function BusinessRow() {
   const { t } = useTranslation('business');
@@ -18,8 +17,9 @@ function BusinessRow() {
   const { venues } = useBusinessVenue();
 
   return (
-    <ListRow
-      leading={<IconTile icon={Store} size={40} />}
+    <MenuRow
+      icon={Store}
+      tone="secondary"
       title={t('title')}
       subtitle={joinDetails(...venues.map(venue => venue.name))}
       badgeCount={useWaitingPostCount()}
@@ -36,8 +36,9 @@ function CuratorRows() {
   return (
     <>
       {hasVenue && <BusinessRow />}
-      <ListRow
-        leading={<IconTile icon={BadgeCheck} tone="tertiary" size={40} />}
+      <MenuRow
+        icon={BadgeCheck}
+        tone="tertiary"
         title={t('title')}
         badgeCount={useQueueSummary().data?.totalCount}
         onPress={() => navigate('Curator')}

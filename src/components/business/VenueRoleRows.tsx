@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { hasVenueAccess } from '../../../domain/business/venueAccess';
 import type { Venue } from '../../../domain/venues/types';
 import { useSession } from '../../hooks/auth/useSession';
-import { useSelectBusinessVenue } from '../../hooks/business/useBusinessVenue';
+import { useOpenBusiness } from '../../hooks/business/useBusinessVenue';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { ClaimVenueRow } from './ClaimVenueRow';
@@ -15,15 +15,10 @@ export function VenueRoleRows({ venue }: { venue: Venue }) {
   const { t } = useTranslation(['business', 'curation']);
   const navigation = useNavigation();
   const { user } = useSession();
-  const selectVenue = useSelectBusinessVenue();
+  const openBusiness = useOpenBusiness();
   const isCurator = user?.role === 'curator';
   const isOwner = user !== undefined && hasVenueAccess(user, venue, 'owner');
   const canClaim = !isOwner && venue.status === 'vetted';
-
-  function openBusiness(): void {
-    selectVenue(venue.id);
-    navigation.navigate('Business', undefined, { pop: true });
-  }
 
   if (!canClaim && !isOwner && !isCurator) {
     return null;
@@ -32,7 +27,11 @@ export function VenueRoleRows({ venue }: { venue: Venue }) {
     <ListGroup>
       {canClaim && <ClaimVenueRow venue={venue} />}
       {isOwner && (
-        <ListRow icon={Store} title={t('manageVenue')} onPress={openBusiness} />
+        <ListRow
+          icon={Store}
+          title={t('manageVenue')}
+          onPress={() => openBusiness(venue.id)}
+        />
       )}
       {isCurator && (
         <ListRow

@@ -14,6 +14,7 @@ import { SPACING } from '../../theme/metrics';
 import { CityStamp } from '../artwork/CityStamp';
 import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -82,16 +83,22 @@ export function CityStampForm({ city, curatedStamp }: CityStampFormProps) {
   return (
     <FormScreen
       title={formatCity(city)}
+      subtitle={t('stamps.title')}
       submission={submission}
       preview={preview}
     >
       {artworkUri ? (
-        <Button
-          variant="tonal"
-          icon={StampIcon}
-          label={t('stamps.removeArtwork')}
-          onPress={removeArtwork}
-        />
+        <>
+          <AppText isMuted align="center">
+            {t('stamps.artworkHint')}
+          </AppText>
+          <Button
+            variant="tonal"
+            icon={StampIcon}
+            label={t('stamps.removeArtwork')}
+            onPress={removeArtwork}
+          />
+        </>
       ) : (
         <>
           <StampDesignFields

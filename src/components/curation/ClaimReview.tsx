@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import type { OwnerClaim } from '../../../domain/business/claims';
@@ -9,12 +8,12 @@ import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
-import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { TitleBlock } from '../ui/TitleBlock';
+import { DecisionButtons } from './DecisionButtons';
 import { ReasonButton } from './ReasonButton';
+import { VenueContactLinks } from './VenueContactLinks';
 
 /** A pending or approved claim with its decisions, for use inside a card. */
 export function ClaimReview({
@@ -38,21 +37,17 @@ export function ClaimReview({
           subtitle={formatRelativeTime(claim.createdAt)}
         />
       </Row>
-      <AppText variant="bodyLarge" selectable>
-        {claim.message}
-      </AppText>
-      <Card tone="neutral" padding="md" gap="xs">
+      <Card tone="neutral" padding="md" gap="sm">
+        <AppText variant="bodyLarge" selectable>
+          {claim.message}
+        </AppText>
         <AppText variant="labelLarge" selectable>
           {claim.contact}
         </AppText>
-        {compact([venue.website, venue.phone]).map(contact => (
-          <AppText key={contact} variant="bodySmall" isMuted selectable>
-            {t('claims.listedContact', { contact })}
-          </AppText>
-        ))}
       </Card>
       {claim.status === 'pending' ? (
         <>
+          <VenueContactLinks venue={venue} />
           {venue.ownerIds.length > 0 && (
             <Banner
               tone="secondary"
@@ -60,19 +55,12 @@ export function ClaimReview({
               message={t('claims.hasOwner')}
             />
           )}
-          <ButtonRow>
-            <ReasonButton
-              label={t('reject')}
-              subject={subject}
-              onSubmit={rejectClaim}
-            />
-            <Button
-              size="small"
-              label={t('claims.approve')}
-              isBusy={approveAction.isRunning}
-              onPress={approveAction.run}
-            />
-          </ButtonRow>
+          <DecisionButtons
+            subject={subject}
+            acceptLabel={t('claims.approve')}
+            acceptAction={approveAction}
+            onReject={rejectClaim}
+          />
         </>
       ) : (
         <ReasonButton

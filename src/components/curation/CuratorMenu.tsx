@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import StampIcon from 'lucide-react-native/icons/stamp';
 import Store from 'lucide-react-native/icons/store';
 import Tent from 'lucide-react-native/icons/tent';
 import { useTranslation } from 'react-i18next';
-import { IconTile } from '../ui/IconTile';
 import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
-import BookOpen from 'lucide-react-native/icons/book-open';
-
-const TILE_SIZE = 40;
+import { MenuRow } from '../ui/MenuRow';
 
 export function CuratorMenu() {
   const { t } = useTranslation(['curation', 'events', 'glossary']);
@@ -16,26 +13,30 @@ export function CuratorMenu() {
 
   return (
     <ListGroup title={t('tools')}>
-      <ListRow
-        leading={<IconTile icon={Store} size={TILE_SIZE} />}
+      <MenuRow
+        icon={Store}
+        tone="secondary"
         title={t('listed.title')}
         subtitle={t('listed.hint')}
         onPress={() => navigate('ListedVenues')}
       />
-      <ListRow
-        leading={<IconTile icon={StampIcon} tone="accent" size={TILE_SIZE} />}
+      <MenuRow
+        icon={StampIcon}
+        tone="accent"
         title={t('stamps.title')}
         subtitle={t('stamps.hint')}
         onPress={() => navigate('CityStamps')}
       />
-      <ListRow
-        leading={<IconTile icon={Tent} tone="tertiary" size={TILE_SIZE} />}
+      <MenuRow
+        icon={Tent}
+        tone="tertiary"
         title={t('events:kindFilters.festival')}
         subtitle={t('festivals.hint')}
         onPress={() => navigate('Festivals')}
       />
-      <ListRow
-        leading={<IconTile icon={BookOpen} tone="secondary" size={TILE_SIZE} />}
+      <MenuRow
+        icon={BookOpen}
+        tone="secondary"
         title={t('glossary:title')}
         subtitle={t('glossary:editor.hint')}
         onPress={() => navigate('Edu')}

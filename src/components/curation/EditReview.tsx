@@ -3,14 +3,12 @@ import type { Venue, VenueEdit } from '../../../domain/venues/types';
 import { useEditDecision } from '../../hooks/curation/useEditDecision';
 import { useFormatters } from '../../hooks/i18n/useFormatters';
 import { joinDetails } from '../../utils/joinDetails';
-import { Button } from '../ui/Button';
-import { ButtonRow } from '../ui/ButtonRow';
 import { IconTile } from '../ui/IconTile';
 import { Row } from '../ui/Row';
 import { TitleBlock } from '../ui/TitleBlock';
 import { VENUE_FIELD_ICONS } from '../venues/venueIcons';
+import { DecisionButtons } from './DecisionButtons';
 import { EditComparison } from './EditComparison';
-import { ReasonButton } from './ReasonButton';
 
 /** A pending edit with its decisions, for use inside a card. */
 export function EditReview({ edit, venue }: { edit: VenueEdit; venue: Venue }) {
@@ -33,19 +31,12 @@ export function EditReview({ edit, venue }: { edit: VenueEdit; venue: Venue }) {
         />
       </Row>
       <EditComparison edit={edit} venue={venue} />
-      <ButtonRow>
-        <ReasonButton
-          label={t('reject')}
-          subject={joinDetails(venue.name, fieldLabel)}
-          onSubmit={rejectEdit}
-        />
-        <Button
-          size="small"
-          label={t('edits.accept')}
-          isBusy={acceptAction.isRunning}
-          onPress={acceptAction.run}
-        />
-      </ButtonRow>
+      <DecisionButtons
+        subject={joinDetails(venue.name, fieldLabel)}
+        acceptLabel={t('edits.accept')}
+        acceptAction={acceptAction}
+        onReject={rejectEdit}
+      />
     </>
   );
 }

@@ -30,7 +30,7 @@ export function QueueScreen<Item extends { id: string }>({
   const { t } = useTranslation('curation');
 
   return (
-    <CuratorGate>
+    <CuratorGate title={title}>
       <Screen layout="list" gap="sm" header={<ScreenHeader title={title} />}>
         {!!tabs && <Stack hasGutter>{tabs}</Stack>}
         <ResourceList

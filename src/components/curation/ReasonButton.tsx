@@ -6,6 +6,7 @@ import {
 } from '../../../domain/curation/schemas';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useAction } from '../../hooks/useAction';
+import { joinDetails } from '../../utils/joinDetails';
 import { FormTextField } from '../forms/FormTextField';
 import { ErrorBanner } from '../shell/ErrorBanner';
 import { AppText } from '../ui/AppText';
@@ -14,9 +15,10 @@ import { Sheet } from '../ui/Sheet';
 
 interface ReasonButtonProps {
   label: string;
-  /** Names the item, because the sheet covers it. */
+  /** Names the item in the sheet, which covers it, and for screen readers. */
   subject: string;
   size?: 'large' | 'small';
+  isDisabled?: boolean;
   onSubmit: (reason: string) => Promise<void>;
 }
 
@@ -25,6 +27,7 @@ export function ReasonButton({
   label,
   subject,
   size = 'small',
+  isDisabled,
   onSubmit,
 }: ReasonButtonProps) {
   const { t } = useTranslation('curation');
@@ -44,6 +47,8 @@ export function ReasonButton({
         variant="outlined"
         size={size}
         label={label}
+        accessibilityLabel={joinDetails(label, subject)}
+        isDisabled={isDisabled}
         onPress={() => setIsOpen(true)}
       />
       <Sheet

@@ -10,6 +10,7 @@ import { Banner } from '../ui/Banner';
 import { VenueListingFields } from '../venues/form/VenueListingFields';
 import { PinField } from './PinField';
 import { ReasonButton } from './ReasonButton';
+import { VenueContactLinks } from './VenueContactLinks';
 
 export function VenueVettingForm({ venue }: { venue: Venue }) {
   const { t } = useTranslation(['curation', 'venues', 'app']);
@@ -36,6 +37,7 @@ export function VenueVettingForm({ venue }: { venue: Venue }) {
             size="large"
             label={t('reject')}
             subject={venue.name}
+            isDisabled={submission.isSaving}
             onSubmit={rejectVenue}
           />
         )
@@ -59,6 +61,7 @@ export function VenueVettingForm({ venue }: { venue: Venue }) {
           }}
         />
       )}
+      {!isListed && <VenueContactLinks venue={venue} />}
       <FormProvider {...form}>
         <VenueListingFields />
       </FormProvider>

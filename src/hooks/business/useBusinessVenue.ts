@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { sortBy } from 'es-toolkit';
 import {
   businessVenueSelected,
@@ -10,6 +11,17 @@ import { useOwnedVenues } from './useOwnedVenues';
 export function useSelectBusinessVenue(): (venueId: string) => void {
   const dispatch = useAppDispatch();
   return venueId => dispatch(businessVenueSelected(venueId));
+}
+
+/** Returns a function that opens Business on the venue `venueId`. */
+export function useOpenBusiness(): (venueId: string) => void {
+  const { navigate } = useNavigation();
+  const selectVenue = useSelectBusinessVenue();
+
+  return venueId => {
+    selectVenue(venueId);
+    navigate('Business', undefined, { pop: true });
+  };
 }
 
 /** Returns the user's venues by name, and the one that Business shows. */

@@ -5,6 +5,7 @@ import { useConfirmation } from '../../context/ConfirmationContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { useServerCall } from '../data/useServerCall';
 import { useAction } from '../useAction';
+import { useConfirmedAction } from '../useConfirmedAction';
 
 export function useCodeReplacement(venueId: string) {
   const { t } = useTranslation('business');
@@ -15,18 +16,19 @@ export function useCodeReplacement(venueId: string) {
   const createAction = useAction(() =>
     sendReplacement({ venueId, version: 0 }),
   );
-  const replaceAction = useAction(async ({ version }: VenueCode) => {
-    const isConfirmed = await requestConfirmation({
-      title: t('code.replaceTitle'),
-      message: t('code.replaceMessage'),
-      confirmLabel: t('code.replace'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+  const replaceAction = useConfirmedAction(
+    () =>
+      requestConfirmation({
+        title: t('code.replaceTitle'),
+        message: t('code.replaceMessage'),
+        confirmLabel: t('code.replace'),
+        isDestructive: true,
+      }),
+    async ({ version }: VenueCode) => {
       await sendReplacement({ venueId, version });
       showSnackbar({ message: t('code.replaced') });
-    }
-  });
+    },
+  );
 
   return { createAction, replaceAction };
 }

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../context/ConfirmationContext';
 import type { FormSubmission } from '../forms/useFormSubmission';
-import { useAction, type Action } from '../useAction';
+import type { Action } from '../useAction';
+import { useConfirmedAction } from '../useConfirmedAction';
 
 export function useEventCancellation(
   cancelEvent: () => Promise<void>,
@@ -10,17 +11,18 @@ export function useEventCancellation(
   const { t } = useTranslation('business');
   const { requestConfirmation } = useConfirmation();
 
-  return useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('events.cancelTitle'),
-      message: t('events.cancelMessage'),
-      confirmLabel: t('events.cancel'),
-      cancelLabel: t('events.keep'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+  return useConfirmedAction(
+    () =>
+      requestConfirmation({
+        title: t('events.cancelTitle'),
+        message: t('events.cancelMessage'),
+        confirmLabel: t('events.cancel'),
+        cancelLabel: t('events.keep'),
+        isDestructive: true,
+      }),
+    async () => {
       await cancelEvent();
       submission.closeForm(t('events.cancelled'));
-    }
-  });
+    },
+  );
 }

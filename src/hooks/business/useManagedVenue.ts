@@ -1,24 +1,15 @@
-import {
-  hasVenueAccess,
-  type VenueAccess,
-} from '../../../domain/business/venueAccess';
 import type { Venue } from '../../../domain/venues/types';
 import { useSession } from '../auth/useSession';
-import type { Resource } from '../data/resource';
+import { combineResources, type Resource } from '../data/resource';
 import { useVenue } from '../venues/useVenue';
 
-/** Follows a venue. `data` is null when it is missing or the user lacks `access` to it. */
-export function useManagedVenue(
-  venueId: string,
-  access: VenueAccess,
-): Resource<Venue | null> {
-  const { userId, user, userResource } = useSession();
-  const resource = useVenue(venueId);
+/** Follows a venue. `data` stays undefined until the user, whose role decides the access, is read too. */
+export function useManagedVenue(venueId: string): Resource<Venue | null> {
+  const { user, userResource } = useSession();
+  const venueResource = useVenue(venueId);
 
-  if (!user) {
-    return { ...userResource, data: userId === null ? null : undefined };
-  }
-  return resource.data && !hasVenueAccess(user, resource.data, access)
-    ? { ...resource, data: null }
-    : resource;
+  return combineResources(
+    [userResource, venueResource],
+    user && venueResource.data,
+  );
 }

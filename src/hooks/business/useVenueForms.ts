@@ -1,3 +1,4 @@
+import { isEqual, omitBy } from 'es-toolkit';
 import { stampMarkSchema } from '../../../domain/business/stampMarkSchema';
 import { getDefaultStampMark } from '../../../domain/passport/stampDesigns';
 import { venueDetailsSchema } from '../../../domain/venues/schemas';
@@ -23,7 +24,18 @@ function useUpdateVenue(venue: Venue) {
 export function useVenueDetailsForm(venue: Venue) {
   const updateVenue = useUpdateVenue(venue);
   const form = useLiveSchemaForm(venueDetailsSchema, getVenueFormValues(venue));
-  const submission = useFormSubmission(form, updateVenue);
+
+  /** Omits unchanged fields, which a curator or another owner may have updated meanwhile. */
+  async function saveChanges(details: VenueDetails): Promise<void> {
+    const changes = omitBy(details, (_, name) =>
+      isEqual(form.getValues(name), form.formState.defaultValues?.[name]),
+    );
+    if (Object.keys(changes).length > 0) {
+      await updateVenue(changes);
+    }
+  }
+
+  const submission = useFormSubmission(form, saveChanges);
 
   return { form, submission };
 }

@@ -9,7 +9,7 @@ import {
   useWatchVenueQueueQuery,
 } from '../../store/curation/curationApi';
 import { useIsCurator } from '../auth/useIsCurator';
-import type { Resource } from '../data/resource';
+import { combineResources, type Resource } from '../data/resource';
 import { useLiveRead } from '../data/useLiveRead';
 import { useModerationCases } from '../threads/useModerationCases';
 
@@ -52,10 +52,8 @@ export function useQueueSummary(): Resource<QueueSummary> {
     reports: useModerationCases('open'),
   };
   const { venues, claims, edits, reports } = queues;
-  const { errorReason, refresh } =
-    Object.values(queues).find(queue => queue.errorReason) ?? venues;
   if (!venues.data || !claims.data || !edits.data || !reports.data) {
-    return { data: undefined, errorReason, refresh };
+    return combineResources<QueueSummary>(Object.values(queues), undefined);
   }
 
   const arrivalTimes = [
@@ -64,10 +62,9 @@ export function useQueueSummary(): Resource<QueueSummary> {
     ),
     ...reports.data.map(moderationCase => moderationCase.reportedAt),
   ];
-  const data = {
+  return combineResources(Object.values(queues), {
     counts: mapValues(queues, queue => queue.data?.length ?? 0),
     totalCount: arrivalTimes.length,
     oldestAt: arrivalTimes.length > 0 ? Math.min(...arrivalTimes) : undefined,
-  };
-  return { data, errorReason, refresh };
+  });
 }

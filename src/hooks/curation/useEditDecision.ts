@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Venue, VenueEdit } from '../../../domain/venues/types';
 import { useSnackbar } from '../../context/SnackbarContext';
-import { useAction } from '../useAction';
+import { useConfirmedAction } from '../useConfirmedAction';
 import { useConfirmClosure } from './useConfirmClosure';
 import { useCuratorCall } from './useCuratorCall';
 
@@ -14,12 +14,13 @@ export function useEditDecision(
   const confirmClosure = useConfirmClosure();
   const sendDecision = useCuratorCall('decideEdit', ['venues', 'venueEdits']);
 
-  const acceptAction = useAction(async () => {
-    if (field !== 'isClosed' || (await confirmClosure(venue.name))) {
+  const acceptAction = useConfirmedAction(
+    async () => field !== 'isClosed' || confirmClosure(venue.name),
+    async () => {
       await sendDecision({ editId, rejectionReason: null });
       showSnackbar({ message: t('edits.accepted') });
-    }
-  });
+    },
+  );
 
   return {
     acceptAction,

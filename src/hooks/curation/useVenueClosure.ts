@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { Venue } from '../../../domain/venues/types';
 import { useSnackbar } from '../../context/SnackbarContext';
-import { useAction, type Action } from '../useAction';
+import type { Action } from '../useAction';
+import { useConfirmedAction } from '../useConfirmedAction';
 import { useConfirmClosure } from './useConfirmClosure';
 import { useCuratorCall } from './useCuratorCall';
 
@@ -11,10 +12,11 @@ export function useVenueClosure({ id: venueId, name }: Venue): Action<[]> {
   const confirmClosure = useConfirmClosure();
   const sendClosure = useCuratorCall('closeVenue', ['venues', 'events']);
 
-  return useAction(async () => {
-    if (await confirmClosure(name)) {
+  return useConfirmedAction(
+    () => confirmClosure(name),
+    async () => {
       await sendClosure({ venueId });
       showSnackbar({ message: t('listed.closed', { name }) });
-    }
-  });
+    },
+  );
 }

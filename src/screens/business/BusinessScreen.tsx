@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { BusinessDashboard } from '../../components/business/BusinessDashboard';
+import { BusinessGuestState } from '../../components/business/BusinessGuestState';
 import { DashboardSkeleton } from '../../components/business/DashboardSkeleton';
-import { GuestState } from '../../components/shell/GuestState';
 import { ResourceView } from '../../components/shell/ResourceView';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
@@ -22,11 +22,7 @@ export function BusinessScreen() {
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
       {isGuest ? (
-        <GuestState
-          illustration="business"
-          title={t('empty.title')}
-          message={t('empty.guestMessage')}
-        />
+        <BusinessGuestState />
       ) : (
         <ResourceView
           resource={resource}

@@ -27,6 +27,10 @@ export function CodeCheckScreen({
         hint={t('code.verifyHint')}
         isPaused={verdict !== undefined}
         onScan={handleScan}
+        fallbackAction={{
+          label: t('code.backToCard'),
+          onPress: navigation.goBack,
+        }}
       />
       {verdict && (
         <Sheet

@@ -10,7 +10,7 @@ export function EventManagerScreen({ route }: ScreenProps<'EventManager'>) {
   const { navigate } = useNavigation();
 
   return (
-    <VenueGate venueId={venueId} access="editor">
+    <VenueGate venueId={venueId} access="editor" title={t('events:title')}>
       {venue => (
         <ManagedEventList
           venue={venue}

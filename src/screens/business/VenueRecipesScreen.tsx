@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { IntroCard } from '../../components/business/IntroCard';
 import { ManagedList } from '../../components/business/ManagedList';
+import { ManagedRecipeCard } from '../../components/business/ManagedRecipeCard';
 import { VenueGate } from '../../components/business/VenueGate';
-import { RecipeListItem } from '../../components/recipes/RecipeListItem';
+import { EmptyState } from '../../components/ui/EmptyState';
 import { useVenueRecipes } from '../../hooks/recipes/useVenueRecipes';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -11,9 +13,13 @@ export function VenueRecipesScreen({ route }: ScreenProps<'VenueRecipes'>) {
   const { t } = useTranslation(['business', 'recipes']);
   const { navigate } = useNavigation();
   const recipes = useVenueRecipes(venueId);
+  const introProps = {
+    illustration: 'recipes',
+    message: t('recipes.emptyMessage'),
+  } as const;
 
   return (
-    <VenueGate venueId={venueId} access="owner">
+    <VenueGate venueId={venueId} access="owner" title={t('recipes:title')}>
       {venue => (
         <ManagedList
           title={t('recipes:title')}
@@ -23,12 +29,11 @@ export function VenueRecipesScreen({ route }: ScreenProps<'VenueRecipes'>) {
             label: t('recipes.add'),
             onPress: () => navigate('RecipeEditor', { venueId }),
           }}
-          renderItem={recipe => <RecipeListItem recipe={recipe} />}
-          emptyTitle={t('recipes.emptyTitle')}
-          intro={{
-            illustration: 'recipes',
-            message: t('recipes.emptyMessage'),
-          }}
+          renderItem={recipe => <ManagedRecipeCard recipe={recipe} />}
+          header={<IntroCard {...introProps} />}
+          emptyState={
+            <EmptyState {...introProps} title={t('recipes.emptyTitle')} />
+          }
         />
       )}
     </VenueGate>

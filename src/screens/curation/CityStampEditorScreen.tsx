@@ -1,9 +1,10 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { findCity } from '../../../domain/map/cities';
+import { FormSkeleton } from '../../components/business/FormSkeleton';
 import { CityStampForm } from '../../components/curation/CityStampForm';
 import { CuratorGate } from '../../components/curation/CuratorGate';
 import { ResourceView } from '../../components/shell/ResourceView';
-import { DetailSkeleton } from '../../components/ui/DetailSkeleton';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -15,26 +16,35 @@ export function CityStampEditorScreen({
   route,
 }: ScreenProps<'CityStampEditor'>) {
   const { citySlug } = route.params;
-  const { t } = useTranslation();
+  const { t } = useTranslation(['curation', 'venues']);
+  const navigation = useNavigation();
   const { formatCity } = useFormatters();
   const city = findCity(citySlug);
   const resource = useCuratedStamps([citySlug]);
+  const headerProps = {
+    title: city ? formatCity(city) : t('stamps.title'),
+    navigationIcon: 'close',
+  } as const;
+  const skeleton = <FormSkeleton previewHeight={176} />;
 
   return (
-    <CuratorGate>
+    <CuratorGate {...headerProps} skeleton={skeleton}>
       {city && resource.data ? (
         <CityStampForm city={city} curatedStamp={resource.data[0]} />
       ) : (
-        <Screen
-          header={
-            <ScreenHeader
-              title={city && formatCity(city)}
-              navigationIcon="close"
-            />
-          }
-        >
-          <ResourceView resource={resource} skeleton={<DetailSkeleton />}>
-            {() => <EmptyState illustration="search" title={t('noResults')} />}
+        <Screen header={<ScreenHeader {...headerProps} />}>
+          <ResourceView resource={resource} skeleton={skeleton}>
+            {() => (
+              <EmptyState
+                illustration="passport"
+                title={t('stamps.missingTitle')}
+                action={{
+                  label: t('venues:suggest.chooseCity'),
+                  onPress: () =>
+                    navigation.dispatch(StackActions.popTo('CityStamps')),
+                }}
+              />
+            )}
           </ResourceView>
         </Screen>
       )}

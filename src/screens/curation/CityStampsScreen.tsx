@@ -9,10 +9,11 @@ import { CityPickerSheet } from '../../components/map/CityPickerSheet';
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import { ResourceView } from '../../components/shell/ResourceView';
 import { Button } from '../../components/ui/Button';
-import { DetailSkeleton } from '../../components/ui/DetailSkeleton';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { Skeleton } from '../../components/ui/Skeleton';
+import { SkeletonGroup } from '../../components/ui/SkeletonGroup';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
 import { useVenueCities } from '../../hooks/map/useVenueCities';
 
@@ -22,9 +23,15 @@ export function CityStampsScreen() {
   const resource = useVenueCities();
   const refreshProps = usePullToRefresh(resource);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const skeleton = (
+    <SkeletonGroup>
+      <Skeleton height={104} radius="extraLarge" />
+      <Skeleton height={300} radius="extraLarge" />
+    </SkeletonGroup>
+  );
 
   return (
-    <CuratorGate>
+    <CuratorGate title={t('stamps.title')} skeleton={skeleton}>
       <Screen
         {...refreshProps}
         header={<ScreenHeader title={t('stamps.title')} />}
@@ -37,7 +44,7 @@ export function CityStampsScreen() {
         }
       >
         <OfflineBanner />
-        <ResourceView resource={resource} skeleton={<DetailSkeleton />}>
+        <ResourceView resource={resource} skeleton={skeleton}>
           {cities =>
             cities.length > 0 ? (
               <>
@@ -48,6 +55,7 @@ export function CityStampsScreen() {
               <EmptyState
                 illustration="passport"
                 title={t('stamps.emptyTitle')}
+                message={t('stamps.hint')}
               />
             )
           }

@@ -12,16 +12,13 @@ import { useQueueSummary } from '../../hooks/curation/useCuratorQueues';
 export function CuratorScreen() {
   const { t } = useTranslation('curation');
   const resource = useQueueSummary();
+  const skeleton = <DashboardSkeleton heroHeight={136} />;
 
   return (
-    <CuratorGate>
+    <CuratorGate skeleton={skeleton}>
       <Screen header={<ScreenHeader title={t('title')} />}>
         <OfflineBanner />
-        <ResourceView
-          resource={resource}
-          isCompact
-          skeleton={<DashboardSkeleton heroHeight={136} />}
-        >
+        <ResourceView resource={resource} isCompact skeleton={skeleton}>
           {summary => <QueueOverview summary={summary} />}
         </ResourceView>
         <CuratorMenu />

@@ -6,12 +6,13 @@ import { CuratorGate } from '../../components/curation/CuratorGate';
 export function FestivalsScreen() {
   const { t } = useTranslation(['curation', 'events']);
   const { navigate } = useNavigation();
+  const title = t('events:kindFilters.festival');
 
   return (
-    <CuratorGate>
+    <CuratorGate title={title}>
       <ManagedEventList
         venue={null}
-        title={t('events:kindFilters.festival')}
+        title={title}
         addLabel={t('festivals.add')}
         onEdit={event => navigate('FestivalEditor', { event })}
       />

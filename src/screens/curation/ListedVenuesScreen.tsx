@@ -20,7 +20,7 @@ export function ListedVenuesScreen() {
   const nearbyVenues = useNearbyVenues();
 
   return (
-    <CuratorGate>
+    <CuratorGate title={t('listed.title')}>
       <Screen
         layout="list"
         gap="xs"
@@ -46,7 +46,11 @@ export function ListedVenuesScreen() {
             resource ? (
               <NoSearchResults onClear={() => changeSearchText('')} />
             ) : (
-              <EmptyState illustration="search" title={t('listed.prompt')} />
+              <EmptyState
+                illustration="search"
+                title={t('listed.prompt')}
+                message={t('listed.hint')}
+              />
             )
           }
         />

@@ -6,6 +6,7 @@ import type { Venue } from '../../../../domain/venues/types';
 import { useBarActions } from '../../../hooks/business/useBarActions';
 import { useBarManager } from '../../../hooks/business/useBarManager';
 import { usePullToRefresh } from '../../../hooks/data/usePullToRefresh';
+import { useFormatters } from '../../../hooks/i18n/useFormatters';
 import type { BarEntry } from '../../../hooks/venues/useBarEntries';
 import { BeanListItem } from '../../beans/BeanListItem';
 import { BeanPickerSheet } from '../../beans/BeanPickerSheet';
@@ -34,6 +35,7 @@ export function BarManager({
 }: BarManagerProps) {
   const { t } = useTranslation(['business', 'venues', 'common']);
   const { navigate } = useNavigation();
+  const { formatNumber } = useFormatters();
   const venueId = venue.id;
   const { entries, recentEntries, ownBeans, pickedBean } = useBarManager(
     venueId,
@@ -64,7 +66,13 @@ export function BarManager({
       <ResourceView resource={entries} skeleton={<ListSkeleton />}>
         {activeEntries =>
           activeEntries.length > 0 ? (
-            activeEntries.map(renderEntry)
+            <>
+              <SectionHeader
+                title={t('venues:bar.title')}
+                detail={formatNumber(activeEntries.length)}
+              />
+              {activeEntries.map(renderEntry)}
+            </>
           ) : (
             <EmptyState
               illustration="beans"

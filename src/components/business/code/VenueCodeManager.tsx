@@ -16,13 +16,13 @@ import { OfflineBanner } from '../../shell/OfflineBanner';
 import { ResourceView } from '../../shell/ResourceView';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
-import { DetailSkeleton } from '../../ui/DetailSkeleton';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { TableCard } from './TableCard';
+import { TableCardSkeleton } from './TableCardSkeleton';
 
 export function VenueCodeManager({ venue }: { venue: Venue }) {
   const { t } = useTranslation(['business', 'common']);
@@ -56,7 +56,7 @@ export function VenueCodeManager({ venue }: { venue: Venue }) {
           icon={RefreshCw}
           title={t('code.replace')}
           subtitle={t('code.replaceHint')}
-          isDisabled={replaceAction.isRunning}
+          isBusy={replaceAction.isRunning}
           onPress={() => replaceAction.run(code)}
         />
       </ListGroup>
@@ -89,7 +89,7 @@ export function VenueCodeManager({ venue }: { venue: Venue }) {
       }
     >
       <OfflineBanner />
-      <ResourceView resource={resource} skeleton={<DetailSkeleton />}>
+      <ResourceView resource={resource} skeleton={<TableCardSkeleton />}>
         {code =>
           code ? (
             renderCode(code)
@@ -97,6 +97,7 @@ export function VenueCodeManager({ venue }: { venue: Venue }) {
             <EmptyState
               illustration="passport"
               title={t('code.missing')}
+              message={t('code.missingMessage')}
               action={{
                 label: t('code.create'),
                 isBusy: createAction.isRunning,

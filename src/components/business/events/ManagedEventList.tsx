@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import type { CoffeeEvent } from '../../../../domain/events/types';
 import type { Venue } from '../../../../domain/venues/types';
 import { useVenueEvents } from '../../../hooks/events/useVenueEvents';
-import { EventCard } from '../../events/EventCard';
+import { EmptyState } from '../../ui/EmptyState';
 import { ManagedList } from '../ManagedList';
+import { ManagedEventCard } from './ManagedEventCard';
 
 interface ManagedEventListProps {
   /** Null lists the festivals that have no venue. */
@@ -21,18 +22,29 @@ export function ManagedEventList({
   onEdit,
 }: ManagedEventListProps) {
   const { t } = useTranslation(['business', 'events']);
+  const resource = useVenueEvents(venue?.id ?? null);
+  const nextEvent = resource.data?.find(event => event.status === 'scheduled');
 
   return (
     <ManagedList
       title={title}
       subtitle={venue?.name}
-      resource={useVenueEvents(venue?.id ?? null)}
+      resource={resource}
       addAction={{ label: addLabel, onPress: onEdit }}
       renderItem={event => (
-        <EventCard event={event} onPress={() => onEdit(event)} />
+        <ManagedEventCard
+          event={event}
+          hasBanner={event.id === nextEvent?.id}
+          onEdit={() => onEdit(event)}
+        />
       )}
-      emptyTitle={t('events:empty.title')}
-      intro={{ illustration: 'events', message: t('events.emptyMessage') }}
+      emptyState={
+        <EmptyState
+          illustration="events"
+          title={t('events:empty.title')}
+          message={t('events.emptyMessage')}
+        />
+      }
     />
   );
 }

@@ -5,6 +5,7 @@ import type { Venue } from '../../../../domain/venues/types';
 import { useEventEditor } from '../../../hooks/business/useEventEditor';
 import { useFormatters } from '../../../hooks/i18n/useFormatters';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { EventBanner } from './EventBanner';
 import { EventFields } from './EventFields';
 import { EventFormScreen } from './EventFormScreen';
 
@@ -30,6 +31,7 @@ export function VenueEventForm({
       submission={submission}
       cancelEvent={cancelEvent}
     >
+      <EventBanner kind={kind.value} />
       <SegmentedControl
         accessibilityLabel={t('venues:fields.kind')}
         options={EVENT_KINDS.map(value => ({
