@@ -35,6 +35,7 @@ export function createEdit(
   user: User,
   venue: Venue,
   change: VenueChange = { field: 'address', value: '2 New Street' },
+  createdAt = Date.now(),
 ): Promise<VenueEdit> {
   return storeDocument<VenueEdit>('venueEdits', {
     ...change,
@@ -44,7 +45,7 @@ export function createEdit(
     userId: user.id,
     status: 'pending',
     rejectionReason: null,
-    createdAt: Date.now(),
+    createdAt,
   });
 }
 
