@@ -4,7 +4,7 @@ import type { LocalDate } from '../shared/localDate';
 import type { RatingSummary } from './insightTypes';
 import type { BrewEntry } from './types';
 
-/** One lucky cup does not make a bean, method or recipe the best. */
+/** A single rating is too small a sample to rank a bean, method or recipe. */
 const MIN_RANKED_BREW_COUNT = 2;
 const MAX_RANKING_LENGTH = 3;
 const MIN_TREND_MONTH_COUNT = 3;

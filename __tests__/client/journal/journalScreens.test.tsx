@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { enqueueEntrySave } from '../../../src/store/journal/brewEntries';
 import { pressButton, pressControl } from '../../support/interactions';
 import {
+  buildUserEntry,
   createBrewEntry,
   getPastLocalDate,
 } from '../../support/journal/brewEntries';
@@ -9,6 +12,7 @@ import {
   normalizeEntries,
 } from '../../support/journal/journalStore';
 import { launchApp } from '../../support/launchApp';
+import { launchStore } from '../../support/launchStore';
 import { createUser } from '../../support/users';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -138,7 +142,7 @@ describe('what worked', () => {
       path: 'journal/what-worked',
     });
 
-    await pressButton(/Try next: 1:15/);
+    await pressButton(/Try next: a ratio of 1:15/);
 
     expect(await screen.findByLabelText('Water')).toHaveDisplayValue('225');
     expect(screen.getByLabelText('Grind')).toHaveDisplayValue('22 clicks');
@@ -182,8 +186,27 @@ describe('after an offline restart', () => {
   });
 });
 
+describe('the Brew tab before the first sync', () => {
+  it('shows an error instead of the streak of the queued brews', async () => {
+    const user = await createUserWithGrindFinding();
+    const device = createFakeServices();
+    device.network.setOnline(false);
+    const { store, killApp } = await launchStore({ user, device });
+    const entry = buildUserEntry(user, { localDate: getPastLocalDate(0) });
+    await store.dispatch(enqueueEntrySave(entry, 'Kochere'));
+    await killApp();
+
+    await launchApp({ user, device, path: 'brew' });
+
+    expect(
+      await screen.findByText('Your journal did not load'),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText(/streak/)).not.toBeOnTheScreen();
+  });
+});
+
 describe('a failed storage read', () => {
-  async function launchWithUnreadableJournal() {
+  async function launchWithUnreadableJournal(path = 'journal') {
     const { user, device } = await createSyncedOfflineDevice();
     const { multiGet } = device.storage;
     const readSpy = jest
@@ -195,7 +218,7 @@ describe('a failed storage read', () => {
       );
     device.storage.writtenKeys = [];
     device.network.setOnline(true);
-    await launchApp({ user, device, path: 'journal' });
+    await launchApp({ user, device, path });
     await screen.findByText(/could not be read/);
     return { device, readSpy };
   }
@@ -206,6 +229,15 @@ describe('a failed storage read', () => {
     expect(
       device.storage.writtenKeys.filter(key => key.includes('brewEntries')),
     ).toEqual([]);
+  });
+
+  it('shows the streak on the Brew tab after a successful retry', async () => {
+    const { readSpy } = await launchWithUnreadableJournal('brew');
+    readSpy.mockRestore();
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('6-day streak')).toBeOnTheScreen();
   });
 
   it('shows the journal after a successful retry', async () => {

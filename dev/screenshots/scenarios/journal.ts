@@ -1,38 +1,42 @@
-import type { Scenario, ScenarioActions } from '../scenario';
+import { buildReadScenarios } from '../buildStateScenarios';
+import type { Scenario } from '../scenario';
 
 const login = 'regular-drinker';
+const ENTRY_PATH = 'journal/entry/brew-guji-hambela-1';
 
-async function openRepeatedBrew({
-  pressText,
-  t,
-}: ScenarioActions): Promise<void> {
-  await pressText(
-    t('journal:tab.repeatBrew', {
-      beanName: 'Guji',
-      method: t('brewing:methods.v60'),
-    }),
-  );
-}
+/** The screens that show the whole journal. */
+const JOURNAL_SCREENS = [
+  { name: 'journal-tab', path: 'brew' },
+  { name: 'journal-list', path: 'journal' },
+  { name: 'journal-calendar', path: 'journal/calendar' },
+  { name: 'journal-insights', path: 'journal/what-worked' },
+];
 
 export const scenarios: Scenario[] = [
-  { name: 'journal-tab', path: 'brew', login },
-  { name: 'journal-tab-whole', path: 'brew', login, height: 1300 },
-  { name: 'journal-tab-guest', path: 'brew' },
-  { name: 'journal-list', path: 'journal', login },
-  { name: 'journal-list-empty', path: 'journal', login: 'new-drinker' },
-  { name: 'journal-list-guest', path: 'journal' },
+  ...JOURNAL_SCREENS.flatMap(({ name, path }): Scenario[] => [
+    { name, path, login },
+    { name: `${name}-empty`, path, login: 'new-drinker', seedSteps: [] },
+    { name: `${name}-guest`, path },
+    ...buildReadScenarios({ name, path, login }),
+  ]),
+  { name: 'journal-tab-whole', path: 'brew', login, height: 1350 },
   {
-    name: 'journal-list-loading',
-    path: 'journal',
+    name: 'journal-tab-never-synced',
+    path: 'brew',
     login,
-    connection: 'stalled',
+    connection: 'offline',
   },
-  { name: 'journal-list-error', path: 'journal', login, connection: 'failing' },
   {
-    name: 'journal-list-offline',
-    path: 'journal',
+    name: 'journal-tab-brewing',
+    path: 'recipe/sweet-five-pour-v60',
     login,
-    steps: ({ setConnection }) => setConnection('offline'),
+    async steps({ pressText, t }) {
+      await pressText(t('recipes:detail.start'));
+      await pressText(t('recipes:player.start'));
+      await pressText(t('common:back'));
+      await pressText(t('common:back'));
+      await pressText(t('common:tabs.Brew'));
+    },
   },
   {
     name: 'journal-list-no-results',
@@ -40,15 +44,15 @@ export const scenarios: Scenario[] = [
     login,
     steps: ({ fillField, t }) => fillField(t('journal:list.search'), 'robusta'),
   },
-  { name: 'journal-calendar', path: 'journal/calendar', login, height: 1000 },
   {
-    name: 'journal-detail',
-    path: 'journal/entry/brew-guji-hambela-1',
+    name: 'journal-calendar-previous-month',
+    path: 'journal/calendar',
     login,
-    height: 1250,
+    height: 1000,
+    steps: ({ pressText, t }) => pressText(t('journal:calendar.previousMonth')),
   },
   {
-    name: 'journal-insights',
+    name: 'journal-insights-whole',
     path: 'journal/what-worked',
     login,
     height: 1900,
@@ -64,44 +68,18 @@ export const scenarios: Scenario[] = [
     path: 'journal/what-worked?beanId=personal-finca-la-loma',
     login,
   },
-  {
-    name: 'journal-editor',
-    path: 'brew',
-    login,
-    height: 1250,
-    steps: async actions => {
-      await openRepeatedBrew(actions);
-      await actions.pressText(actions.t('common:stars', { count: 4 }));
-    },
-  },
-  {
-    name: 'journal-editor-invalid',
-    path: 'journal/editor',
-    steps: async ({ fillField, pressText, t }) => {
-      await fillField(t('journal:fields.doseG'), '0');
-      await pressText(t('common:save'));
-    },
-  },
-  {
-    name: 'journal-personal-bean',
-    path: 'journal/bag?beanId=personal-finca-la-loma',
-    login,
-  },
-  { name: 'journal-tab-loading', path: 'brew', login, connection: 'stalled' },
-  { name: 'journal-tab-error', path: 'brew', login, connection: 'offline' },
-  {
-    name: 'journal-editor-discard',
-    path: 'journal/editor',
-    async steps({ fillField, pressText, t }) {
-      await fillField(t('journal:fields.doseG'), '17');
-      await pressText(t('common:close'));
-    },
-  },
+  { name: 'journal-detail', path: ENTRY_PATH, login, height: 1250 },
+  ...buildReadScenarios({ name: 'journal-detail', path: ENTRY_PATH, login }),
+  { name: 'journal-detail-guest', path: ENTRY_PATH },
   { name: 'journal-detail-missing', path: 'journal/entry/unknown', login },
   {
-    name: 'journal-insights-empty',
-    path: 'journal/what-worked',
-    login: 'new-drinker',
+    name: 'journal-detail-deleted',
+    path: 'journal',
+    login,
+    async steps({ pressText, setConnection, t }) {
+      await setConnection('offline');
+      await pressText(/^Praline/);
+      await pressText(t('common:delete'));
+    },
   },
-  { name: 'journal-insights-guest', path: 'journal/what-worked' },
 ];

@@ -1,22 +1,27 @@
 import { addMonths } from 'date-fns/addMonths';
-import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { getDeviceLocalDate } from '../../../domain/journal/buildBrewEntry';
+import { getLocalMonth } from '../../../domain/journal/journalOverview';
 import type { LocalDate } from '../../../domain/shared/localDate';
 import type { JournalEntry } from '../../store/journal/brewEntries';
 import { useStreak } from './useStreak';
 
-/** The calendar shows the month of the selected date. `initialDate` can come from a link, so it is checked. */
+export type BrewCalendar = ReturnType<typeof useBrewCalendar>;
+
+/** The calendar shows the month of the selected date. A future `initialDate` from a link selects today. */
 export function useBrewCalendar(
   entries: JournalEntry[],
-  initialDate: string = '',
+  initialDate?: LocalDate,
 ) {
   const streak = useStreak(entries);
-  const [selectedDate, selectDate] = useState<LocalDate>(
-    isValid(parseISO(initialDate))
-      ? getDeviceLocalDate(parseISO(initialDate))
-      : streak.today,
+  const [selectedDate, selectDate] = useState(
+    initialDate && initialDate < streak.today ? initialDate : streak.today,
+  );
+  const month = getLocalMonth(selectedDate);
+  const monthEntries = useMemo(
+    () => entries.filter(entry => getLocalMonth(entry.localDate) === month),
+    [entries, month],
   );
 
   function shiftMonth(monthCount: number): void {
@@ -27,7 +32,9 @@ export function useBrewCalendar(
   return {
     streak,
     selectedDate,
-    selectedEntries: entries.filter(entry => entry.localDate === selectedDate),
+    monthEntries,
+    listDayEntries: (localDate: LocalDate) =>
+      monthEntries.filter(entry => entry.localDate === localDate),
     selectDate,
     shiftMonth,
   };

@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { AnyBean } from '../../../domain/beans/types';
-import type { BrewMethod } from '../../../domain/brewing/brewMethods';
 import { applyEditDraft } from '../../../domain/journal/buildBrewEntry';
 import type { BrewDraft, BrewEntry } from '../../../domain/journal/types';
 import { useServices } from '../../context/ServicesContext';
@@ -36,20 +34,14 @@ export function useBrewEntryEditor(
   const { beansById } = useBeanCatalog();
   const saveBrewEntry = useSaveBrewEntry();
   const { writeEntry } = useEntryWrites();
-  const { form, selectBeanOrMethod, buildDraft } = useBrewForm(entries, source);
+  const { form, selectBean, selectMethod, selectRecipe, buildDraft } =
+    useBrewForm(entries, source);
   const { allowLeaving } = useDiscardGuard(
     Object.keys(form.formState.dirtyFields).length > 0,
   );
   const beanId = useWatch({ control: form.control, name: 'beanId' });
   const bean = beanId === null ? undefined : beansById.get(beanId);
   const isBeanUnrated = useBeanRating(beanId) === null;
-
-  function selectBean(selectedBean: AnyBean | undefined): void {
-    selectBeanOrMethod({
-      beanId: selectedBean?.id ?? null,
-      beanName: selectedBean?.name ?? null,
-    });
-  }
 
   const selectAddedBean = useEffectEvent((id: string) =>
     selectBean(beansById.get(id)),
@@ -95,7 +87,8 @@ export function useBrewEntryEditor(
     form,
     bean,
     selectBean,
-    selectMethod: (method: BrewMethod) => selectBeanOrMethod({ method }),
+    selectMethod,
+    selectRecipe,
     submitForm: form.handleSubmit(parsedValues => saveValues(parsedValues)),
     saveAction,
   };

@@ -1,5 +1,7 @@
 import { pickBy } from 'es-toolkit';
 import { useState } from 'react';
+import type { AnyBean } from '../../../domain/beans/types';
+import type { BrewMethod } from '../../../domain/brewing/brewMethods';
 import { buildInitialSetup } from '../../../domain/journal/brewSetup';
 import {
   buildEditDraft,
@@ -10,8 +12,8 @@ import type {
   BrewDraft,
   BrewEntry,
   BrewPrefill,
-  BrewSetup,
 } from '../../../domain/journal/types';
+import type { Recipe } from '../../../domain/recipes/types';
 import type { LocalDate } from '../../../domain/shared/localDate';
 import { formatDuration } from '../../../domain/shared/formatDuration';
 import { useSession } from '../auth/useSession';
@@ -38,14 +40,16 @@ export function useBrewForm(
   const { formatInputNumber } = useFormatters();
 
   function buildNewDraft(): BrewDraft {
-    const backdatedAt =
-      localDate &&
-      getWallClockTime({ localDate, localTime: BACKDATED_LOCAL_TIME });
+    const now = Date.now();
+    const requestedAt = localDate
+      ? getWallClockTime({ localDate, localTime: BACKDATED_LOCAL_TIME })
+      : now;
     return {
       ...buildInitialSetup(entries, prefill, user),
       rating: 0,
       notes: '',
-      brewedAt: backdatedAt || Date.now(),
+      // A link can name a future date, and the schema accepts the initial time unchecked.
+      brewedAt: Math.min(requestedAt, now),
     };
   }
 
@@ -65,19 +69,9 @@ export function useBrewForm(
   const [schema] = useState(() => createBrewFormSchema(initialDraft.brewedAt));
   const form = useSchemaForm(schema, formatValues(initialDraft));
 
-  /** In a new entry, the fields that the user has not changed follow the last brew with that bean and method. */
-  function selectBeanOrMethod(
-    selection: Partial<Pick<BrewSetup, 'beanId' | 'beanName' | 'method'>>,
-  ): void {
-    const { beanId, beanName, method } = { ...form.getValues(), ...selection };
-    form.setValue('beanId', beanId, { shouldDirty: true });
-    form.setValue('beanName', beanName, { shouldDirty: true });
-    form.setValue('method', method, { shouldDirty: true });
-    const hasPrefilledAmounts =
-      prefill.doseG !== undefined && selection.method === undefined;
-    if (entry || hasPrefilledAmounts) {
-      return;
-    }
+  /** Sets the fields that the user has not changed from the last brew with the selected bean and method. */
+  function applyLastSetup(): void {
+    const { beanId, beanName, method } = form.getValues();
     const setup = buildInitialSetup(
       entries,
       { beanId, beanName, method },
@@ -87,6 +81,34 @@ export function useBrewForm(
       keepDirtyValues: true,
       keepDirty: true,
     });
+  }
+
+  function selectBean(bean: Pick<AnyBean, 'id' | 'name'> | undefined): void {
+    form.setValue('beanId', bean?.id ?? null, { shouldDirty: true });
+    form.setValue('beanName', bean?.name ?? null, { shouldDirty: true });
+    const hasPrefilledAmounts = prefill.doseG !== undefined;
+    if (!entry && !hasPrefilledAmounts) {
+      applyLastSetup();
+    }
+  }
+
+  function selectRecipe(recipe: Pick<Recipe, 'id' | 'title'> | null): void {
+    form.setValue('recipeId', recipe?.id ?? null, { shouldDirty: true });
+    form.setValue('recipeTitle', recipe?.title ?? null, { shouldDirty: true });
+  }
+
+  /** A recipe belongs to one method, so it is not carried over to another. */
+  function selectMethod(method: BrewMethod): void {
+    if (method === form.getValues('method')) {
+      return;
+    }
+    form.setValue('method', method, { shouldDirty: true });
+    if (entry || form.getFieldState('recipeId').isDirty) {
+      selectRecipe(null);
+    }
+    if (!entry) {
+      applyLastSetup();
+    }
   }
 
   /** Fields whose text is unchanged keep their current value: the text may be rounded, or older than a sync. */
@@ -101,5 +123,5 @@ export function useBrewForm(
     };
   }
 
-  return { form, selectBeanOrMethod, buildDraft };
+  return { form, selectBean, selectMethod, selectRecipe, buildDraft };
 }

@@ -15,7 +15,7 @@ export interface Journal {
   isComplete: boolean;
   /** Has data as soon as the newest stored months are loaded. */
   partialResource: Resource<JournalEntry[]>;
-  /** Has data once loading has ended, so that a streak or an average never shows a passing value. */
+  /** Has data only for the whole journal: a streak or an average of a part of it would be wrong. */
   resource: Resource<JournalEntry[]>;
 }
 
@@ -25,13 +25,12 @@ export function useJournal(): Journal {
     useSyncedCollection(BREW_ENTRIES);
   const entries = useAppSelector(selectJournalEntries);
   const partialResource = { data: data && entries, errorReason, refresh };
-  const hasLoadingEnded = isComplete || errorReason !== undefined;
   return {
     isGuest,
     entries,
     isComplete,
     partialResource,
-    resource: hasLoadingEnded
+    resource: isComplete
       ? partialResource
       : { ...partialResource, data: undefined },
   };

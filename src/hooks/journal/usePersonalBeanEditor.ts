@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
+import { v4 as createUuid } from 'uuid';
 import { personalBeanSchema } from '../../../domain/beans/schemas';
 import type {
   PersonalBean,
   PersonalBeanInput,
 } from '../../../domain/beans/types';
-import { useSnackbar } from '../../context/SnackbarContext';
 import { useRequireSignIn } from '../auth/useRequireSignIn';
 import { useSavePersonalBean } from '../beans/useSavePersonalBean';
-import { useDiscardGuard } from '../forms/useDiscardGuard';
+import { useFormSubmission } from '../forms/useFormSubmission';
 import { useSchemaForm } from '../forms/useSchemaForm';
-import { useAction } from '../useAction';
 
 export interface PersonalBeanEditorOptions {
   /** The bean to edit. Without one, the form creates a bean. */
@@ -29,10 +28,9 @@ export function usePersonalBeanEditor({
   initialName = '',
   isForBrew,
 }: PersonalBeanEditorOptions) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showSnackbar } = useSnackbar();
   const savePersonalBean = useSavePersonalBean();
+  const [beanId] = useState(() => bean?.id ?? createUuid());
   const form = useSchemaForm(personalBeanSchema, {
     name: bean?.name ?? initialName,
     roasterName: bean?.roasterName ?? '',
@@ -41,32 +39,30 @@ export function usePersonalBeanEditor({
     roast: bean?.roast ?? null,
     notes: bean?.notes ?? [],
   });
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
 
-  const saveAction = useAction(
+  function returnToBrew(): void {
+    navigation.navigate(
+      'BrewEntryEditor',
+      { addedBeanId: beanId },
+      { pop: true, merge: true },
+    );
+  }
+
+  const submission = useFormSubmission(
+    form,
     async (input: PersonalBeanInput) => {
-      const addedBeanId = await savePersonalBean(input, bean?.id);
-      allowLeaving();
-      if (isForBrew) {
-        navigation.navigate(
-          'BrewEntryEditor',
-          { addedBeanId },
-          { pop: true, merge: true },
-        );
-      } else {
-        navigation.goBack();
-        showSnackbar({ message: t('saved') });
-      }
+      await savePersonalBean(input, beanId);
     },
-    { isErrorInline: true },
+    { onSaved: isForBrew ? returnToBrew : undefined },
   );
-  const saveValues = useRequireSignIn((_user, input: PersonalBeanInput) =>
-    saveAction.run(input),
-  );
+  const submitAsUser = useRequireSignIn(() => submission.submitForm());
 
   return {
     form,
-    saveAction,
-    submitForm: form.handleSubmit(input => saveValues(input)),
+    // Validates first, so that a guest is not asked to sign in for input that cannot be saved.
+    submission: {
+      ...submission,
+      submitForm: form.handleSubmit(() => submitAsUser()),
+    },
   };
 }

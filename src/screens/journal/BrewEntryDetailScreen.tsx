@@ -10,6 +10,7 @@ import { BrewChangesCard } from '../../components/journal/detail/BrewChangesCard
 import { BrewSetupList } from '../../components/journal/detail/BrewSetupList';
 import { BrewSummaryCard } from '../../components/journal/detail/BrewSummaryCard';
 import { MissingEntryState } from '../../components/journal/MissingEntryState';
+import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -76,6 +77,7 @@ export function BrewEntryDetailScreen({
         />
       }
     >
+      <OfflineBanner />
       <BrewSummaryCard entry={entry} />
       {entry.isPending && <PendingMark />}
       {notes !== '' && (

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { InsightsSkeleton } from '../../components/journal/insights/InsightsSkeleton';
 import { JournalOverviewSection } from '../../components/journal/insights/JournalOverviewSection';
 import { SubjectInsights } from '../../components/journal/insights/SubjectInsights';
 import { JournalStateView } from '../../components/journal/JournalStateView';
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
-import { DetailSkeleton } from '../../components/ui/DetailSkeleton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
@@ -21,7 +21,7 @@ export function BrewInsightsScreen({ route }: ScreenProps<'BrewInsights'>) {
     >
       <JournalStateView
         resource={resource}
-        skeleton={<DetailSkeleton />}
+        skeleton={<InsightsSkeleton />}
         subject="insights"
       >
         <OfflineBanner />

@@ -1,6 +1,6 @@
 import type { BrewEntry } from '../../../../domain/journal/types';
 import { useBrewLabels } from '../../../hooks/journal/useBrewLabels';
-import { BrewMethodIllustration } from '../../artwork/BrewMethodIllustration';
+import { MethodBadge } from '../../brewing/MethodBadge';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
@@ -21,7 +21,7 @@ export function BrewSummaryCard({ entry }: { entry: BrewEntry }) {
           <StarRating rating={entry.rating} size={20} />
           <AppText>{getVerdict(entry.rating)}</AppText>
         </Stack>
-        <BrewMethodIllustration method={entry.method} size={96} />
+        <MethodBadge method={entry.method} />
       </Row>
       <BrewStatRow
         setup={entry}

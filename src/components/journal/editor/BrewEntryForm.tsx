@@ -26,8 +26,15 @@ interface BrewEntryFormProps extends BrewEditorOptions {
 export function BrewEntryForm({ entries, ...options }: BrewEntryFormProps) {
   const { t } = useTranslation(['journal', 'common']);
   const getValidationMessage = useValidationMessage();
-  const { form, bean, selectBean, selectMethod, submitForm, saveAction } =
-    useBrewEntryEditor(entries, options);
+  const {
+    form,
+    bean,
+    selectBean,
+    selectMethod,
+    selectRecipe,
+    submitForm,
+    saveAction,
+  } = useBrewEntryEditor(entries, options);
   const { control, formState } = form;
   const [beanName, method] = useWatch({
     control,
@@ -75,7 +82,7 @@ export function BrewEntryForm({ entries, ...options }: BrewEntryFormProps) {
       />
       <MethodField value={method} onSelect={selectMethod} />
       <BrewParameterFields form={form} />
-      <RecipeField form={form} />
+      <RecipeField form={form} onSelect={selectRecipe} />
       <FormTextField
         control={control}
         name="notes"

@@ -8,6 +8,7 @@ import { useFormatters } from '../../../hooks/i18n/useFormatters';
 import type { BrewForm } from '../../../hooks/journal/useBrewForm';
 import { useBrewLabels } from '../../../hooks/journal/useBrewLabels';
 import { SPACING } from '../../../theme/metrics';
+import { GramsField } from '../../brewing/GramsField';
 import { GrinderField } from '../../brewing/GrinderField';
 import { FormTextField } from '../../forms/FormTextField';
 import { AppText } from '../../ui/AppText';
@@ -31,7 +32,6 @@ export function BrewParameterFields({ form: { control } }: { form: BrewForm }) {
     selectTextOnFocus: true,
     autoCorrect: false,
   };
-  const decimalProps = { ...fieldProps, keyboardType: 'decimal-pad' } as const;
 
   return (
     <>
@@ -50,17 +50,11 @@ export function BrewParameterFields({ form: { control } }: { form: BrewForm }) {
         )}
       </Row>
       <Row gap="md" align="flex-start">
-        <FormTextField
-          {...decimalProps}
-          name="doseG"
-          label={t('fields.doseG')}
-          suffix={t('editor.gramUnit')}
-        />
-        <FormTextField
-          {...decimalProps}
+        <GramsField control={control} name="doseG" label={t('fields.doseG')} />
+        <GramsField
+          control={control}
           name="yieldG"
           label={getFieldLabel('yieldG', method)}
-          suffix={t('editor.gramUnit')}
         />
       </Row>
       <Row gap="md" align="flex-start">
@@ -72,10 +66,11 @@ export function BrewParameterFields({ form: { control } }: { form: BrewForm }) {
           keyboardType="numbers-and-punctuation"
         />
         <FormTextField
-          {...decimalProps}
+          {...fieldProps}
           name="waterTemperatureC"
           label={t('fields.waterTemperatureC')}
           suffix={t('editor.celsiusUnit')}
+          keyboardType="decimal-pad"
         />
       </Row>
       <FormTextField

@@ -6,19 +6,16 @@ import {
   type PersonalBeanEditorOptions,
 } from '../../../hooks/journal/usePersonalBeanEditor';
 import { BeanArtwork } from '../../beans/BeanArtwork';
+import { FormScreen } from '../../forms/FormScreen';
 import { FormTextField } from '../../forms/FormTextField';
-import { ErrorBanner } from '../../shell/ErrorBanner';
 import { AppText } from '../../ui/AppText';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
-import { Screen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
 import { PersonalBeanTraitFields } from './PersonalBeanTraitFields';
 
 export function PersonalBeanForm(options: PersonalBeanEditorOptions) {
-  const { t } = useTranslation(['journal', 'common']);
-  const { form, saveAction, submitForm } = usePersonalBeanEditor(options);
+  const { t } = useTranslation('journal');
+  const { form, submission } = usePersonalBeanEditor(options);
   const { control } = form;
   const [name, roasterName, notes] = useWatch({
     control,
@@ -26,27 +23,11 @@ export function PersonalBeanForm(options: PersonalBeanEditorOptions) {
   });
 
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={
-            options.bean
-              ? t('personalBean.editTitle')
-              : t('personalBean.addTitle')
-          }
-          navigationIcon="close"
-        />
-      }
-      footer={
-        <>
-          <ErrorBanner message={saveAction.errorMessage} />
-          <Button
-            label={t('common:save')}
-            isBusy={saveAction.isRunning}
-            onPress={submitForm}
-          />
-        </>
-      }
+    <FormScreen
+      title={t(
+        options.bean ? 'personalBean.editTitle' : 'personalBean.addTitle',
+      )}
+      submission={submission}
     >
       <Card tone="primary" isHero padding="lg">
         <Row gap="lg">
@@ -73,6 +54,6 @@ export function PersonalBeanForm(options: PersonalBeanEditorOptions) {
         characterLimit={MAX_TITLE_LENGTH}
       />
       <PersonalBeanTraitFields form={form} />
-    </Screen>
+    </FormScreen>
   );
 }

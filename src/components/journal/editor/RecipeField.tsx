@@ -2,13 +2,19 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { Recipe } from '../../../../domain/recipes/types';
 import type { BrewForm } from '../../../hooks/journal/useBrewForm';
 import { IconTile } from '../../ui/IconTile';
 import { SelectField } from '../../ui/SelectField';
 import { Sheet } from '../../ui/Sheet';
 import { RecipeOptions } from './RecipeOptions';
 
-export function RecipeField({ form }: { form: BrewForm }) {
+interface RecipeFieldProps {
+  form: BrewForm;
+  onSelect: (recipe: Recipe | null) => void;
+}
+
+export function RecipeField({ form, onSelect }: RecipeFieldProps) {
   const { t } = useTranslation('journal');
   const [isOpen, setIsOpen] = useState(false);
   const [method, recipeId, recipeTitle] = useWatch({
@@ -34,12 +40,7 @@ export function RecipeField({ form }: { form: BrewForm }) {
           method={method}
           selectedRecipeId={recipeId}
           onSelect={recipe => {
-            form.setValue('recipeId', recipe?.id ?? null, {
-              shouldDirty: true,
-            });
-            form.setValue('recipeTitle', recipe?.title ?? null, {
-              shouldDirty: true,
-            });
+            onSelect(recipe);
             setIsOpen(false);
           }}
         />

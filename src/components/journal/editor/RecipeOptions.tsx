@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { BrewMethod } from '../../../../domain/brewing/brewMethods';
+import type { Recipe } from '../../../../domain/recipes/types';
 import { useFormatters } from '../../../hooks/i18n/useFormatters';
 import { useMethodRecipes } from '../../../hooks/journal/useMethodRecipes';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -9,7 +10,7 @@ import { OptionRow } from '../../ui/OptionRow';
 interface RecipeOptionsProps {
   method: BrewMethod;
   selectedRecipeId: string | null;
-  onSelect: (recipe: { id: string; title: string } | null) => void;
+  onSelect: (recipe: Recipe | null) => void;
 }
 
 export function RecipeOptions({

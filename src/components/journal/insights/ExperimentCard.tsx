@@ -23,8 +23,6 @@ export function ExperimentCard({ experiment, bestEntry }: ExperimentCardProps) {
   const { formatParameter } = useBrewLabels();
   const { repeatBrew } = useJournalNavigation();
   const { parameter, value, reason } = experiment;
-  const titleKey =
-    parameter === 'grind' ? 'insights.tryGrind' : 'insights.tryNext';
   return (
     <Card onPress={() => repeatBrew(applyExperiment(bestEntry, experiment))}>
       <Row gap="md">
@@ -33,7 +31,9 @@ export function ExperimentCard({ experiment, bestEntry }: ExperimentCardProps) {
           title={
             value === null
               ? t('insights.tryFiner')
-              : t(titleKey, { value: formatParameter(parameter, value) })
+              : t(`insights.tryValue.${parameter}`, {
+                  value: formatParameter(parameter, value),
+                })
           }
           subtitle={
             reason === 'notVaried'

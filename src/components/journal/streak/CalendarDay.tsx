@@ -1,39 +1,50 @@
 import { parseISO } from 'date-fns/parseISO';
+import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
-import type { LocalDate } from '../../../../domain/shared/localDate';
+import type { BrewMethod } from '../../../../domain/brewing/brewMethods';
+import {
+  addLocalDays,
+  type LocalDate,
+} from '../../../../domain/shared/localDate';
 import { useBrewLabels } from '../../../hooks/journal/useBrewLabels';
 import type { StreakStatus } from '../../../hooks/journal/useStreak';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from '../../../theme/metrics';
+import { DISABLED_OPACITY } from '../../../theme/metrics';
+import { BrewMethodTile } from '../../artwork/BrewMethodTile';
 import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
 
-const DAY_SIZE = 36;
-const DAY_RADIUS = DAY_SIZE / 2;
+const TILE_SIZE = 32;
+const TILE_RADIUS = 9;
+const CONNECTOR_HEIGHT = 4;
+const MAX_FONT_SCALE = 1.4;
 
 interface CalendarDayProps {
   localDate: LocalDate;
   streak: StreakStatus;
+  /** The method of the day's best cup; undefined for a day without a brew. */
+  method: BrewMethod | undefined;
   isSelected: boolean;
-  /** Whether the band of consecutive brew days continues into the neighbouring cell. */
-  joinsPrevious: boolean;
-  joinsNext: boolean;
   onPress: () => void;
 }
 
+/** A line connects the tiles of consecutive brew days. */
 export function CalendarDay({
   localDate,
-  streak,
+  streak: { today, brewDates },
+  method,
   isSelected,
-  joinsPrevious,
-  joinsNext,
   onPress,
 }: CalendarDayProps) {
   const styles = useStyles();
   const { describeDay } = useBrewLabels();
-  const hasBrew = streak.brewDates.has(localDate);
-  const isDisabled = localDate > streak.today && !hasBrew;
-  const textColor = hasBrew ? 'onPrimaryContainer' : 'onSurfaceVariant';
+  const hasBrew = method !== undefined;
+  const isEmptyToday = localDate === today && !hasBrew;
+  const isDisabled = localDate > today && !hasBrew;
+  const isConnectedTo = (dayOffset: number) =>
+    hasBrew && brewDates.has(addLocalDays(localDate, dayOffset));
+
   return (
     <Touchable
       aria-label={describeDay(localDate, hasBrew)}
@@ -42,24 +53,30 @@ export function CalendarDay({
       onPress={onPress}
       style={[styles.cell, isDisabled && styles.disabled]}
     >
-      {hasBrew && joinsPrevious && (
-        <View style={[styles.band, styles.leadingBand]} />
-      )}
-      {hasBrew && joinsNext && (
-        <View style={[styles.band, styles.trailingBand]} />
-      )}
-      <View
-        style={[
-          styles.day,
-          hasBrew && styles.brewed,
-          localDate === streak.today && styles.today,
-          isSelected && styles.selected,
-        ]}
-      >
+      <View style={styles.tileRow}>
+        <View
+          style={[styles.connector, isConnectedTo(-1) && styles.connected]}
+        />
+        <View
+          style={[
+            styles.tile,
+            isSelected && styles.selectedTile,
+            isEmptyToday && !isSelected && styles.emptyToday,
+          ]}
+        >
+          {hasBrew && <BrewMethodTile method={method} size={TILE_SIZE} />}
+          {isEmptyToday && <Icon icon={Plus} size={16} color="accent" />}
+        </View>
+        <View
+          style={[styles.connector, isConnectedTo(1) && styles.connected]}
+        />
+      </View>
+      <View style={[styles.number, isSelected && styles.selectedNumber]}>
         <AppText
-          variant={hasBrew ? 'labelLarge' : 'bodyMedium'}
-          color={isSelected ? 'onPrimary' : textColor}
-          maxFontSizeMultiplier={1.4}
+          variant={hasBrew || isSelected ? 'labelMedium' : 'bodySmall'}
+          color={isSelected ? 'onPrimary' : undefined}
+          isMuted={!hasBrew}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {parseISO(localDate).getDate()}
         </AppText>
@@ -68,30 +85,26 @@ export function CalendarDay({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  cell: {
-    flex: 1,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
+  cell: { flex: 1, alignItems: 'center', gap: 3, paddingTop: spacing.sm },
   disabled: { opacity: DISABLED_OPACITY },
-  band: {
-    position: 'absolute',
-    width: '51%',
-    height: DAY_SIZE,
-    backgroundColor: colors.primaryContainer,
-  },
-  leadingBand: { right: '50%' },
-  trailingBand: { left: '50%' },
-  day: {
-    width: DAY_SIZE,
-    height: DAY_SIZE,
-    borderRadius: DAY_RADIUS,
+  tileRow: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch' },
+  connector: { flex: 1, height: CONNECTOR_HEIGHT },
+  connected: { backgroundColor: colors.accent },
+  tile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    borderRadius: TILE_RADIUS,
     alignItems: 'center',
     justifyContent: 'center',
+    backgroundColor: colors.surfaceContainerHigh,
   },
-  brewed: { backgroundColor: colors.primaryContainer },
-  today: { borderWidth: 2, borderColor: colors.accent },
-  selected: { borderWidth: 0, backgroundColor: colors.primary },
+  selectedTile: { zIndex: 1, boxShadow: `0px 0px 0px 2px ${colors.primary}` },
+  emptyToday: {
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colors.accent,
+  },
+  number: { paddingHorizontal: spacing.sm, borderRadius: radius.full },
+  selectedNumber: { backgroundColor: colors.primary },
 }));
