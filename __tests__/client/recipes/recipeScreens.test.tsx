@@ -1,4 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
+import type { User } from '../../../domain/auth/types';
+import type { Recipe } from '../../../domain/recipes/types';
 import { findDocument } from '../../../functions/src/shared/documents';
 import { buildRecipe, buildRecipeBy } from '../../support/buildRecipe';
 import { listMatchingDocuments, storeDocument } from '../../support/database';
@@ -15,7 +17,10 @@ import { waitUntil } from '../../support/waitUntil';
 
 const TEMPLATE_PATH = 'recipe-editor?templateId=starter-everydayV60';
 
-function expectStoredRecipes(author, expectedRecipes) {
+function expectStoredRecipes(
+  author: User,
+  expectedRecipes: Partial<Recipe>[],
+): Promise<void> {
   return waitUntil(async () =>
     expect(
       await listMatchingDocuments('recipes', { authorId: author.id }),
@@ -41,7 +46,7 @@ describe('list', () => {
     expect(await screen.findByText(recipe.title)).toBeOnTheScreen();
   });
 
-  it('saves the gear that a new user picks in place', async () => {
+  it('saves the gear that a new user selects above the list', async () => {
     const user = await createUser();
     await launchApp({ user, path: 'recipes' });
 
@@ -67,6 +72,36 @@ describe('list', () => {
       expect(await findDocument(`users/${user.id}`)).toMatchObject({
         gear: ['chemex', 'cezve'],
       }),
+    );
+  });
+});
+
+describe('gear', () => {
+  it('does not ask to discard a brewer that was deselected and selected again', async () => {
+    await launchApp({
+      user: await createUser({ gear: ['v60', 'chemex'] }),
+      path: 'gear',
+    });
+    await pressControl('checkbox', 'V60');
+    await pressControl('checkbox', 'V60');
+
+    await pressButton('Back');
+
+    expect(screen.queryByText('Save my gear')).not.toBeOnTheScreen();
+  });
+});
+
+describe('detail', () => {
+  it('offers to edit a private recipe instead of sharing it', async () => {
+    const user = await createUser();
+    const recipe = await storeDocument('recipes', buildRecipeBy(user));
+    await launchApp({ user, path: `recipe/${recipe.id}` });
+
+    await pressButton('Share');
+    await pressButton('Edit recipe');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue(
+      recipe.title,
     );
   });
 });

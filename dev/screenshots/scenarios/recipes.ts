@@ -1,51 +1,69 @@
+import { COMMUNITY_RECIPES } from '../../seed/recipes/communityRecipes';
+import type { SeedContext } from '../../seed/seedContext';
+import { buildReadScenarios } from '../buildStateScenarios';
 import type { Scenario, ScenarioActions } from '../scenario';
 
 const login = 'regular-drinker';
 const RECIPE_PATH = 'recipe/sweet-five-pour-v60';
+const OWN_RECIPE_ID = 'marta-guji-v60';
+const OWN_RECIPE_PATH = `recipe/${OWN_RECIPE_ID}`;
 
-async function playToSecondStep({
-  pressText,
-  t,
-}: ScenarioActions): Promise<void> {
-  await pressText(t('recipes:detail.start'));
-  await pressText(t('recipes:player.start'));
-  await pressText(t('recipes:player.skip'));
+function seedHiddenRecipe({ now, writeDocuments }: SeedContext): Promise<void> {
+  return writeDocuments(
+    'recipes',
+    COMMUNITY_RECIPES.filter(({ id }) => id === OWN_RECIPE_ID).map(recipe => ({
+      ...recipe,
+      visibility: 'private',
+      visibilityBeforeHiding: 'public',
+      createdAt: now,
+    })),
+  );
+}
+
+function openMenu({ pressText, t }: ScenarioActions): Promise<void> {
+  return pressText(t('common:moreActions'));
+}
+
+async function requestDeletion(actions: ScenarioActions): Promise<void> {
+  await openMenu(actions);
+  await actions.pressText(actions.t('common:delete'));
 }
 
 export const scenarios: Scenario[] = [
   { name: 'recipes-list', path: 'recipes', login },
+  ...buildReadScenarios({ name: 'recipes-list', path: 'recipes', login }),
   {
     name: 'recipes-list-no-gear',
     path: 'recipes',
     login: 'new-drinker',
     steps: ({ pressText, t }) => pressText(t('brewing:brewers.aeropress')),
   },
-  { name: 'recipes-list-own', path: 'recipes?view=own', login },
-  {
-    name: 'recipes-list-empty',
-    path: 'recipes?view=own',
-    login: 'new-drinker',
-  },
-  { name: 'recipes-list-guest', path: 'recipes?view=shared' },
-  { name: 'recipes-list-offline', path: 'recipes', connection: 'offline' },
   {
     name: 'recipes-list-no-results',
     path: 'recipes',
     login,
     steps: ({ fillField, t }) => fillField(t('recipes:list.search'), 'moka'),
   },
-  { name: 'recipes-gear', path: 'gear', login },
-  {
-    name: 'recipes-gear-grinders',
-    path: 'gear',
+  ...['own', 'shared'].flatMap((view): Scenario[] => {
+    const name = `recipes-list-${view}`;
+    const path = `recipes?view=${view}`;
+    return [
+      { name, path, login },
+      { name: `${name}-empty`, path, login: 'new-drinker', seedSteps: [] },
+      { name: `${name}-guest`, path },
+    ];
+  }),
+  ...buildReadScenarios({
+    name: 'recipes-list-own',
+    path: 'recipes?view=own',
     login,
-    steps: ({ pressText }) => pressText('Comandante C40'),
-  },
+  }),
   { name: 'recipes-detail', path: RECIPE_PATH, login },
+  ...buildReadScenarios({ name: 'recipes-detail', path: RECIPE_PATH }),
   { name: 'recipes-detail-steps', path: RECIPE_PATH, height: 1600 },
   {
     name: 'recipes-detail-scaled',
-    path: 'recipe/marta-guji-v60',
+    path: OWN_RECIPE_PATH,
     login,
     height: 1500,
     steps: ({ fillField, t }) => fillField(t('recipes:fields.dose'), '18'),
@@ -55,68 +73,35 @@ export const scenarios: Scenario[] = [
     path: 'recipe/office-aeropress',
     login: 'new-drinker',
   },
-  { name: 'recipes-detail-loading', path: RECIPE_PATH, connection: 'stalled' },
-  { name: 'recipes-detail-error', path: RECIPE_PATH, connection: 'failing' },
+  { name: 'recipes-detail-guest', path: 'recipe/office-aeropress' },
   {
-    name: 'recipes-editor',
-    path: 'recipe-editor?recipeId=marta-guji-v60',
+    name: 'recipes-detail-hidden',
+    path: OWN_RECIPE_PATH,
     login,
-    height: 2700,
+    seedSteps: [seedHiddenRecipe],
   },
+  { name: 'recipes-detail-menu', path: RECIPE_PATH, login, steps: openMenu },
   {
-    name: 'recipes-editor-invalid',
-    path: 'recipe-editor?venueId=lantern-room',
-    login: 'venue-owner',
-    height: 1300,
-    steps: ({ pressText, t }) => pressText(t('recipes:editor.publish')),
-  },
-  { name: 'recipes-player', path: RECIPE_PATH, steps: playToSecondStep },
-  {
-    name: 'recipes-player-untimed',
-    path: 'recipe/starter-everydayV60',
-    permissions: { notifications: 'undetermined' },
-    steps: ({ pressText, t }) => pressText(t('recipes:detail.start')),
-  },
-  {
-    name: 'recipes-player-finished',
-    path: RECIPE_PATH,
-    async steps(actions) {
-      await playToSecondStep(actions);
-      for (let skipCount = 0; skipCount < 4; skipCount++) {
-        await actions.pressText(actions.t('recipes:player.skip'));
-      }
-    },
-  },
-  {
-    name: 'recipes-player-paused',
-    path: RECIPE_PATH,
-    async steps(actions) {
-      await playToSecondStep(actions);
-      await actions.pressText(actions.t('recipes:player.pause'));
-    },
-  },
-  {
-    name: 'recipes-player-small',
-    path: RECIPE_PATH,
-    height: 667,
-    steps: playToSecondStep,
-  },
-  { name: 'recipes-player-empty', path: 'brewing' },
-  {
-    name: 'recipes-player-stop',
-    path: RECIPE_PATH,
-    async steps(actions) {
-      await playToSecondStep(actions);
-      await actions.pressText(actions.t('recipes:player.stop'));
-    },
+    name: 'recipes-detail-share-private',
+    path: 'recipe/marta-cold-concentrate',
+    login,
+    steps: ({ pressText, t }) => pressText(t('common:share')),
   },
   {
     name: 'recipes-detail-delete',
-    path: 'recipe/marta-guji-v60',
+    path: OWN_RECIPE_PATH,
     login,
-    async steps({ pressText, t }) {
-      await pressText(t('common:moreActions'));
-      await pressText(t('common:delete'));
+    steps: requestDeletion,
+  },
+  {
+    name: 'recipes-detail-deleted',
+    path: 'recipes?view=own',
+    login,
+    async steps(actions) {
+      await actions.setConnection('offline');
+      await actions.pressText('My Guji V60');
+      await requestDeletion(actions);
+      await actions.pressText(actions.t('common:delete'));
     },
   },
 ];

@@ -4,7 +4,6 @@ import { useSuggestedRecipes } from '../../hooks/recipes/useSuggestedRecipes';
 import { EmptyState } from '../ui/EmptyState';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Stack } from '../ui/Stack';
-import { ActiveBrewCard } from './ActiveBrewCard';
 import { GearPrompt } from './GearPrompt';
 import { RecipeListItem } from './RecipeListItem';
 
@@ -19,7 +18,6 @@ export function BrewTabRecipesSection() {
 
   return (
     <Stack>
-      <ActiveBrewCard />
       <SectionHeader
         title={t(isForGear ? 'section.forYourGear' : 'section.toTry')}
         action={openAllAction}

@@ -77,7 +77,6 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   rowCell: { minWidth: 92, paddingHorizontal: spacing.md },
   selected: {
     borderColor: colors.primary,
-
     boxShadow: `0px 0px 0px 1px ${colors.primary}`,
   },
   checkMark: {

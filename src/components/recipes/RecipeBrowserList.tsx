@@ -2,12 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Recipe } from '../../../domain/recipes/types';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
-import { useIsOnline } from '../../hooks/device/useIsOnline';
-import { useErrorMessage } from '../../hooks/i18n/useErrorMessage';
 import type { RecipeBrowser } from '../../hooks/recipes/useRecipeBrowser';
 import { SPACING } from '../../theme/metrics';
-import { ErrorBanner } from '../shell/ErrorBanner';
-import { OfflineBanner } from '../shell/OfflineBanner';
+import { StaleListBanner } from '../brewing/StaleListBanner';
 import { Button } from '../ui/Button';
 import { ListSkeleton } from '../ui/ListSkeleton';
 import { PullToRefresh } from '../ui/PullToRefresh';
@@ -32,8 +29,6 @@ export function RecipeBrowserList({ browser }: { browser: RecipeBrowser }) {
   const { resource, loadMoreAction } = browser;
   const contentInsets = useScreenContentInsets();
   const { isRefreshing, onRefresh } = usePullToRefresh(resource);
-  const getErrorMessage = useErrorMessage();
-  const isOnline = useIsOnline();
   const recipes = resource.data ?? [];
 
   return (
@@ -41,6 +36,8 @@ export function RecipeBrowserList({ browser }: { browser: RecipeBrowser }) {
       data={recipes}
       renderItem={renderRecipe}
       keyExtractor={recipe => recipe.id}
+      // Fetched recipes rank above the bundled ones, and would otherwise arrive scrolled out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentInsets}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -49,13 +46,7 @@ export function RecipeBrowserList({ browser }: { browser: RecipeBrowser }) {
       }
       ListHeaderComponent={
         <Stack style={styles.row}>
-          <OfflineBanner />
-          {isOnline && resource.data && resource.errorReason && (
-            <ErrorBanner
-              message={getErrorMessage(resource.errorReason)}
-              onRetry={resource.refresh}
-            />
-          )}
+          {resource.data && <StaleListBanner resource={resource} />}
           {browser.view === 'discover' && (
             <>
               <RecipeFilterChips browser={browser} />

@@ -4,12 +4,10 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Recipe } from '../../../domain/recipes/types';
-import { useUserId } from '../../hooks/auth/useUserId';
 import { useOpenPlayer } from '../../hooks/recipes/useOpenPlayer';
 import { useRecipeLabels } from '../../hooks/recipes/useRecipeLabels';
 import type { Overlaid } from '../../store/writeQueue/overlay';
 import { SPACING } from '../../theme/metrics';
-import { joinDetails } from '../../utils/joinDetails';
 import { BrewMethodTile } from '../artwork/BrewMethodTile';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -17,23 +15,16 @@ import { PendingMark } from '../ui/PendingMark';
 import { Row } from '../ui/Row';
 import { TitleBlock } from '../ui/TitleBlock';
 import { Touchable } from '../ui/Touchable';
+import { useIsLargeText } from '../ui/useIsLargeText';
+import { RecipeByline } from './RecipeByline';
 
 /** Opens the recipe; its trailing button opens the player. */
 function RecipeListItemView({ recipe }: { recipe: Overlaid<Recipe> }) {
   const { t } = useTranslation('recipes');
   const navigation = useNavigation();
-  const userId = useUserId();
+  const isLargeText = useIsLargeText();
   const openPlayer = useOpenPlayer();
   const { formatAmounts } = useRecipeLabels();
-
-  function getSourceLabel(): string {
-    if (userId !== null && recipe.authorId === userId) {
-      return t(`visibilities.${recipe.visibility}`);
-    }
-    return recipe.visibility === 'friends'
-      ? recipe.authorName
-      : t(`authorTypes.${recipe.authorType}`);
-  }
 
   return (
     <Card padding="none">
@@ -42,11 +33,10 @@ function RecipeListItemView({ recipe }: { recipe: Overlaid<Recipe> }) {
           onPress={() => navigation.navigate('Recipe', { recipeId: recipe.id })}
           style={styles.summary}
         >
-          <BrewMethodTile method={recipe.method} />
-          <TitleBlock
-            title={recipe.title}
-            subtitle={joinDetails(getSourceLabel(), formatAmounts(recipe))}
-          />
+          {!isLargeText && <BrewMethodTile method={recipe.method} size={56} />}
+          <TitleBlock title={recipe.title} subtitle={formatAmounts(recipe)}>
+            <RecipeByline recipe={recipe} />
+          </TitleBlock>
           {recipe.isPending && <PendingMark isCompact />}
         </Touchable>
         <IconButton

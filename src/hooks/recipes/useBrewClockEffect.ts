@@ -8,7 +8,7 @@ import {
 } from '../../store/recipes/playerSlice';
 import { useIsAppActive } from '../device/useIsAppActive';
 
-/** A step that ended longer ago than this ended while the app was away, and gets no haptic. */
+/** A step that ended longer ago than this ended while the app was in the background, and gets no haptic. */
 const MAX_HAPTIC_DELAY_MS = 2000;
 
 /** Advances the brew at each step's end and plays the haptic, whichever screen is open. */

@@ -1,4 +1,4 @@
-import { difference, isEqual, union, xor } from 'es-toolkit';
+import { difference, union, xor } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { User, UserPreferences } from '../../../domain/auth/types';
@@ -38,7 +38,9 @@ export function useGearForm(onSaved?: () => void) {
 
   return {
     ...fields,
-    hasChanges: !isEqual(fields, savedFields),
+    hasChanges:
+      xor(fields.gear, savedFields.gear).length > 0 ||
+      fields.grinder !== savedFields.grinder,
     isSaving: saveAction.isRunning,
     toggleBrewer: (brewer: Brewer) =>
       setChanges({ ...changes, gear: xor(fields.gear, [brewer]) }),

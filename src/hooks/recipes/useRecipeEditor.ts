@@ -12,6 +12,7 @@ import { useEnqueueWrite } from '../data/useEnqueueWrite';
 import { useDiscardGuard } from '../forms/useDiscardGuard';
 import { useSchemaForm } from '../forms/useSchemaForm';
 import { useFormatters } from '../i18n/useFormatters';
+import { useIsPausedByCurator } from '../threads/useIsPausedByCurator';
 import { useAction } from '../useAction';
 import { buildRecipeFormValues, type RecipeForm } from './recipeFormValues';
 import { useOwnRecipes } from './useOwnRecipes';
@@ -23,12 +24,13 @@ export function useRecipeEditor({
   initialContent,
   venue,
 }: RecipeEditorSource) {
-  const { t } = useTranslation('recipes');
+  const { t } = useTranslation(['recipes', 'app']);
   const navigation = useNavigation();
   const { showSnackbar } = useSnackbar();
   const { formatInputNumber } = useFormatters();
   const { formatRecipeText } = useRecipeLabels();
   const enqueueWrite = useEnqueueWrite();
+  const isPausedByCurator = useIsPausedByCurator();
   const ownRecipeCount = useOwnRecipes().data?.length ?? 0;
   const form: RecipeForm = useSchemaForm(
     recipeContentSchema,
@@ -77,19 +79,29 @@ export function useRecipeEditor({
     );
   }
 
-  const saveAction = useAction(async (user: User, content: RecipeContent) => {
-    if (recipeId === null) {
-      await createRecipe(user, content);
-      return;
-    }
-    await writeRecipe(recipeId, 'update', content);
-    navigation.goBack();
-  });
+  const saveAction = useAction(
+    async (user: User, content: RecipeContent) => {
+      if (isPausedByCurator && content.visibility !== 'private') {
+        throw new AppError('postingPaused');
+      }
+      if (recipeId === null) {
+        await createRecipe(user, content);
+        return;
+      }
+      await writeRecipe(recipeId, 'update', content);
+      navigation.goBack();
+    },
+    { isErrorInline: true },
+  );
   const saveContent = useRequireSignIn(saveAction.run);
+  const isInvalid = Object.keys(form.formState.errors).length > 0;
 
   return {
     form,
     isSaving: saveAction.isRunning,
+    errorMessage: isInvalid
+      ? t('app:errors.invalidInput')
+      : saveAction.errorMessage,
     saveRecipe: form.handleSubmit(content => saveContent(content)),
   };
 }

@@ -1,5 +1,8 @@
 import { useState } from 'react';
-import type { RecipeContent } from '../../../domain/recipes/types';
+import {
+  isHiddenRecipe,
+  type RecipeContent,
+} from '../../../domain/recipes/types';
 import { isVenueOwner } from '../../../domain/venues/isVenueOwner';
 import type { Venue } from '../../../domain/venues/types';
 import { useUserId } from '../auth/useUserId';
@@ -44,7 +47,8 @@ function useCurrentSource({
         : null,
     };
     const isForbidden =
-      recipe && (userId === null || recipe.authorId !== userId);
+      recipe &&
+      (userId === null || recipe.authorId !== userId || isHiddenRecipe(recipe));
     return { ...recipeResource, data: isForbidden ? null : source };
   }
   if (templateId) {

@@ -16,7 +16,7 @@ import { useIsAppActive } from '../device/useIsAppActive';
 import { useLatestCallback } from '../useLatestCallback';
 import { useRecipeLabels } from './useRecipeLabels';
 
-/** Keeps a notification scheduled for each remaining step end while the app is away. */
+/** Keeps a notification scheduled for each remaining step end while the app is in the background. */
 export function useStepNotificationsEffect(): void {
   const { t } = useTranslation('recipes');
   const { formatWaterTarget } = useRecipeLabels();

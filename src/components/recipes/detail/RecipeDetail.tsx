@@ -1,12 +1,14 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
-import type { Recipe } from '../../../../domain/recipes/types';
+import { isHiddenRecipe, type Recipe } from '../../../../domain/recipes/types';
 import { useOpenPlayer } from '../../../hooks/recipes/useOpenPlayer';
 import { useScaledRecipe } from '../../../hooks/recipes/useScaledRecipe';
 import type { Overlaid } from '../../../store/writeQueue/overlay';
 import { ChampionSwitch } from '../../curation/ChampionSwitch';
 import { OfflineBanner } from '../../shell/OfflineBanner';
 import { AppText } from '../../ui/AppText';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { PendingMark } from '../../ui/PendingMark';
 import { Screen } from '../../ui/Screen';
@@ -26,7 +28,7 @@ interface RecipeDetailProps {
 }
 
 export function RecipeDetail({ recipe, ...refreshProps }: RecipeDetailProps) {
-  const { t } = useTranslation('recipes');
+  const { t } = useTranslation(['recipes', 'threads']);
   const scaling = useScaledRecipe(recipe);
   const openPlayer = useOpenPlayer();
 
@@ -51,6 +53,13 @@ export function RecipeDetail({ recipe, ...refreshProps }: RecipeDetailProps) {
       }
     >
       <OfflineBanner />
+      {isHiddenRecipe(recipe) && (
+        <Banner
+          tone="secondary"
+          icon={EyeOff}
+          message={t('threads:safety.hiddenRecipe')}
+        />
+      )}
       {recipe.isPending && <PendingMark />}
       <ActiveBrewCard />
       {recipe.description !== '' && (

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { isPublicRecipe, type Recipe } from '../../../../domain/recipes/types';
-import { LIGHT_COLORS } from '../../../theme/colors';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { BrewMethodIllustration } from '../../artwork/BrewMethodIllustration';
+import { MethodBadge } from '../../brewing/MethodBadge';
 import { AppText } from '../../ui/AppText';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
@@ -37,12 +35,7 @@ export function RecipeHero({ recipe }: { recipe: Recipe }) {
           </AppText>
           <AppText>{t(`brewing:methods.${recipe.method}`)}</AppText>
         </Stack>
-        <View style={styles.artwork}>
-          <BrewMethodIllustration
-            method={recipe.method}
-            size={isCompact ? 60 : 80}
-          />
-        </View>
+        <MethodBadge method={recipe.method} />
       </Row>
       <Row gap="xs" isWrapping>
         <Tag
@@ -73,10 +66,4 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     backgroundColor: colors.primaryContainer,
   },
   heading: { paddingTop: spacing.xs },
-  // The drawings need a light ground in dark mode too.
-  artwork: {
-    padding: spacing.md,
-    borderRadius: radius.full,
-    backgroundColor: LIGHT_COLORS.surface,
-  },
 }));

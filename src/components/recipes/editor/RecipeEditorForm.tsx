@@ -7,6 +7,7 @@ import {
 import { useRecipeEditor } from '../../../hooks/recipes/useRecipeEditor';
 import type { RecipeEditorSource } from '../../../hooks/recipes/useRecipeEditorSource';
 import { FormTextField } from '../../forms/FormTextField';
+import { ErrorBanner } from '../../shell/ErrorBanner';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
@@ -20,7 +21,7 @@ import { VisibilityField } from './VisibilityField';
 
 export function RecipeEditorForm({ source }: { source: RecipeEditorSource }) {
   const { t } = useTranslation('recipes');
-  const { form, isSaving, saveRecipe } = useRecipeEditor(source);
+  const { form, isSaving, errorMessage, saveRecipe } = useRecipeEditor(source);
   const { control } = form;
   const visibility = useWatch({ control, name: 'visibility' });
   const isPublished =
@@ -39,7 +40,10 @@ export function RecipeEditorForm({ source }: { source: RecipeEditorSource }) {
         />
       }
       footer={
-        <Button label={saveLabel} isBusy={isSaving} onPress={saveRecipe} />
+        <>
+          <ErrorBanner message={errorMessage} />
+          <Button label={saveLabel} isBusy={isSaving} onPress={saveRecipe} />
+        </>
       }
     >
       <FormTextField

@@ -34,7 +34,6 @@ export function ActivePlayer({
 
   return (
     <Screen
-      gap="xl"
       header={
         <ScreenHeader
           title={title}

@@ -1,6 +1,9 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import type { BrewSession } from '../../../../domain/recipes/brewSession';
 import { useRecipeLabels } from '../../../hooks/recipes/useRecipeLabels';
+import { joinDetails } from '../../../utils/joinDetails';
 import { TextWithTerms } from '../../glossary/TextWithTerms';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
@@ -25,10 +28,16 @@ export function StepInstructions({
   );
   const waterTarget =
     currentStep && formatWaterTarget(currentStep, recipe.method);
+  const announcement = joinDetails(waterTarget, currentStep?.text);
+
+  // A step changes without user input, and iOS has no live regions.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement, stepIndex]);
 
   return (
     <Stack gap="lg">
-      <Stack gap="xxs" aria-live="polite">
+      <Stack gap="xxs">
         {waterTarget && (
           <AppText variant="headlineLarge" align="center">
             {waterTarget}
