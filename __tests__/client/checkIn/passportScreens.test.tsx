@@ -56,6 +56,14 @@ describe('Passport', () => {
     expect(await screen.findByText(COMMENT)).toBeOnTheScreen();
   });
 
+  it('asks a guest to sign in on a city page', async () => {
+    await launchApp({ path: 'passport/lyon-fr' });
+
+    expect(
+      await screen.findByRole('button', { name: 'Sign in' }),
+    ).toBeOnTheScreen();
+  });
+
   it('shares a stamp as an image', async () => {
     const { user } = await createReviewedVenue();
     const { device } = await launchApp({ user, path: 'passport/lyon-fr' });

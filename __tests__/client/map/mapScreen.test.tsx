@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { FakeMapView } from '../../../dev/fakes/map/FakeMapView';
 import { listContainingCells } from '../../../domain/map/geohashCells';
 import { getAreaIdOfCell } from '../../../domain/map/venueAreas';
+import { createViewport } from '../../../domain/map/viewport';
 import { onVenueWritten } from '../../../functions/src/venues/onVenueWritten';
 import * as venuesApi from '../../../src/api/venues';
 import { createDeviceAt } from '../../support/createDeviceAt';
-import { storeDocument } from '../../support/database';
+import { createId, storeDocument } from '../../support/database';
 import { fillField, pressButton } from '../../support/interactions';
 import { launchApp } from '../../support/launchApp';
 import {
@@ -97,6 +98,36 @@ it('asks for a city when location is denied, and shows its venues', async () => 
   await pressButton('Choose a city');
   await fillField('City or café', 'tromso');
   await pressButton(/Norway/);
+
+  expect(await screen.findByText(venue.name)).toBeOnTheScreen();
+});
+
+it('lists the venues of a region when location is denied and no city is chosen', async () => {
+  const venue = await createMapVenue();
+  const device = createFakeServices();
+  device.permissions.statuses.location = 'denied';
+  await launchApp({ device });
+  await screen.findByText('Location is off');
+  const map = screen.UNSAFE_getByType(FakeMapView).props.ref.current;
+
+  await act(async () => map.showViewport(createViewport(venue, 70000)));
+  await screen.findByRole('button', { name: `Café · ${venue.name}` });
+  await pressButton(/^List · /);
+
+  expect(await screen.findByText(venue.name)).toBeOnTheScreen();
+});
+
+it('goes from an empty area to the nearest city that has venues', async () => {
+  const venue = await createMapVenue({
+    city: 'Beanville',
+    citySlug: createId('city'),
+  });
+  await launchApp({
+    device: createDeviceAt({ lat: venue.lat + 0.1, lon: venue.lon }),
+  });
+  await screen.findByText('No places here yet');
+
+  await pressButton('Go to Beanville');
 
   expect(await screen.findByText(venue.name)).toBeOnTheScreen();
 });

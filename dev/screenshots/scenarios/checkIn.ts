@@ -1,17 +1,14 @@
-import { getNextCountedAt } from '../../../domain/checkIn/checkInRules';
-import { planVisit } from '../../../domain/checkIn/planVisit';
 import type { CheckInResult, Visit } from '../../../domain/checkIn/types';
 import { createFakeCrypto } from '../../fakes/createFakeCrypto';
-import { buildMilesEvents } from '../../seed/checkIn/buildSeedVisits';
 import { getSeedQrPayload } from '../../seed/checkIn/seedQrCodes';
 import { getSeedVenue } from '../../seed/venues/seedVenueList';
 import type { Scenario } from '../scenario';
+import { STAMP_ANIMATION_MS, stubCheckIn } from '../stubCheckIn';
 
 const login = 'regular-drinker';
 const venue = getSeedVenue('lantern-room');
 const position = { lat: venue.lat, lon: venue.lon };
 const SCANNER = { path: 'scan', login } as const;
-const RATE_VISIT = { path: 'venue/lantern-room/rate', login } as const;
 
 function getQrPayload(venueId = venue.id, version?: number): string {
   return getSeedQrPayload(venueId, createFakeCrypto().computeHmacHex, version);
@@ -21,47 +18,19 @@ function createScanSteps(code: string): Scenario['steps'] {
   return ({ emitCode }) => emitCode(code);
 }
 
-/** Answers the `checkIn` call in the browser, so that a capture leaves the seeded passport unchanged. */
 function createResultScenario(
   name: string,
   visitFields: Partial<Visit>,
   resultFields: Partial<CheckInResult>,
 ): Scenario {
-  const records = planVisit({
-    visitId: 'sample',
-    userId: login,
-    venue,
-    position,
-    method: 'qr',
-    now: Date.now(),
-    visitedVenue: undefined,
-    stamp: undefined,
-  });
-  const visit = { ...records.visit, ...visitFields };
-  const result: CheckInResult = {
-    visit,
-    stamp: records.stamp,
-    curatedStamp: null,
-    isNewVisit: true,
-    visitIdToRate: visit.id,
-    nextCountedAt: getNextCountedAt(records.visitedVenue),
-    milesEvents: buildMilesEvents(visit),
-    miles: 1240,
-    newBadgeCodes: [],
-    ...resultFields,
-  };
   return {
     ...SCANNER,
     name,
     position,
     async steps({ page, emitCode }) {
-      await page.route(
-        '**/checkIn',
-        route => route.fulfill({ json: { result } }),
-        { times: 1 },
-      );
+      await stubCheckIn(page, visitFields, resultFields);
       await emitCode(getQrPayload());
-      await page.waitForTimeout(1500);
+      await page.waitForTimeout(STAMP_ANIMATION_MS);
     },
   };
 }
@@ -107,6 +76,18 @@ export const scenarios: Scenario[] = [
   },
   {
     ...SCANNER,
+    name: 'check-in-no-position',
+    position: null,
+    steps: createScanSteps(getQrPayload()),
+  },
+  {
+    ...SCANNER,
+    name: 'check-in-approximate',
+    position: { ...position, accuracyMeters: 3000 },
+    steps: createScanSteps(getQrPayload()),
+  },
+  {
+    ...SCANNER,
     name: 'check-in-offline',
     connection: 'offline',
     steps: createScanSteps(getQrPayload()),
@@ -134,51 +115,4 @@ export const scenarios: Scenario[] = [
     { hasCreatedStamp: false, isCounted: false },
     {},
   ),
-  { name: 'check-in-venue-picker', path: 'rate', login },
-  { ...RATE_VISIT, name: 'check-in-rate' },
-  {
-    ...RATE_VISIT,
-    name: 'check-in-rate-filled',
-    height: 1300,
-    async steps({ pressText, fillField, t }) {
-      await pressText(t('common:stars', { count: 5 }));
-      await pressText(t('checkIn:highlights.coffee'));
-      await pressText('Guji Hambela');
-      await fillField(
-        t('checkIn:rate.comment'),
-        'The Guji tastes like blueberry jam.',
-      );
-      await pressText(t('checkIn:photo.add'));
-      await pressText(t('checkIn:photo.choose'));
-    },
-  },
-  {
-    ...RATE_VISIT,
-    name: 'check-in-rate-too-far',
-    async steps({ pressText, t }) {
-      await pressText(t('common:stars', { count: 4 }));
-      await pressText(t('checkIn:rate.submitOnSite'));
-    },
-  },
-  { name: 'check-in-reviews', path: 'venue/lantern-room/reviews' },
-  {
-    name: 'check-in-reviews-error',
-    path: 'venue/lantern-room/reviews',
-    connection: 'offline',
-  },
-  { name: 'check-in-reviews-empty', path: 'venue/depot-seven/reviews' },
-  { name: 'check-in-rate-loading', ...RATE_VISIT, connection: 'stalled' },
-  { name: 'check-in-rate-missing', path: 'venue/unknown/rate', login },
-  {
-    name: 'check-in-venue-picker-empty',
-    path: 'rate',
-    login,
-    position: { lat: 49.195, lon: 16.608 },
-  },
-  {
-    name: 'check-in-venue-picker-denied',
-    path: 'rate',
-    login,
-    permissions: { location: 'denied' },
-  },
 ];

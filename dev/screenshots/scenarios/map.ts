@@ -1,6 +1,15 @@
+import { getSeedVenue } from '../../seed/venues/seedVenueList';
 import type { Scenario, ScenarioActions } from '../scenario';
 
 const MAP = { path: 'map', login: 'regular-drinker' } as const;
+const READ_STATES = [
+  ['loading', 'stalled'],
+  ['error', 'failing'],
+] as const;
+const LONG_NAME_VENUE = getSeedVenue('kaffeehaus-morgenroete');
+const EMPTY_AREA_POSITION = { lat: 49.195, lon: 16.608 };
+/** The festival with the longest location name; no venue is in view there. */
+const FESTIVAL_POSITION = { lat: 50.105, lon: 14.4461 };
 
 async function searchMap(
   { pressText, fillField, t }: ScenarioActions,
@@ -12,6 +21,10 @@ async function searchMap(
 
 async function showList({ pressText, t }: ScenarioActions): Promise<void> {
   await pressText(new RegExp(`^${t('map:list')} · `));
+}
+
+function showNearestEvents({ pressText, t }: ScenarioActions): Promise<void> {
+  return pressText(t('map:nearestEvents'));
 }
 
 export const scenarios: Scenario[] = [
@@ -61,12 +74,56 @@ export const scenarios: Scenario[] = [
         .waitFor();
     },
   },
-  { name: 'map-empty-area', ...MAP, position: { lat: 49.195, lon: 16.608 } },
+  { name: 'map-empty-area', ...MAP, position: EMPTY_AREA_POSITION },
+  {
+    name: 'map-list-empty',
+    ...MAP,
+    position: EMPTY_AREA_POSITION,
+    steps: ({ pressText, t }) => pressText(t('map:list')),
+  },
+  {
+    name: 'map-long-name',
+    ...MAP,
+    position: { lat: LONG_NAME_VENUE.lat, lon: LONG_NAME_VENUE.lon },
+  },
+  {
+    name: 'map-event-card',
+    ...MAP,
+    position: FESTIVAL_POSITION,
+    steps: ({ scrollToText }) => scrollToText('Prague Filter Days'),
+  },
+  {
+    name: 'map-search-empty',
+    ...MAP,
+    steps: actions => searchMap(actions, 'qqq'),
+  },
+  ...READ_STATES.flatMap(([suffix, connection]): Scenario[] => [
+    { name: `map-${suffix}`, path: 'map', connection },
+    {
+      name: `map-events-${suffix}`,
+      path: 'map',
+      connection,
+      steps: showNearestEvents,
+    },
+    {
+      name: `map-search-${suffix}`,
+      path: 'map',
+      connection,
+      steps: actions => searchMap(actions, ''),
+    },
+  ]),
+  { name: 'map-events-empty', ...MAP, seedSteps: [], steps: showNearestEvents },
+  { name: 'map-offline-empty', path: 'map', connection: 'offline' },
+  {
+    name: 'map-location-undetermined',
+    path: 'map',
+    permissions: { location: 'undetermined' },
+  },
   {
     name: 'map-nearest-events',
     ...MAP,
     position: { lat: 38.711, lon: -9.139 },
-    steps: ({ pressText, t }) => pressText(t('map:nearestEvents')),
+    steps: showNearestEvents,
   },
   {
     name: 'map-location-denied',
@@ -78,8 +135,6 @@ export const scenarios: Scenario[] = [
     ...MAP,
     steps: ({ setConnection }) => setConnection('offline'),
   },
-  { name: 'map-loading', path: 'map', connection: 'stalled' },
-  { name: 'map-error', path: 'map', connection: 'failing' },
   {
     name: 'map-locate-denied',
     path: 'map',

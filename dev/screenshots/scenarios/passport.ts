@@ -1,6 +1,8 @@
+import { buildReadScenarios } from '../buildStateScenarios';
 import type { Scenario } from '../scenario';
 
 const PASSPORT = { path: 'passport', login: 'regular-drinker' } as const;
+const CITY = { ...PASSPORT, name: 'passport-city', path: 'passport/prague-cz' };
 const MILES = { path: 'miles', login: 'regular-drinker' } as const;
 
 export const scenarios: Scenario[] = [
@@ -21,14 +23,12 @@ export const scenarios: Scenario[] = [
     steps: ({ pressText, t }) =>
       pressText(t('passport:badges.names.fiftyVisits')),
   },
-  {
-    ...PASSPORT,
-    name: 'passport-city',
-    path: 'passport/prague-cz',
-    height: 1500,
-  },
+  { ...CITY, height: 1500 },
+  ...buildReadScenarios(CITY),
+  { ...CITY, name: 'passport-city-guest', login: 'guest' },
   { ...PASSPORT, name: 'passport-city-missing', path: 'passport/vienna-at' },
   { ...MILES, name: 'passport-miles' },
+  ...buildReadScenarios({ ...MILES, name: 'passport-miles' }),
   { ...MILES, name: 'passport-miles-guest', login: 'guest' },
   { ...MILES, name: 'passport-miles-empty', login: 'new-drinker' },
   {

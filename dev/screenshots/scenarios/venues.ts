@@ -1,8 +1,9 @@
+import { seedVenues } from '../../seed/seedVenues';
+import { buildReadScenarios } from '../buildStateScenarios';
 import type { Scenario } from '../scenario';
 
 const login = 'regular-drinker';
 const VENUE_PATH = 'venue/lantern-room';
-const EDIT_PATH = 'venue/little-owl/suggest-edit';
 
 export const scenarios: Scenario[] = [
   { name: 'venues-cafe', path: VENUE_PATH, login },
@@ -26,38 +27,21 @@ export const scenarios: Scenario[] = [
     steps: ({ pressText, t }) => pressText(t('venues:bar.filter')),
   },
   { name: 'venues-unlisted', path: 'venue/copper-kettle' },
-  { name: 'venues-loading', path: VENUE_PATH, connection: 'stalled' },
-  { name: 'venues-error', path: VENUE_PATH, connection: 'offline' },
+  ...buildReadScenarios({ name: 'venues', path: VENUE_PATH }),
   {
-    name: 'venues-offline',
-    path: VENUE_PATH,
-    steps: ({ setConnection }) => setConnection('offline'),
+    name: 'venues-new',
+    path: 'venue/depot-seven',
+    height: 1500,
+    seedSteps: [seedVenues],
   },
-  { name: 'venues-edit', path: EDIT_PATH },
+  { name: 'venues-submitted', path: 'venue/copper-kettle', login },
   {
-    name: 'venues-edit-hours',
-    path: EDIT_PATH,
-    steps: ({ pressText, t }) => pressText(t('venues:fields.openingHours')),
-  },
-  {
-    name: 'venues-edit-closed',
-    path: EDIT_PATH,
-    steps: ({ pressText, t }) => pressText(t('venues:fields.isClosed')),
-  },
-  { name: 'venues-suggest-pin', path: 'suggest-venue' },
-  {
-    name: 'venues-suggest-form',
-    path: 'suggest-venue',
-    async steps({ pressText, fillField, t }) {
-      await pressText(t('venues:suggest.confirmPin'));
-      await fillField(t('venues:fields.name'), 'The Lantern Café');
+    name: 'venues-sections-error',
+    path: 'map',
+    height: 1900,
+    async steps({ setConnection, pressText }) {
+      await setConnection('failing');
+      await pressText('Lantern Room');
     },
-  },
-  { name: 'venues-suggestions', path: 'suggestions', login },
-  { name: 'venues-suggestions-guest', path: 'suggestions' },
-  {
-    name: 'venues-suggestions-empty',
-    path: 'suggestions',
-    login: 'new-drinker',
   },
 ];

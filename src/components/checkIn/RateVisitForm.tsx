@@ -46,7 +46,10 @@ export function RateVisitForm({ venue, visitId }: RateVisitFormProps) {
       footer={
         <>
           <ErrorBanner
-            message={getValidationMessage(form.scoreError, t('rate.score'))}
+            message={
+              getValidationMessage(form.scoreError, t('rate.score')) ??
+              form.errorMessage
+            }
           />
           <Button
             label={t(visitId ? 'rate.submit' : 'rate.submitOnSite')}

@@ -1,15 +1,11 @@
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { VisitRating } from '../../../domain/checkIn/schemas';
 import type { Venue } from '../../../domain/venues/types';
-import { SCREEN_PADDING, SPACING } from '../../theme/metrics';
-import { Storefront } from '../artwork/Storefront';
 import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
 import { Stack } from '../ui/Stack';
 import { StarRatingInput } from '../ui/StarRatingInput';
+import { VenueStorefrontCard } from '../venues/VenueStorefrontCard';
 
 const SCORE_NAMES = [
   'poor',
@@ -19,8 +15,6 @@ const SCORE_NAMES = [
   'outstanding',
 ] as const;
 
-const STOREFRONT_HEIGHT = 116;
-
 interface ScoreFieldProps {
   control: Control<VisitRating>;
   venue: Venue;
@@ -28,20 +22,12 @@ interface ScoreFieldProps {
 
 export function ScoreField({ control, venue }: ScoreFieldProps) {
   const { t } = useTranslation('checkIn');
-  const { width } = useSafeAreaFrame();
   const { field } = useController({ control, name: 'score' });
   const scoreName = SCORE_NAMES[field.value - 1];
 
   return (
-    <Card isHero padding="none" style={styles.card}>
-      <Storefront
-        venueId={venue.id}
-        kind={venue.kind}
-        attributes={venue.attributes}
-        width={width - 2 * SCREEN_PADDING}
-        height={STOREFRONT_HEIGHT}
-      />
-      <Stack gap="xxs" align="center" style={styles.content}>
+    <VenueStorefrontCard venue={venue}>
+      <Stack gap="xxs" align="center">
         <AppText variant="headlineSmall" role="heading" align="center">
           {t('rate.score')}
         </AppText>
@@ -58,11 +44,6 @@ export function ScoreField({ control, venue }: ScoreFieldProps) {
           {scoreName ? t(`rate.scoreNames.${scoreName}`) : t('rate.scoreHint')}
         </AppText>
       </Stack>
-    </Card>
+    </VenueStorefrontCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { overflow: 'hidden' },
-  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-});

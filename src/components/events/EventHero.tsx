@@ -8,14 +8,25 @@ import { useAppTheme } from '../../theme/useAppTheme';
 import { EventScene } from '../artwork/EventScene';
 import { EVENT_KIND_TONES } from './eventTones';
 
-export function EventHero({ kind }: { kind: EventKind }) {
+/** That of `EventScene`. */
+const SCENE_ASPECT_RATIO = 390 / 180;
+
+/** Renders a placeholder of the same size while `kind` is undefined. */
+export function EventHero({ kind }: { kind: EventKind | undefined }) {
   const { width } = useSafeAreaFrame();
-  const { top } = useSafeAreaInsets();
-  const { tones, spacing } = useAppTheme();
+  const { colors, tones, spacing } = useAppTheme();
+  const paddingTop = useSafeAreaInsets().top + spacing.lg;
+
+  if (!kind) {
+    const height = paddingTop + width / SCENE_ASPECT_RATIO;
+    return (
+      <View style={{ height, backgroundColor: colors.surfaceContainerHigh }} />
+    );
+  }
   return (
     <View
       style={{
-        paddingTop: top + spacing.lg,
+        paddingTop,
         backgroundColor: tones[EVENT_KIND_TONES[kind]].container,
       }}
     >

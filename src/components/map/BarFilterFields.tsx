@@ -29,7 +29,7 @@ export function BarFilterFields({
     );
     return {
       roasterOptions: [...countsByRoasterName]
-        .sort()
+        .sort(([name], [otherName]) => name.localeCompare(otherName))
         .map(([name, venueCount]) => ({
           value: name,
           label: name,

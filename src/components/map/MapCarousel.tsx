@@ -26,6 +26,8 @@ const CARD_GAP = SPACING.sm;
 /** This much of the next card shows, which tells that the row scrolls. */
 const NEXT_CARD_WIDTH = 18;
 const MIN_CARD_HEIGHT = 131;
+/** Keeps a long name from covering the map. */
+const MAX_LINE_COUNT = 2;
 
 export type MapCard = { id: string } & (
   | { venue: Venue }
@@ -83,7 +85,7 @@ export function MapCarousel({
     if ('venue' in card) {
       return (
         <VenueCard
-          isTruncated
+          maxLineCount={MAX_LINE_COUNT}
           venue={card.venue}
           style={cardStyle}
           onPress={() => navigation.navigate('Venue', { venueId: card.id })}
@@ -92,7 +94,11 @@ export function MapCarousel({
     }
     if ('event' in card) {
       return (
-        <EventListItem isTruncated summary={card.event} style={cardStyle} />
+        <EventListItem
+          maxLineCount={MAX_LINE_COUNT}
+          summary={card.event}
+          style={cardStyle}
+        />
       );
     }
     if ('notice' in card) {

@@ -1,7 +1,5 @@
-import { useErrorMessage } from '../../hooks/i18n/useErrorMessage';
 import type { MapVenues } from '../../hooks/map/useMapVenues';
-import { ErrorBanner } from '../shell/ErrorBanner';
-import { OfflineBanner } from '../shell/OfflineBanner';
+import { ReadErrorBanner } from '../shell/ReadErrorBanner';
 
 /** Says that the venues in view are stored ones, which may be incomplete. */
 export function MapErrorBanner({
@@ -9,16 +7,7 @@ export function MapErrorBanner({
 }: {
   venues: MapVenues;
 }) {
-  const getErrorMessage = useErrorMessage();
-  if (status === 'failed' || !resource.errorReason) {
-    return null;
-  }
-  return resource.errorReason === 'offline' ? (
-    <OfflineBanner />
-  ) : (
-    <ErrorBanner
-      message={getErrorMessage(resource.errorReason)}
-      onRetry={resource.refresh}
-    />
+  return status === 'failed' || !resource.errorReason ? null : (
+    <ReadErrorBanner resource={resource} />
   );
 }

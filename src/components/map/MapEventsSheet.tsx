@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { MapEvents } from '../../../domain/events/selectEvents';
+import { useEventSummaries } from '../../hooks/events/useEventSummaries';
 import { EventListItem } from '../events/EventListItem';
+import { ResourceView } from '../shell/ResourceView';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { ListSkeleton } from '../ui/ListSkeleton';
 import { Sheet } from '../ui/Sheet';
 
 /** Each row reads a document. */
@@ -22,6 +25,7 @@ export function MapEventsSheet({
 }: MapEventsSheetProps) {
   const { t } = useTranslation(['map', 'events']);
   const navigation = useNavigation();
+  const summaries = useEventSummaries();
 
   function openEvents(): void {
     onClose();
@@ -46,12 +50,20 @@ export function MapEventsSheet({
         <EventListItem key={summary.id} summary={summary} />
       ))}
       {mapEvents.events.length === 0 && (
-        <EmptyState
+        <ResourceView
+          resource={summaries}
+          skeleton={<ListSkeleton rowCount={3} />}
           isCompact
-          illustration="events"
-          title={t('events:empty.title')}
-          message={t('events:empty.message')}
-        />
+        >
+          {() => (
+            <EmptyState
+              isCompact
+              illustration="events"
+              title={t('events:empty.title')}
+              message={t('events:empty.message')}
+            />
+          )}
+        </ResourceView>
       )}
     </Sheet>
   );

@@ -4,11 +4,9 @@ import type { City, VenueCity } from '../../../domain/map/types';
 import type { Coordinates } from '../../../domain/shared/coordinates';
 import { sortByDistance } from '../../../domain/shared/sortByDistance';
 import type { Venue } from '../../../domain/venues/types';
-import { useErrorMessage } from '../../hooks/i18n/useErrorMessage';
 import { useMapSearch } from '../../hooks/map/useMapSearch';
 import { useVenueCities } from '../../hooks/map/useVenueCities';
-import { ErrorBanner } from '../shell/ErrorBanner';
-import { OfflineBanner } from '../shell/OfflineBanner';
+import { ReadErrorBanner } from '../shell/ReadErrorBanner';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -35,8 +33,8 @@ export function MapSearchResults({
   onSuggestVenue,
 }: MapSearchResultsProps) {
   const { t } = useTranslation(['map', 'venues', 'common']);
-  const getErrorMessage = useErrorMessage();
-  const listedCities = useVenueCities().data ?? [];
+  const cityResource = useVenueCities();
+  const listedCities = cityResource.data ?? [];
   const { hasQuery, cities, venues, serverVenues } = useMapSearch(
     searchText,
     origin,
@@ -45,8 +43,8 @@ export function MapSearchResults({
   const displayedCities = hasQuery
     ? cities
     : sortByDistance(listedCities, origin).slice(0, MAX_LISTED_CITY_COUNT);
-  const isSearching =
-    hasQuery && !serverVenues.data && !serverVenues.errorReason;
+  const serverResource = hasQuery ? serverVenues : cityResource;
+  const isLoading = !serverResource.data && !serverResource.errorReason;
   const suggestAction = {
     label: t('venues:suggest.title'),
     onPress: onSuggestVenue,
@@ -99,18 +97,10 @@ export function MapSearchResults({
           ))}
         </Stack>
       )}
-      {isSearching && venues.length === 0 && <ListSkeleton rowCount={1} />}
-      {serverVenues.errorReason === 'offline' ? (
-        <OfflineBanner />
-      ) : (
-        <ErrorBanner
-          message={
-            serverVenues.errorReason &&
-            getErrorMessage(serverVenues.errorReason)
-          }
-          onRetry={serverVenues.refresh}
-        />
+      {isLoading && venues.length === 0 && (
+        <ListSkeleton rowCount={hasQuery ? 1 : 4} />
       )}
+      <ReadErrorBanner resource={serverResource} />
       <Button
         {...suggestAction}
         variant="text"

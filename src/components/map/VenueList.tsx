@@ -40,6 +40,7 @@ interface VenueListProps {
   venues: MapVenues;
   mapEvents: MapEvents;
   viewport: Viewport;
+  /** Says why the list has no venues. */
   notice: MapNotice | undefined;
   tileProblem: TileProblem | undefined;
   topInset: number;
@@ -117,7 +118,7 @@ export function VenueList({
   return (
     <View style={[styles.cover, { paddingTop: topInset }]}>
       <VirtualList
-        data={notice ? [] : sortedVenues}
+        data={sortedVenues}
         keyExtractor={venue => venue.id}
         renderItem={({ item: venue }) => (
           <View style={styles.row}>

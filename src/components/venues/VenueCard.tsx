@@ -25,15 +25,15 @@ const GOOD_MATCH_SCORE = 75;
 interface VenueCardProps {
   venue: Venue;
   onPress: () => void;
-  /** Keeps the name on one line, for a card whose height is limited. */
-  isTruncated?: boolean;
+  /** Limits the name, for a card whose height is limited. */
+  maxLineCount?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 export function VenueCard({
   venue,
   onPress,
-  isTruncated,
+  maxLineCount,
   style,
 }: VenueCardProps) {
   const { t } = useTranslation(['venues', 'common']);
@@ -53,10 +53,7 @@ export function VenueCard({
         }
         heading={
           <>
-            <AppText
-              variant="titleLarge"
-              numberOfLines={isTruncated ? 1 : undefined}
-            >
+            <AppText variant="titleLarge" numberOfLines={maxLineCount}>
               {venue.name}
             </AppText>
             <Row gap="xs" align="flex-start">

@@ -13,7 +13,7 @@ import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
 import { TitleBlock } from '../ui/TitleBlock';
-import { VENUE_FIELD_ICONS } from './venueIcons';
+import { VENUE_FIELD_ICONS, VENUE_FIELD_TONES } from './venueIcons';
 import { VenueThumbnail } from './VenueThumbnail';
 
 const STATUS_TONES: Record<Suggestion['status'], Tone> = {
@@ -52,7 +52,7 @@ export function VenueSuggestionCard({
         {isEdit ? (
           <IconTile
             icon={VENUE_FIELD_ICONS[suggestion.field]}
-            tone="primary"
+            tone={VENUE_FIELD_TONES[suggestion.field]}
             size={LEADING_SIZE}
           />
         ) : (

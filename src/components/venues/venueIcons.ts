@@ -17,6 +17,7 @@ import type {
   VenueEditField,
   VenueKind,
 } from '../../../domain/venues/types';
+import type { Tone } from '../../theme/tones';
 
 export const VENUE_KIND_ICONS: Record<VenueKind, LucideIcon> = {
   cafe: Coffee,
@@ -39,4 +40,16 @@ export const VENUE_FIELD_ICONS: Record<VenueEditField, LucideIcon> = {
   website: Globe,
   phone: Phone,
   isClosed: DoorClosed,
+};
+
+export const VENUE_FIELD_TONES: Record<VenueEditField, Tone> = {
+  openingHours: 'secondary',
+  attributes: 'secondary',
+  brewMethods: 'secondary',
+  name: 'primary',
+  address: 'primary',
+  position: 'primary',
+  website: 'tertiary',
+  phone: 'tertiary',
+  isClosed: 'accent',
 };

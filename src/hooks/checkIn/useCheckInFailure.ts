@@ -63,6 +63,12 @@ const FAILURES = [
   },
 ] as const;
 
+/** Returns the recovery actions for `reason`, or undefined when it is not specific to check-in. */
+export function findCheckInFailure(reason: string) {
+  const failureReason = isConnectionError({ reason }) ? 'offline' : reason;
+  return FAILURES.find(failure => failure.reason === failureReason);
+}
+
 /** The props of an `EmptyState`. */
 interface FailureContent {
   illustration: StateIllustrationName;
@@ -116,10 +122,7 @@ export function useCheckInFailure(
   };
 
   return reason => {
-    const failureReason = isConnectionError({ reason }) ? 'offline' : reason;
-    const failure = FAILURES.find(
-      candidate => candidate.reason === failureReason,
-    );
+    const failure = findCheckInFailure(reason);
     if (!failure) {
       return {
         illustration: 'error',

@@ -11,6 +11,7 @@ import type { Venue } from '../../../domain/venues/types';
 import { sendVisitRating } from '../../api/checkIn';
 import type { PickedImage } from '../../services/imagePicker';
 import { VISITS } from '../../store/passport/collections';
+import { isConnectionError } from '../../utils/errors';
 import { useRequireSignIn } from '../auth/useRequireSignIn';
 import { useUserId } from '../auth/useUserId';
 import { useServerCall } from '../data/useServerCall';
@@ -18,6 +19,7 @@ import { useSyncedCollection } from '../data/useSyncedCollection';
 import { useDiscardGuard } from '../forms/useDiscardGuard';
 import { useSchemaForm } from '../forms/useSchemaForm';
 import { useAction } from '../useAction';
+import { findCheckInFailure } from './useCheckInFailure';
 import { useReplaceScreen } from './useReplaceScreen';
 import { useSendCheckIn, VISIT_COLLECTIONS } from './useSendCheckIn';
 import { useVisitBean } from './useVisitBean';
@@ -60,6 +62,13 @@ export function useRateVisitForm(venue: Venue, visitId: string | undefined) {
     submission.run();
   });
 
+  const { errorReason, errorMessage } = submission;
+  // Rating an earlier visit is not a check-in, so "Connect to check in" does not apply to it.
+  const isCheckInFailure =
+    errorReason !== undefined &&
+    findCheckInFailure(errorReason) !== undefined &&
+    !(visitId && isConnectionError({ reason: errorReason }));
+
   return {
     control: form.control,
     visitBean,
@@ -74,7 +83,9 @@ export function useRateVisitForm(venue: Venue, visitId: string | undefined) {
     scoreError: form.formState.errors.score,
     submitRating,
     isSubmitting: submission.isRunning,
-    failureReason: isFailureDismissed ? undefined : submission.errorReason,
+    errorMessage: isCheckInFailure ? undefined : errorMessage,
+    failureReason:
+      isCheckInFailure && !isFailureDismissed ? errorReason : undefined,
     dismissFailure: () => setIsFailureDismissed(true),
   };
 }

@@ -22,8 +22,10 @@ export function useVisitBean(venue: Venue, visitScore: number) {
     selectedBean,
     score,
     setScore,
-    toggleBean: (bean: AnyBean) =>
-      setSelectedBean(bean.id === selectedBean?.id ? null : bean),
+    toggleBean(bean: AnyBean) {
+      setSelectedBean(bean.id === selectedBean?.id ? null : bean);
+      setScore(null);
+    },
     async saveRating() {
       if (selectedBean) {
         await rateBean(selectedBean, score);

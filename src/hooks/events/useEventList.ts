@@ -10,15 +10,9 @@ export type EventListScope = 'nearMe' | 'interested';
 
 type SectionName = 'nearby' | 'distant' | 'upcoming';
 
-/** A section's heading or an event. */
-export type EventListRow = SectionName | EventSummary;
-
-function buildSection(
-  name: SectionName,
-  events: EventSummary[],
-): EventListRow[] {
-  return events.length > 0 ? [name, ...events] : [];
-}
+export type EventListRow =
+  | { type: 'heading'; id: SectionName }
+  | { type: 'event'; id: string; summary: EventSummary; isInterested: boolean };
 
 export function useEventList(
   scope: EventListScope,
@@ -27,6 +21,24 @@ export function useEventList(
   const origin = useReferencePosition();
   const summaries = useEventSummaries();
   const interests = useEventInterests();
+  const interestEventIds = new Set(
+    interests.data?.map(interest => interest.eventId),
+  );
+
+  function buildSection(
+    name: SectionName,
+    events: EventSummary[],
+  ): EventListRow[] {
+    const eventRows = events.map((summary): EventListRow => ({
+      type: 'event',
+      id: summary.id,
+      summary,
+      isInterested: interestEventIds.has(summary.id),
+    }));
+    return events.length > 0
+      ? [{ type: 'heading', id: name }, ...eventRows]
+      : [];
+  }
 
   function buildNearMeRows(events: EventSummary[]): EventListRow[] {
     const scheduledEvents = events.filter(
@@ -46,16 +58,10 @@ export function useEventList(
   }
 
   // A cancelled event stays in this list, so the user learns of the cancellation.
-  function buildInterestedRows(
-    events: EventSummary[],
-  ): EventListRow[] | undefined {
-    const eventIds = interests.data?.map(interest => interest.eventId);
-    return (
-      eventIds &&
-      buildSection(
-        'upcoming',
-        events.filter(event => eventIds.includes(event.id)),
-      )
+  function buildInterestedRows(events: EventSummary[]): EventListRow[] {
+    return buildSection(
+      'upcoming',
+      events.filter(event => interestEventIds.has(event.id)),
     );
   }
 
@@ -65,11 +71,12 @@ export function useEventList(
       summaries.data.filter(event => kind === null || event.kind === kind),
       ['startsAt'],
     );
+
   if (scope === 'nearMe') {
     return { ...summaries, data: events && buildNearMeRows(events) };
   }
   return combineResources(
     [summaries, interests],
-    events && buildInterestedRows(events),
+    events && interests.data && buildInterestedRows(events),
   );
 }

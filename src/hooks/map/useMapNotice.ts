@@ -17,7 +17,7 @@ import type { MapVenues } from './useMapVenues';
 import { useReferencePosition } from './useReferencePosition';
 import { useVenueCities } from './useVenueCities';
 
-/** Explains why the map has no venue cards, and offers the way on. */
+/** Explains why the map has no venue cards, with the actions that resolve it. */
 export interface MapNotice {
   illustration: StateIllustrationName;
   title: string;

@@ -5,7 +5,6 @@ import {
 } from '../../../domain/passport/summarizeCity';
 import type { EarnedStamp } from '../../../domain/passport/types';
 import { VISITS } from '../../store/passport/collections';
-import { useUserId } from '../auth/useUserId';
 import { combineResources, type Resource } from '../data/resource';
 import { useSyncedCollection } from '../data/useSyncedCollection';
 import { usePassportStamps } from './usePassportStamps';
@@ -14,11 +13,10 @@ export interface PassportCity extends CitySummary {
   earnedStamp: EarnedStamp;
 }
 
-/** `data` is null for a guest and for a user without the city's stamp. */
+/** `data` is null for a user without the city's stamp, and stays undefined for a guest. */
 export function usePassportCity(
   citySlug: string,
 ): Resource<PassportCity | null> {
-  const isGuest = useUserId() === null;
   const stamps = usePassportStamps();
   const visits = useSyncedCollection(VISITS);
 
@@ -34,5 +32,5 @@ export function usePassportCity(
       : null;
   }, [stamps.data, visits.data, citySlug]);
 
-  return combineResources([stamps, visits], isGuest ? null : city);
+  return combineResources([stamps, visits], city);
 }

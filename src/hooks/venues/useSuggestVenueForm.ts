@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
+import { listEligibleCities } from '../../../domain/map/cities';
 import type { Coordinates } from '../../../domain/shared/coordinates';
 import { EMPTY_VENUE_DETAILS } from '../../../domain/venues/buildVenue';
 import {
@@ -27,6 +28,10 @@ type SuggestionValues = VenueFormValues & {
   position: Coordinates | null;
 };
 
+function findLikelyCitySlug(position: Coordinates): string {
+  return listEligibleCities(position)[0]?.slug ?? '';
+}
+
 export function useSuggestVenueForm() {
   const { t } = useTranslation('venues');
   const navigation = useNavigation();
@@ -45,6 +50,15 @@ export function useSuggestVenueForm() {
   const name = useWatch({ control: form.control, name: 'name' });
   const position = useWatch({ control: form.control, name: 'position' });
   const duplicate = useLikelyDuplicate(name, position);
+
+  /** A city that the user chose stays selected until the pin moves closer to another city. */
+  function setPosition(nextPosition: Coordinates): void {
+    const citySlug = findLikelyCitySlug(nextPosition);
+    if (!position || citySlug !== findLikelyCitySlug(position)) {
+      form.setValue('citySlug', citySlug);
+    }
+    form.setValue('position', nextPosition);
+  }
 
   async function confirmDuplicate(): Promise<boolean> {
     return (
@@ -76,5 +90,5 @@ export function useSuggestVenueForm() {
     }
   });
 
-  return { form, duplicate, submitForm, sendAction };
+  return { form, position, setPosition, duplicate, submitForm, sendAction };
 }

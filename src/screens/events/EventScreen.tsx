@@ -5,9 +5,9 @@ import { isEventActive } from '../../../domain/events/eventSchedule';
 import { EventDetailsSection } from '../../components/events/EventDetailsSection';
 import { EventHero } from '../../components/events/EventHero';
 import { EventInterestButton } from '../../components/events/EventInterestButton';
+import { EventSkeleton } from '../../components/events/EventSkeleton';
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import { ResourceView } from '../../components/shell/ResourceView';
-import { DetailSkeleton } from '../../components/ui/DetailSkeleton';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
@@ -24,6 +24,7 @@ export function EventScreen({ route }: ScreenProps<'Event'>) {
   const { openDirections } = useExternalLinks();
   const resource = useLiveEvent(route.params.eventId);
   const event = resource.data;
+  const isLoading = event === undefined && !resource.errorReason;
 
   return (
     <Screen
@@ -42,13 +43,13 @@ export function EventScreen({ route }: ScreenProps<'Event'>) {
           }
         />
       }
-      hero={event && <EventHero kind={event.kind} />}
+      hero={(event || isLoading) && <EventHero kind={event?.kind} />}
       footer={
         event &&
         isEventActive(event, now) && <EventInterestButton event={event} />
       }
     >
-      <ResourceView resource={resource} skeleton={<DetailSkeleton />}>
+      <ResourceView resource={resource} skeleton={<EventSkeleton />}>
         {() =>
           event ? (
             <>

@@ -4,14 +4,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EVENT_KINDS, type EventKind } from '../../../domain/events/types';
+import { EventListEmptyState } from '../../components/events/EventListEmptyState';
 import { EventListItem } from '../../components/events/EventListItem';
+import { EventListSkeleton } from '../../components/events/EventListSkeleton';
 import { GuestState } from '../../components/shell/GuestState';
-import { OfflineBanner } from '../../components/shell/OfflineBanner';
+import { ReadErrorBanner } from '../../components/shell/ReadErrorBanner';
 import { ResourceView } from '../../components/shell/ResourceView';
 import { Chip } from '../../components/ui/Chip';
 import { ChipRow } from '../../components/ui/ChipRow';
-import { EmptyState } from '../../components/ui/EmptyState';
-import { ListSkeleton } from '../../components/ui/ListSkeleton';
 import { PullToRefresh } from '../../components/ui/PullToRefresh';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -29,22 +29,8 @@ import {
 } from '../../hooks/events/useEventList';
 import { SPACING } from '../../theme/metrics';
 
-function renderRow({ item }: { item: EventListRow }) {
-  return (
-    <View style={styles.row}>
-      {typeof item === 'string' ? (
-        <SectionTitle name={item} />
-      ) : (
-        <EventListItem summary={item} />
-      )}
-    </View>
-  );
-}
-
-function SectionTitle({ name }: { name: Extract<EventListRow, string> }) {
-  const { t } = useTranslation('events');
-  return <SectionHeader title={t(`sections.${name}`)} />;
-}
+/** The first event, which follows the first heading. */
+const FEATURED_ROW_INDEX = 1;
 
 export function EventsScreen() {
   const { t } = useTranslation(['events', 'common']);
@@ -55,37 +41,41 @@ export function EventsScreen() {
   const resource = useEventList(scope, kind);
   const { isRefreshing, onRefresh } = usePullToRefresh(resource);
 
-  function renderEmptyState() {
-    if (kind) {
-      return (
-        <EmptyState
-          illustration="search"
-          title={t('common:noResults')}
-          action={{
-            label: t('common:clearFilters'),
-            onPress: () => setKind(null),
-          }}
-        />
-      );
-    }
-    if (scope === 'interested') {
-      return (
-        <EmptyState
-          illustration="events"
-          title={t('noInterests.title')}
-          message={t('noInterests.message')}
-          action={{ label: t('allEvents'), onPress: () => setScope('nearMe') }}
-        />
-      );
-    }
+  function renderRow({ item, index }: { item: EventListRow; index: number }) {
     return (
-      <EmptyState
-        illustration="events"
-        title={t('empty.title')}
-        message={t('empty.message')}
-      />
+      <View style={styles.row}>
+        {item.type === 'heading' ? (
+          <SectionHeader title={t(`sections.${item.id}`)} />
+        ) : (
+          <EventListItem
+            summary={item.summary}
+            isFeatured={index === FEATURED_ROW_INDEX}
+            isInterested={item.isInterested && scope !== 'interested'}
+          />
+        )}
+      </View>
     );
   }
+
+  const emptyState =
+    scope === 'interested' && isGuest ? (
+      <GuestState
+        illustration="events"
+        title={t('noInterests.title')}
+        message={t('guestMessage')}
+      />
+    ) : (
+      <ResourceView resource={resource} skeleton={<EventListSkeleton />}>
+        {() => (
+          <EventListEmptyState
+            scope={scope}
+            hasFilter={kind !== null}
+            onClearFilter={() => setKind(null)}
+            onShowAll={() => setScope('nearMe')}
+          />
+        )}
+      </ResourceView>
+    );
 
   return (
     <Screen layout="list" header={<ScreenHeader title={t('title')} />}>
@@ -113,35 +103,20 @@ export function EventsScreen() {
             />
           ))}
         </ChipRow>
-        <OfflineBanner />
+        {resource.data && <ReadErrorBanner resource={resource} />}
       </Stack>
-      {scope === 'interested' && isGuest ? (
-        <GuestState
-          illustration="events"
-          title={t('noInterests.title')}
-          message={t('guestMessage')}
-        />
-      ) : (
-        <ResourceView resource={resource} skeleton={<ListSkeleton hasGutter />}>
-          {rows => (
-            <VirtualList
-              key={`${scope}-${kind}`}
-              data={rows}
-              renderItem={renderRow}
-              keyExtractor={row => (typeof row === 'string' ? row : row.id)}
-              getItemType={row => typeof row}
-              ListEmptyComponent={renderEmptyState()}
-              contentContainerStyle={contentInsets}
-              refreshControl={
-                <PullToRefresh
-                  refreshing={isRefreshing}
-                  onRefresh={onRefresh}
-                />
-              }
-            />
-          )}
-        </ResourceView>
-      )}
+      <VirtualList
+        key={`${scope}-${kind}`}
+        data={resource.data}
+        renderItem={renderRow}
+        keyExtractor={row => row.id}
+        getItemType={row => row.type}
+        ListEmptyComponent={emptyState}
+        contentContainerStyle={contentInsets}
+        refreshControl={
+          <PullToRefresh refreshing={isRefreshing} onRefresh={onRefresh} />
+        }
+      />
     </Screen>
   );
 }

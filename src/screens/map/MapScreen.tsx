@@ -31,7 +31,7 @@ import { useMapVenues } from '../../hooks/map/useMapVenues';
 /** At the default text size; replaced by the measured height. */
 const INITIAL_HEADER_HEIGHT = 120;
 /** The controls and a venue card. It is fixed, because a taller card must not change the viewport. */
-const TRAY_HEIGHT = 200;
+const BOTTOM_OVERLAY_HEIGHT = 200;
 
 type MapSheet = 'search' | 'filters' | 'events' | 'locationDenied';
 
@@ -94,7 +94,10 @@ export function MapScreen() {
           content={venues.pinContent}
           events={scheduledEvents}
           selectedId={selectedId}
-          insets={{ top: topInset, bottom: tabBarHeight + TRAY_HEIGHT }}
+          insets={{
+            top: topInset,
+            bottom: tabBarHeight + BOTTOM_OVERLAY_HEIGHT,
+          }}
           onSelectVenue={selectCard}
           onShowList={mode.showList}
           onShowEvents={openEvents}
@@ -106,7 +109,7 @@ export function MapScreen() {
           venues={venues}
           mapEvents={mapEvents}
           viewport={viewport}
-          notice={notice}
+          notice={venues.matchingVenues.length > 0 ? undefined : notice}
           tileProblem={mode.tileProblem}
           topInset={topInset}
           onShowMap={mode.showMap}

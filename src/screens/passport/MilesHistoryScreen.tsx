@@ -4,17 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { LevelCard } from '../../components/passport/LevelCard';
 import { LevelStampRow } from '../../components/passport/LevelStampRow';
 import { MilesEventRow } from '../../components/passport/MilesEventRow';
-import { MilesRulesSheet } from '../../components/passport/MilesRulesSheet';
+import { MilesRules } from '../../components/passport/MilesRules';
 import { GuestState } from '../../components/shell/GuestState';
-import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import { PagedListFooter } from '../../components/shell/PagedListFooter';
+import { ReadErrorBanner } from '../../components/shell/ReadErrorBanner';
 import { ResourceView } from '../../components/shell/ResourceView';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { ListGroup } from '../../components/ui/ListGroup';
 import { ListSkeleton } from '../../components/ui/ListSkeleton';
 import { PullToRefresh } from '../../components/ui/PullToRefresh';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SectionHeader } from '../../components/ui/SectionHeader';
+import { Sheet } from '../../components/ui/Sheet';
 import { Stack } from '../../components/ui/Stack';
 import { useScreenContentInsets } from '../../components/ui/useScreenContentInsets';
 import { VirtualList } from '../../components/ui/VirtualList';
@@ -39,7 +41,11 @@ export function MilesHistoryScreen() {
           illustration="passport"
           title={t('history.emptyTitle')}
           message={t('invitation.guestMessage')}
+          isCompact
         />
+        <ListGroup title={t('history.howToEarn')}>
+          <MilesRules />
+        </ListGroup>
       </Screen>
     );
   }
@@ -52,7 +58,7 @@ export function MilesHistoryScreen() {
         ListHeaderComponent={
           user && (
             <Stack>
-              <OfflineBanner />
+              {history.data && <ReadErrorBanner resource={history} />}
               <LevelCard miles={user.miles} />
               <SectionHeader title={t('history.levels')} />
               <LevelStampRow currentLevel={user.level} />
@@ -93,10 +99,14 @@ export function MilesHistoryScreen() {
         }
         contentContainerStyle={contentInsets}
       />
-      <MilesRulesSheet
+      <Sheet
         isOpen={areRulesOpen}
         onClose={() => setAreRulesOpen(false)}
-      />
+        title={t('history.howToEarn')}
+        gap="none"
+      >
+        <MilesRules />
+      </Sheet>
     </Screen>
   );
 }

@@ -4,15 +4,20 @@ import { venueDetailsSchema } from '../../../domain/venues/schemas';
 import { pickVenueChange } from '../../../domain/venues/venueEdits';
 import { PinStep } from '../../components/map/PinStep';
 import { ErrorBanner } from '../../components/shell/ErrorBanner';
+import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { EditRewardNote } from '../../components/venues/EditRewardNote';
 import { VenueDetailField } from '../../components/venues/form/VenueDetailField';
+import { ListedValueCard } from '../../components/venues/ListedValueCard';
+import { VenueStorefrontCard } from '../../components/venues/VenueStorefrontCard';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useSuggestChange } from '../../hooks/venues/useSuggestChange';
 import { getVenueFormValues } from '../../hooks/venues/venueFormValues';
 import type { ScreenProps } from '../../navigation/types';
+
+const CLOSED_STOREFRONT_HEIGHT = 220;
 
 export function SuggestChangeScreen({ route }: ScreenProps<'SuggestChange'>) {
   const { venue, field } = route.params;
@@ -51,6 +56,7 @@ export function SuggestChangeScreen({ route }: ScreenProps<'SuggestChange'>) {
 
   return (
     <Screen
+      gap="lg"
       header={<ScreenHeader title={t('edit.title')} subtitle={venue.name} />}
       footer={
         <>
@@ -65,15 +71,23 @@ export function SuggestChangeScreen({ route }: ScreenProps<'SuggestChange'>) {
     >
       {detailField ? (
         <FormProvider {...form}>
+          <ListedValueCard venue={venue} field={detailField} />
           <VenueDetailField name={detailField} />
         </FormProvider>
       ) : (
-        <EmptyState
-          illustration="business"
-          title={t('edit.closedTitle', { name: venue.name })}
-          message={t('edit.closedMessage')}
-        />
+        <VenueStorefrontCard
+          venue={venue}
+          storefrontHeight={CLOSED_STOREFRONT_HEIGHT}
+        >
+          <AppText variant="headlineSmall" role="heading">
+            {t('edit.closedTitle', { name: venue.name })}
+          </AppText>
+          <AppText variant="bodyLarge" isMuted>
+            {t('edit.closedMessage')}
+          </AppText>
+        </VenueStorefrontCard>
       )}
+      <EditRewardNote />
     </Screen>
   );
 }

@@ -1,19 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import Award from 'lucide-react-native/icons/award';
 import { useTranslation } from 'react-i18next';
-import { POINTS_BY_KIND } from '../../../domain/miles/points';
 import {
-  VENUE_EDIT_FIELDS,
   getVenueEditValues,
   pickVenueChange,
+  VENUE_EDIT_FIELDS,
 } from '../../../domain/venues/venueEdits';
-import { Banner } from '../../components/ui/Banner';
+import { OfflineBanner } from '../../components/shell/OfflineBanner';
+import { AppText } from '../../components/ui/AppText';
+import { IconTile } from '../../components/ui/IconTile';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { VENUE_FIELD_ICONS } from '../../components/venues/venueIcons';
+import { EditRewardNote } from '../../components/venues/EditRewardNote';
+import {
+  VENUE_FIELD_ICONS,
+  VENUE_FIELD_TONES,
+} from '../../components/venues/venueIcons';
 import { VenueResourceView } from '../../components/venues/VenueResourceView';
+import { VenueStorefrontCard } from '../../components/venues/VenueStorefrontCard';
 import { useVenue } from '../../hooks/venues/useVenue';
 import { useVenueChangeText } from '../../hooks/venues/useVenueChangeText';
 import type { ScreenProps } from '../../navigation/types';
@@ -24,25 +29,37 @@ export function SuggestEditScreen({ route }: ScreenProps<'SuggestEdit'>) {
   const describeChange = useVenueChangeText();
   const resource = useVenue(route.params.venueId);
 
+  // The rules refuse an edit of a venue that is not vetted, although its submitter can read it.
+  const vettedVenue =
+    resource.data && (resource.data.status === 'vetted' ? resource.data : null);
+
   return (
     <Screen
       header={
         <ScreenHeader title={t('edit.title')} subtitle={resource.data?.name} />
       }
     >
-      <VenueResourceView resource={resource}>
+      <VenueResourceView resource={{ ...resource, data: vettedVenue }}>
         {venue => (
           <>
-            <Banner
-              tone="secondary"
-              icon={Award}
-              message={t('edit.reward', { miles: POINTS_BY_KIND.venueEdit })}
-            />
-            <ListGroup title={t('edit.question')}>
+            <OfflineBanner />
+            <VenueStorefrontCard venue={venue}>
+              <AppText variant="headlineSmall" role="heading">
+                {t('edit.question')}
+              </AppText>
+              <EditRewardNote />
+            </VenueStorefrontCard>
+            <ListGroup>
               {VENUE_EDIT_FIELDS.map(field => (
                 <ListRow
                   key={field}
-                  icon={VENUE_FIELD_ICONS[field]}
+                  leading={
+                    <IconTile
+                      icon={VENUE_FIELD_ICONS[field]}
+                      tone={VENUE_FIELD_TONES[field]}
+                      size={40}
+                    />
+                  }
                   title={t(`fields.${field}`)}
                   subtitle={describeChange(
                     pickVenueChange(getVenueEditValues(venue), field),

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { PinField } from '../../components/curation/PinField';
 import { PinStep } from '../../components/map/PinStep';
 import { ErrorBanner } from '../../components/shell/ErrorBanner';
 import { AppText } from '../../components/ui/AppText';
@@ -17,33 +17,38 @@ import type { ScreenProps } from '../../navigation/types';
 export function SuggestVenueScreen({ route }: ScreenProps<'SuggestVenue'>) {
   const { t } = useTranslation(['venues', 'app']);
   const navigation = useNavigation();
-  const { form, duplicate, submitForm, sendAction } = useSuggestVenueForm();
-  const [isPlacingPin, setIsPlacingPin] = useState(true);
+  const { form, position, setPosition, duplicate, submitForm, sendAction } =
+    useSuggestVenueForm();
 
-  if (isPlacingPin) {
+  if (!position) {
     return (
       <PinStep
         title={t('suggest.title')}
         confirmLabel={t('suggest.confirmPin')}
-        initialPosition={form.getValues('position') ?? route.params?.position}
-        onConfirm={position => {
-          form.setValue('position', position);
-          setIsPlacingPin(false);
-        }}
+        initialPosition={route.params?.position}
+        onConfirm={setPosition}
       />
     );
   }
 
   const hasFieldErrors = Object.keys(form.formState.errors).length > 0;
+  const duplicateNotice = duplicate && (
+    <Card tone="secondary" gap="none">
+      <AppText variant="labelLarge" aria-live="polite">
+        {t('suggest.duplicateTitle')}
+      </AppText>
+      <VenueListItem
+        venue={duplicate}
+        description={duplicate.address}
+        onPress={() => navigation.navigate('Venue', { venueId: duplicate.id })}
+      />
+    </Card>
+  );
+
   return (
     <Screen
       gap="lg"
-      header={
-        <ScreenHeader
-          title={t('suggest.title')}
-          onBack={() => setIsPlacingPin(true)}
-        />
-      }
+      header={<ScreenHeader title={t('suggest.title')} />}
       footer={
         <>
           <ErrorBanner
@@ -61,28 +66,10 @@ export function SuggestVenueScreen({ route }: ScreenProps<'SuggestVenue'>) {
         </>
       }
     >
-      <AppText variant="bodyLarge" isMuted>
-        {t('suggest.intro')}
-      </AppText>
+      <PinField position={position} onChange={setPosition} />
+      <AppText isMuted>{t('suggest.intro')}</AppText>
       <FormProvider {...form}>
-        <VenueListingFields
-          nameNotice={
-            duplicate && (
-              <Card tone="secondary" gap="none">
-                <AppText variant="labelLarge" aria-live="polite">
-                  {t('suggest.duplicateTitle')}
-                </AppText>
-                <VenueListItem
-                  venue={duplicate}
-                  description={duplicate.address}
-                  onPress={() =>
-                    navigation.navigate('Venue', { venueId: duplicate.id })
-                  }
-                />
-              </Card>
-            )
-          }
-        />
+        <VenueListingFields nameNotice={duplicateNotice} />
       </FormProvider>
     </Screen>
   );

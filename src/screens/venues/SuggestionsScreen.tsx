@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useTranslation } from 'react-i18next';
 import { GuestState } from '../../components/shell/GuestState';
-import { OfflineBanner } from '../../components/shell/OfflineBanner';
+import { ReadErrorBanner } from '../../components/shell/ReadErrorBanner';
 import { ResourceView } from '../../components/shell/ResourceView';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -50,7 +50,7 @@ export function SuggestionsScreen() {
               />
             ) : (
               <>
-                <OfflineBanner />
+                <ReadErrorBanner resource={resource} />
                 {suggestions.map(suggestion => (
                   <VenueSuggestionCard
                     key={suggestion.id}

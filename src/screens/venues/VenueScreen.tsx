@@ -79,7 +79,7 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>) {
                   <RoasterSections roasterId={venueId} />
                 )}
                 <VenueThreadPreview venueId={venueId} />
-                <VenueEventsSection events={venueEvents.data ?? []} />
+                <VenueEventsSection resource={venueEvents} />
                 <VenueFactsSection venue={venue} />
                 <VenueReviewsSection venue={venue} />
                 <VenueRecipesSection venueId={venueId} />

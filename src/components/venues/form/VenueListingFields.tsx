@@ -12,6 +12,7 @@ import { VENUE_KINDS } from '../../../../domain/venues/types';
 import { useValidationMessage } from '../../../hooks/forms/useValidationMessage';
 import { useFormatters } from '../../../hooks/i18n/useFormatters';
 import { CityPickerSheet } from '../../map/CityPickerSheet';
+import { SectionHeader } from '../../ui/SectionHeader';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SelectField } from '../../ui/SelectField';
 import { VENUE_KIND_ICONS } from '../venueIcons';
@@ -65,6 +66,7 @@ export function VenueListingFields({ nameNotice }: { nameNotice?: ReactNode }) {
         error={getValidationMessage(city.fieldState.error, t('fields.city'))}
         onPress={() => setIsCityPickerOpen(true)}
       />
+      <SectionHeader title={t('goodToKnow')} detail={t('optional')} />
       {DETAIL_FIELDS.map(name => (
         <VenueDetailField key={name} name={name} />
       ))}
