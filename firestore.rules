@@ -83,8 +83,7 @@ service cloud.firestore {
     }
 
     function getBrewMethods() {
-      return ['espresso', 'v60', 'aeropress', 'chemex', 'kalita', 'clever', 'frenchPress',
-        'mokaPot', 'batchBrew', 'coldBrew', 'siphon', 'cezve'];
+      return 'espresso v60 aeropress chemex kalita clever frenchPress mokaPot batchBrew coldBrew siphon cezve'.split(' ');
     }
 
     // --- Helpers: writes ---
@@ -117,6 +116,15 @@ service cloud.firestore {
       return hasExactFields(['userId', 'isTombstone'])
         && getNewData().isTombstone == true
         && isUser(getNewData().userId);
+    }
+
+    // --- Helpers: posting pauses ---
+
+    function isPausedFor(causePattern) {
+      let pausePath = /databases/$(database)/documents/postingPauses/$(request.auth.uid);
+      return exists(pausePath)
+        && get(pausePath).data.cause.matches(causePattern)
+        && get(pausePath).data.endsAt > request.time;
     }
 
     // --- Users ---
@@ -561,7 +569,7 @@ service cloud.firestore {
         && (recipe.waterTemperatureC == null || (recipe.waterTemperatureC >= 0 && recipe.waterTemperatureC <= 100))
         && recipe.tasteTags.size() <= 9 && recipe.tasteTags.hasOnly(
           'bright balanced mellow sweet delicate fullBodied lightRoast mediumRoast darkRoast'.split(' '))
-        && recipe.visibility.matches('private|friends|public')
+        && (recipe.visibility == 'private' || (recipe.visibility.matches('friends|public') && !isPausedFor('curator')))
         && isRecipeStepList(recipe.steps);
     }
 
@@ -573,20 +581,30 @@ service cloud.firestore {
             && recipe.authorName == getVenue(recipe.venueId).name);
     }
 
+    function isValidNewRecipe(recipe) {
+      return hasValidRecipeAuthor(recipe)
+        && hasExactFields(getRecipeContentFields().concat('authorId authorName authorType venueId createdAt'.split(' ')))
+        && recipe.createdAt == request.time
+        && hasValidRecipeContent(recipe);
+    }
+
     function isCallersFriend(userId) {
       return isLiveUser()
         && userId in get(/databases/$(database)/documents/friendLists/$(request.auth.uid)).data.friendIds;
     }
 
+    function canReadRecipe(recipe) {
+      return recipe.visibility == 'public'
+        || isUser(recipe.authorId)
+        || (recipe.visibility == 'friends' && isCallersFriend(recipe.authorId));
+    }
+
     match /recipes/{recipeId} {
-      allow read: if resource.data.visibility == 'public'
-        || isUser(resource.data.authorId)
-        || (resource.data.visibility == 'friends' && isCallersFriend(resource.data.authorId));
-      allow create: if isClientId(recipeId) && hasValidRecipeAuthor(getNewData())
-        && hasExactFields(getRecipeContentFields().concat(['authorId', 'authorName', 'authorType', 'venueId', 'createdAt']))
-        && getNewData().createdAt == request.time
-        && hasValidRecipeContent(getNewData());
+      allow read: if canReadRecipe(resource.data);
+      allow create: if isClientId(recipeId) && isValidNewRecipe(request.resource.data);
+      // A recipe that a curator has hidden is frozen, so that its author cannot publish it again.
       allow update: if resource.data.authorId == request.auth.uid
+        && !('visibilityBeforeHiding' in resource.data)
         && (resource.data.venueId == null ? isLiveUser() : isVenueOwner(resource.data.venueId))
         && changesOnlyFields(getRecipeContentFields())
         && hasValidRecipeContent(getNewData());
@@ -663,10 +681,7 @@ service cloud.firestore {
     }
 
     function isPostingPaused(isOwnerPost) {
-      let pausePath = /databases/$(database)/documents/postingPauses/$(request.auth.uid);
-      return exists(pausePath)
-        && get(pausePath).data.endsAt > request.time
-        && !(isOwnerPost && get(pausePath).data.cause == 'rateLimit');
+      return isPausedFor(isOwnerPost ? 'curator' : 'curator|rateLimit');
     }
 
     // `ownerIds` alone decides the badge: the server writes it, and it is never stale as a claim can be.
@@ -745,11 +760,18 @@ service cloud.firestore {
     }
 
     match /reports/{reportId} {
+      // A report shows the content to the curators, so the reporter must be able to read it.
+      function isReportable(report) {
+        return report.contentKind in ['post', 'review']
+          || (report.contentKind == 'recipe'
+            && canReadRecipe(get(/databases/$(database)/documents/recipes/$(report.contentId)).data));
+      }
+
       allow get: if hasCallerIdPrefix(reportId);
       allow read: if isCurator();
       allow create, update: if isUser(getNewData().userId)
         && hasExactFields(['userId', 'contentKind', 'contentId', 'subject', 'reason', 'createdAt'])
-        && getNewData().contentKind in ['post', 'review'] && isId(getNewData().contentId)
+        && isId(getNewData().contentId) && isReportable(getNewData())
         && reportId == [request.auth.uid, getNewData().contentKind, getNewData().contentId].join('_')
         && getNewData().subject in ['content', 'author']
         && getNewData().reason in ['spam', 'harassment', 'hate', 'explicit', 'privacy', 'other']
@@ -776,14 +798,8 @@ service cloud.firestore {
 
     // --- Media ---
 
-    // Images are read through the serveMedia function.
+    // The uploadMedia function creates an image, and serveMedia reads it.
     match /media/{mediaId} {
-      allow create: if isUser(getNewData().userId)
-        && mediaId.matches('[0-9a-f-]{36}')
-        && getNewData().keys().toSet() == ['userId', 'jpeg', 'createdAt'].toSet()
-        && getNewData().createdAt == request.time
-        && getNewData().jpeg is bytes
-        && isIntegerBetween(getNewData().jpeg.size(), 1, 500000);
       allow delete: if isMissingOrOwnDocument();
     }
   }

@@ -75,7 +75,7 @@ async function prepareDocument(collectionName: string) {
 
 function buildCreateFields(document) {
   const createdAt = 'createdAt' in document && { createdAt: serverTimestamp() };
-  // An upload does not pass through the write queue, so it has no write metadata.
+  // The client SDK cannot encode an image's Buffer.
   const fields = document.jpeg
     ? { userId: document.userId, jpeg: Bytes.fromUint8Array(document.jpeg) }
     : buildWriteFields(document);

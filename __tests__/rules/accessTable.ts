@@ -130,6 +130,20 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
     buildStoredFields: () => ({ visibility: 'private' }),
     buildFilter: filterByAuthor,
   },
+  'recipes friends': {
+    allowed: { ...PRIVATE, delete: OWNER },
+    buildStoredFields: () => ({ visibility: 'friends' }),
+    buildFilter: filterByAuthor,
+  },
+  'recipes hidden': {
+    allowed: { ...OWNER_READ, create: OWNER, delete: OWNER },
+    buildStoredFields: () => ({
+      visibility: 'private',
+      visibilityBeforeHiding: 'public',
+    }),
+    buildFilter: filterByAuthor,
+    changes: { visibility: 'public' },
+  },
   dialIns: { allowed: { ...PRIVATE, delete: OWNER } },
 
   // Friends
@@ -197,5 +211,5 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
 
   // Glossary and media
   glossary: { allowed: PUBLIC_READ },
-  media: { allowed: { create: OWNER, delete: OWNER } },
+  media: { allowed: { delete: OWNER } },
 };

@@ -22,6 +22,7 @@ import {
 } from '../support/rules';
 
 const LARGEST_CONTENT = {
+  visibility: 'public',
   title: 'x'.repeat(100),
   description: 'x'.repeat(2000),
   method: 'cezve',
@@ -85,6 +86,15 @@ async function createVenueOwner() {
       authorType: 'roaster',
     },
   };
+}
+
+/** A stored pause makes the rules evaluate the most expressions. */
+function seedRateLimitPause(user) {
+  return seedDocument('postingPauses', {
+    id: user.id,
+    cause: 'rateLimit',
+    endsAt: Date.now() + 600000,
+  });
 }
 
 describe('reading', () => {
@@ -183,6 +193,7 @@ describe('creating', () => {
 
   it("accepts a venue's recipe with every field at its limit", async () => {
     const { user, firestore, byline } = await createVenueOwner();
+    await seedRateLimitPause(user);
 
     await expect(
       createRecipe(
@@ -251,6 +262,7 @@ describe('creating', () => {
 describe('updating and deleting', () => {
   it("allows the author to update a venue's champion recipe up to every limit", async () => {
     const { user, firestore, byline } = await createVenueOwner();
+    await seedRateLimitPause(user);
     const recipe = await seedDocument(
       'recipes',
       buildRecipeBy(user, { ...byline, authorType: 'champion' }),

@@ -56,6 +56,7 @@ describe('reports', () => {
   it.each<[string, Partial<Report>, object]>([
     ["another user's name", { userId: 'another-user' }, {}],
     ['a free choice of id', { id: 'second-report' }, {}],
+    ['an unknown kind of content', { contentKind: 'bean' }, {}],
     ['an unknown reason', {}, { reason: 'boring' }],
     ['a forged time', {}, { createdAt: new Date(Date.now() + 60000) }],
   ])('refuses %s', async (_title, overrides, rawFields) => {

@@ -20,8 +20,8 @@ export interface IndexUsage {
   }[];
 }
 
-/** Ids, flags and statuses: fields that no query sorts by or compares with a range. */
-const EQUALITY_FIELD_PATTERN = /Id$|^is[A-Z]|^status$/;
+/** Ids, flags, kinds and statuses: fields that no query sorts by or compares with a range. */
+const EQUALITY_FIELD_PATTERN = /Id$|Kind$|^is[A-Z]|^status$/;
 
 function parseUsage({ reports = [] }: IndexUsage): CompositeIndex[] {
   return reports.map(({ index: { name, queryScope, fields } }) => ({

@@ -1,4 +1,10 @@
-import type { ContentReference } from './reportTypes';
+import type { ContentKind, ContentReference } from './reportTypes';
+
+const COLLECTION_BY_CONTENT_KIND: Record<ContentKind, string> = {
+  post: 'threadPosts',
+  review: 'venueReviews',
+  recipe: 'recipes',
+};
 
 export function getBlockId(userId: string, blockedUserId: string): string {
   return `${userId}_${blockedUserId}`;
@@ -20,5 +26,5 @@ export function getContentPath({
   contentKind,
   contentId,
 }: ContentReference): string {
-  return `${contentKind === 'post' ? 'threadPosts' : 'venueReviews'}/${contentId}`;
+  return `${COLLECTION_BY_CONTENT_KIND[contentKind]}/${contentId}`;
 }

@@ -1,4 +1,5 @@
-import { countBy, maxBy } from 'es-toolkit';
+import { compact, countBy, maxBy } from 'es-toolkit';
+import type { Recipe } from '../recipes/types';
 import type { ModerationAction, ModerationCase, Report } from './reportTypes';
 
 type ReportSummary = Pick<
@@ -22,6 +23,16 @@ export function summarizeOpenReports(
       reportedAt: newestReport.createdAt,
     }
   );
+}
+
+/** Joins the free text of a recipe other than its title. */
+export function joinRecipeText(recipe: Recipe): string {
+  return compact([
+    recipe.description,
+    recipe.grinder,
+    recipe.grindSetting,
+    ...recipe.steps.map((step, index) => `${index + 1}. ${step.text}`),
+  ]).join('\n');
 }
 
 export function listAllowedActions(

@@ -16,9 +16,11 @@ export const MODERATION_ACTIONS = [
 ] as const;
 export type ModerationAction = (typeof MODERATION_ACTIONS)[number];
 
-/** A document of `threadPosts` or `venueReviews`. */
+export type ContentKind = 'post' | 'review' | 'recipe';
+
+/** A document of `threadPosts`, `venueReviews` or `recipes`. */
 export interface ContentReference {
-  contentKind: 'post' | 'review';
+  contentKind: ContentKind;
   contentId: string;
 }
 
@@ -32,17 +34,19 @@ export interface Report extends ContentReference {
   createdAt: number;
 }
 
+/** The content as it was when its case opened; a later edit does not change it. */
+export type CaseEvidence = { body: string; photoUrl: string | null } & (
+  | { contentKind: 'post' | 'review'; venueId: string; venueName: string }
+  | { contentKind: 'recipe'; title: string }
+);
+
 /** `moderationCases/{contentKind}_{contentId}`: all reports of one content. */
-export interface ModerationCase extends ContentReference {
+export type ModerationCase = CaseEvidence & {
   id: string;
+  contentId: string;
   status: 'open' | 'hidden' | 'dismissed';
-  venueId: string;
-  venueName: string;
   authorId: string | null;
   authorName: string | null;
-  /** The text when the case opened; a later edit does not change it. */
-  body: string;
-  photoUrl: string | null;
   reasonCounts: Partial<Record<ReportReason, number>>;
   isAuthorReported: boolean;
   isAuthorPaused: boolean;
@@ -50,6 +54,6 @@ export interface ModerationCase extends ContentReference {
   reportedAt: number;
   /** Reports up to this time are settled. */
   decidedAt: number | null;
-}
+};
 
 export type ReportQueueTab = Exclude<ModerationCase['status'], 'dismissed'>;

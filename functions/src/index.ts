@@ -48,6 +48,7 @@ export { saveGlossaryTerm } from './glossary/saveGlossaryTerm';
 export { onBrewEntryWritten } from './journal/onBrewEntryWritten';
 export { onBeanRated } from './matching/onBeanRated';
 export { serveMedia } from './media/serveMedia';
+export { uploadMedia } from './media/uploadMedia';
 export { onRecipeWritten } from './recipes/onRecipeWritten';
 export { deleteAccount } from './settings/deleteAccount';
 export { exportAccountData } from './settings/exportAccountData';

@@ -7,9 +7,10 @@ export async function callFunction<Result = void>(
   client: FirebaseClient,
   name: string,
   request: object = {},
+  timeoutMs = CALL_TIMEOUT_MS,
 ): Promise<Result> {
   const callable = httpsCallable<object, Result>(client.functions, name, {
-    timeout: CALL_TIMEOUT_MS,
+    timeout: timeoutMs,
   });
   return (await callable(request)).data;
 }

@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { findDocument } from '../../../functions/src/shared/documents';
+import { buildRecipe } from '../../support/buildRecipe';
 import { buildUser } from '../../support/buildUser';
 import { storeDocument } from '../../support/database';
 import { pressButton, pressControl } from '../../support/interactions';
 import { launchApp } from '../../support/launchApp';
-import { buildReport } from '../../support/threadBuilders';
+import { buildBlock, buildReport } from '../../support/threadBuilders';
 import { createOwnedVenue, createPost } from '../../support/threadFactories';
 import { sendPost } from '../../support/threadInteractions';
 import { createUser } from '../../support/users';
@@ -35,6 +36,38 @@ it('sends a report with its reason to the curators', async () => {
     status: 'open',
     reasonCounts: { hate: 1 },
   });
+});
+
+it('reports a public recipe from its menu', async () => {
+  const recipe = await storeDocument(
+    'recipes',
+    buildRecipe({ visibility: 'public' }),
+  );
+  await launchApp({ user: await createUser(), path: `recipe/${recipe.id}` });
+
+  await pressButton('More actions');
+  await pressButton('Report or block');
+  await pressButton('Report this recipe');
+  await pressControl('radio', 'Spam or advertising');
+  await pressButton('Send report');
+
+  await waitForFields(`moderationCases/recipe_${recipe.id}`, {
+    status: 'open',
+    title: recipe.title,
+  });
+});
+
+it('blocks a user again when the unblocking is undone', async () => {
+  const user = await createUser();
+  const block = await storeDocument('blocks', buildBlock(user.id, 'jana'));
+  await launchApp({ user, path: 'settings/blocked' });
+  await pressButton('Unblock');
+  await screen.findByText('Nobody is blocked');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText(block.blockedName)).toBeOnTheScreen();
+  await waitForFields(`blocks/${block.id}`, { writeId: expect.any(String) });
 });
 
 it("hides a blocked user's post", async () => {
@@ -76,6 +109,12 @@ describe('Waiting for a reply', () => {
 
     expect(await screen.findByText('Every post is answered')).toBeOnTheScreen();
     await waitForFields(`threadPosts/${post.id}`, { answerStatus: 'answered' });
+  });
+
+  it('does not tell a user without a venue that every post is answered', async () => {
+    await launchApp({ user: await createUser(), path: 'business/waiting' });
+
+    expect(await screen.findByText(/Claim your café/)).toBeOnTheScreen();
   });
 
   it('dismisses a post', async () => {

@@ -14,7 +14,7 @@ import {
 import {
   COMPOSER_LABEL,
   sendPost,
-  waitForTextRemoval,
+  waitForSentPost,
 } from '../../support/threadInteractions';
 import { createUser } from '../../support/users';
 import { createVenue } from '../../support/venueFactories';
@@ -94,8 +94,7 @@ describe('writing', () => {
     await sendPost(body);
     await completeSignIn(await createUser());
     await pressButton('Agree and post');
-    await screen.findByText(body);
-    await waitForTextRemoval('Sending');
+    await waitForSentPost(venue.id, body);
 
     expect(
       await listMatchingDocuments('threadPosts', { venueId: venue.id }),
@@ -114,8 +113,7 @@ describe('writing', () => {
 
     device.network.setOnline(true);
     await launchApp({ user, path, device });
-    await screen.findByText('See you on Saturday.');
-    await waitForTextRemoval('Sending');
+    await waitForSentPost(venue.id, 'See you on Saturday.');
 
     expect(
       await listMatchingDocuments('threadPosts', { venueId: venue.id }),
@@ -153,7 +151,7 @@ describe('writing', () => {
     await pressButton('Edit');
     await fillField(COMPOSER_LABEL, 'Which oat milk?');
     await pressButton('Save');
-    await waitForTextRemoval('Sending');
+    await waitForSentPost(venue.id, 'Which oat milk?');
 
     expect(screen.getByText('Which oat milk?')).toBeOnTheScreen();
     expect(screen.getByText(/Edited/)).toBeOnTheScreen();
@@ -170,6 +168,25 @@ describe('writing', () => {
     await pressButton(/^Reply/);
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('ends the edit of a post that is deleted', async () => {
+    const { venue, user, path } = await createThread();
+    await createPost(venue, user);
+    await launchApp({ user, path });
+    await pressButton('More actions');
+    await pressButton('Edit');
+    await screen.findByText('Editing your post');
+
+    await pressButton('More actions');
+    await pressButton('Delete');
+    await screen.findByText('Delete this post?');
+    await pressButton('Delete');
+
+    expect(
+      await screen.findByRole('button', { name: 'Send' }),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText('Editing your post')).not.toBeOnTheScreen();
   });
 
   it('leaves a placeholder for a deleted post with a reply', async () => {

@@ -45,6 +45,17 @@ it('leaves an existing user unchanged', async () => {
   });
 });
 
+it('accepts concurrent first calls for one user', async () => {
+  const user = buildUser();
+
+  await Promise.all([
+    runCallable(ensureUser, user, request),
+    runCallable(ensureUser, user, request),
+  ]);
+
+  expect(await findLiveUser(user.id)).toMatchObject({ displayName: 'Marta' });
+});
+
 it('rejects a guest', async () => {
   const result = callOverHttp(createGuestClient(), 'ensureUser', request);
 

@@ -110,6 +110,18 @@ describe('account deletion', () => {
     );
   });
 
+  it("removes the case of the user's recipe, and keeps those of their post and review", () => {
+    const listCaseKinds = (database: DatabaseDump) =>
+      uniq(
+        Object.keys(database)
+          .filter(path => getCollectionName(path) === 'moderationCases')
+          .map(path => database[path].contentKind.stringValue),
+      ).sort();
+
+    expect(listCaseKinds(filledDatabase)).toEqual(['post', 'recipe', 'review']);
+    expect(listCaseKinds(purgedDatabase)).toEqual(['post', 'review']);
+  });
+
   it('is not undone by late deliveries of earlier changes', async () => {
     await deliverChanges(fixture.changes);
 

@@ -52,6 +52,6 @@ it("refuses a guest's upload", async () => {
   const mediaStore = createMediaStore(createGuestClient(), FUNCTIONS_URL);
 
   await expect(mediaStore.upload(samplePhoto)).rejects.toMatchObject({
-    reason: 'signInRequired',
+    details: { reason: 'signInRequired' },
   });
 });

@@ -1,4 +1,7 @@
-import { clearDatabase } from '../../support/backend/isolatedProject';
+import {
+  clearDatabase,
+  dumpDatabase,
+} from '../../support/backend/isolatedProject';
 import { finishAccountDeletions } from '../../../functions/src/settings/finishAccountDeletions';
 import { auth } from '../../../functions/src/shared/admin';
 import { findDocument } from '../../../functions/src/shared/documents';
@@ -24,6 +27,16 @@ it('finishes an interrupted deletion', async () => {
   await finishAccountDeletions.run({});
 
   expect(await findDocument(remainingPath)).toBeUndefined();
+});
+
+it('changes nothing on a second run', async () => {
+  await createInterruptedDeletion('user');
+  await finishAccountDeletions.run({});
+  const firstState = await dumpDatabase();
+
+  await finishAccountDeletions.run({});
+
+  expect(await dumpDatabase()).toEqual(firstState);
 });
 
 it('finishes the other deletions when one fails', async () => {

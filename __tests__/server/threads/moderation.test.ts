@@ -1,18 +1,12 @@
 import type { VenueReview } from '../../../domain/checkIn/types';
-import { getCaseId } from '../../../domain/threads/documentIds';
-import type {
-  ModerationAction,
-  Report,
-} from '../../../domain/threads/reportTypes';
-import { firestore } from '../../../functions/src/shared/admin';
+import type { Report } from '../../../domain/threads/reportTypes';
 import { findDocument } from '../../../functions/src/shared/documents';
 import { moderateContent } from '../../../functions/src/threads/moderateContent';
-import { onReportWritten } from '../../../functions/src/threads/onReportWritten';
 import { setPostWaiting } from '../../../functions/src/threads/setPostWaiting';
 import { buildUser } from '../../support/buildUser';
 import { createId, storeDocument } from '../../support/database';
-import { runCallable, runTrigger } from '../../support/functions';
-import { buildReport } from '../../support/threadBuilders';
+import { runCallable } from '../../support/functions';
+import { decideCase, fileReport } from '../../support/moderationFactories';
 import {
   createOwnedVenue,
   createPost,
@@ -21,31 +15,12 @@ import {
 import { createUser } from '../../support/users';
 import { createVenue } from '../../support/venueFactories';
 
-/** Stores a report, runs its trigger and returns the id of its case. */
-async function fileReport(
-  fields: Parameters<typeof buildReport>[0],
-): Promise<string> {
-  const report = buildReport(fields);
-  const reference = firestore.doc(`reports/${report.id}`);
-  const before = await reference.get();
-  await storeDocument('reports', report);
-  await runTrigger(onReportWritten, { before, after: await reference.get() });
-  return getCaseId(report);
-}
-
 async function createReportedPost(reportOverrides: Partial<Report> = {}) {
   const post = await createPost(await createVenue(), buildUser());
   return {
     post,
     caseId: await fileReport({ contentId: post.id, ...reportOverrides }),
   };
-}
-
-async function decideCase(caseId: string, action: ModerationAction) {
-  return runCallable(moderateContent, await createUser({ role: 'curator' }), {
-    caseId,
-    action,
-  });
 }
 
 describe('onReportWritten', () => {
@@ -161,6 +136,33 @@ describe('moderateContent', () => {
     expect(
       await findDocument(`postingPauses/${post.authorId}`),
     ).toBeUndefined();
+  });
+
+  it('keeps the pause of another case on restore', async () => {
+    const [venue, author] = [await createVenue(), buildUser()];
+    const pauseForNewPost = async () => {
+      const { id: contentId } = await createPost(venue, author);
+      const caseId = await fileReport({ contentId, subject: 'author' });
+      await decideCase(caseId, 'hideAndPause');
+      return caseId;
+    };
+    await pauseForNewPost();
+    const secondCaseId = await pauseForNewPost();
+
+    await decideCase(secondCaseId, 'restore');
+
+    expect(await findDocument(`postingPauses/${author.id}`)).toMatchObject({
+      cause: 'curator',
+    });
+  });
+
+  it('refuses a pause for a case that another curator has only hidden', async () => {
+    const { caseId } = await createReportedPost({ subject: 'author' });
+    await decideCase(caseId, 'hide');
+
+    await expect(decideCase(caseId, 'hideAndPause')).rejects.toMatchObject({
+      details: { reason: 'alreadyDecided' },
+    });
   });
 
   it('refuses to dismiss a case that another curator has hidden', async () => {

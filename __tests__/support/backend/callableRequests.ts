@@ -77,6 +77,7 @@ export const USER_REQUESTS = {
   setPostWaiting: { postId: 'post', isWaiting: false },
   startPasskeyRegistration: {},
   submitVenue: { ...LISTING, venueId: randomUUID() },
+  uploadMedia: { base64: '/9j/AAAA' },
 };
 
 export const CURATOR_REQUESTS = {

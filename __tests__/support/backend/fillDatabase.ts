@@ -103,6 +103,14 @@ export async function fillDatabase() {
         contentId: visit.id,
       }),
     );
+    await storeDocument(
+      'reports',
+      buildReport({
+        userId: blockingUser.id,
+        contentKind: 'recipe',
+        contentId: documents.recipes.id,
+      }),
+    );
     const requests = {
       attachVisitPhoto: {
         visitId: visit.id,

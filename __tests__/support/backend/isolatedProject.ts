@@ -3,6 +3,9 @@
  * where the emulator fires no triggers and no other test writes.
  */
 import { randomUUID } from 'node:crypto';
+import { fetchIndexUsage } from '../../../dev/indexes/fetchIndexUsage';
+import { findMissingIndexes } from '../../../dev/indexes/findMissingIndexes';
+import { indexes } from '../../../firestore.indexes.json';
 
 const projectId = `demo-isolated-${randomUUID().slice(0, 8)}`;
 const documentsName = `projects/${projectId}/databases/(default)/documents`;
@@ -10,6 +13,12 @@ const emulatorUrl = `http://${process.env.FIRESTORE_EMULATOR_HOST}`;
 
 process.env.GCLOUD_PROJECT = projectId;
 process.env.FIREBASE_CONFIG = JSON.stringify({ projectId });
+
+// The index check that follows Jest covers the default project only.
+afterAll(async () => {
+  const usage = await fetchIndexUsage(projectId);
+  expect(findMissingIndexes(usage, indexes)).toEqual([]);
+});
 
 /** The fields of each document by its path, as the REST API encodes them. */
 export type DatabaseDump = Record<string, Record<string, object>>;

@@ -45,7 +45,8 @@ export function buildSeedCase(post: ThreadPost): ModerationCase | undefined {
   return (
     summary && {
       ...summary,
-      ...getContentReference(post),
+      contentKind: 'post',
+      contentId: post.id,
       id: getCaseId(getContentReference(post)),
       status: isHidden ? 'hidden' : 'open',
       venueId: post.venueId,

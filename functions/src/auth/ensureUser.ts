@@ -25,6 +25,10 @@ export const ensureUser = definePublicCallable({
   schema: ensureUserSchema,
   async handleCall(preferences, request) {
     const { uid } = requireAuthentication(request);
+    // Nearly every call finds the document, and a plain read takes no lock that triggers wait for.
+    if (await findLiveUser(uid)) {
+      return;
+    }
     await firestore.runTransaction(async transaction => {
       if (await findLiveUser(uid, transaction)) {
         return;

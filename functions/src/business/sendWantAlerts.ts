@@ -8,16 +8,13 @@ import {
   listSubscriptionCells,
   type WantSubscription,
 } from '../../../domain/business/wantAlerts';
-import {
-  getLocalDate,
-  isValidTimeZone,
-  type LocalDate,
-} from '../../../domain/shared/localDate';
+import { getLocalDate, type LocalDate } from '../../../domain/shared/localDate';
 import type { Venue } from '../../../domain/venues/types';
 import { createNotification } from '../notifications/createNotification';
 import { firestore } from '../shared/admin';
 import { decodeSnapshot } from '../shared/documents';
 import { findLiveUser } from '../shared/findLiveUser';
+import { getUserLocalDate } from '../shared/getUserLocalDate';
 import { writeVenueDay } from './venueDays';
 
 const SUBSCRIPTION_PAGE_SIZE = 100;
@@ -37,12 +34,11 @@ async function alertUser(
   if (!user) {
     return;
   }
-  const timeZone = isValidTimeZone(user.timeZone) ? user.timeZone : 'UTC';
 
   await firestore.runTransaction(transaction =>
     createNotification(transaction, {
       userId,
-      eventKey: `${bean.id}_${getLocalDate(activatedAt, timeZone)}`,
+      eventKey: `${bean.id}_${getUserLocalDate(user, activatedAt)}`,
       content: {
         kind: 'wantAlert',
         venueId: venue.id,

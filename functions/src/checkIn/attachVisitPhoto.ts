@@ -6,6 +6,7 @@ import { firestore } from '../shared/admin';
 import { createRefusal } from '../shared/createRefusal';
 import { defineCallable } from '../shared/defineCallable';
 import { findDocument } from '../shared/documents';
+import { requireNoCuratorPause } from '../threads/curatorPauses';
 import { requireOwnVisit } from './visitRecords';
 
 /**
@@ -39,6 +40,9 @@ export const attachVisitPhoto = defineCallable({
           'photoClosed',
           `visit ${visitId} has a photo or no recent rating`,
         );
+      }
+      if (review) {
+        await requireNoCuratorPause(user.id);
       }
       const changes = { photoUrl, updatedAt: FieldValue.serverTimestamp() };
       transaction.update(firestore.doc(`visits/${visitId}`), changes);

@@ -23,6 +23,7 @@ import { awardMiles } from '../miles/awardMiles';
 import { firestore } from '../shared/admin';
 import { createRefusal } from '../shared/createRefusal';
 import { findDocument } from '../shared/documents';
+import { requireNoCuratorPause } from '../threads/curatorPauses';
 
 export async function requireVettedVenue(
   transaction: Transaction,
@@ -82,6 +83,10 @@ export async function writeVisitRecords(
   }: { user: User; venue: Venue; isNewVisit: boolean },
   { visit, visitedVenue, stamp }: VisitRecords,
 ): Promise<CheckInResult> {
+  const review = buildReview(visit, user.displayName);
+  if (review?.comment) {
+    await requireNoCuratorPause(user.id);
+  }
   const curatedStamp = await findDocument<CuratedCityStamp>(
     `cityStamps/${stamp.citySlug}`,
     transaction,
@@ -107,7 +112,6 @@ export async function writeVisitRecords(
   if (isNewVisit && visit.isCounted) {
     writeDocument('stamps', stamp);
   }
-  const review = buildReview(visit, user.displayName);
   if (review) {
     writeDocument('venueReviews', review);
     transaction.update(

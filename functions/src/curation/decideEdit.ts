@@ -3,11 +3,10 @@ import { ValidationError } from 'yup';
 import { editDecisionSchema } from '../../../domain/curation/schemas';
 import type { Venue, VenueEdit } from '../../../domain/venues/types';
 import { buildVenueUpdate } from '../../../domain/venues/venueEdits';
-import { awardMiles } from '../miles/awardMiles';
+import { awardMilesToLiveUser } from '../miles/awardMilesToLiveUser';
 import { firestore } from '../shared/admin';
 import { createRefusal } from '../shared/createRefusal';
 import { defineCallable } from '../shared/defineCallable';
-import { findLiveUser } from '../shared/findLiveUser';
 import { requireEligibleCity } from '../venues/resolveVenueListing';
 import { notifyOfDecision } from './notifyOfDecision';
 import { requireDocument, requireStatus } from './preconditions';
@@ -37,17 +36,12 @@ async function applyEdit(
   venue: Venue,
 ): Promise<void> {
   const update = buildValidUpdate(edit, venue);
-  const author = await findLiveUser(edit.userId, transaction);
-  if (author) {
-    await awardMiles(transaction, author, [
-      {
-        kind: 'venueEdit',
-        refId: edit.id,
-        subjectName: venue.name,
-        createdAt: Date.now(),
-      },
-    ]);
-  }
+  await awardMilesToLiveUser(transaction, edit.userId, {
+    kind: 'venueEdit',
+    refId: edit.id,
+    subjectName: venue.name,
+    createdAt: Date.now(),
+  });
   transaction.update(firestore.doc(`venues/${venue.id}`), update);
 }
 

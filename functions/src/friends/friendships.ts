@@ -7,6 +7,7 @@ import {
   type Friendship,
 } from '../../../domain/friends/types';
 import { encodeDocument } from '../../../domain/shared/documentTimes';
+import { getBlockId } from '../../../domain/threads/documentIds';
 import { firestore } from '../shared/admin';
 import { createRefusal } from '../shared/createRefusal';
 import { findDocument } from '../shared/documents';
@@ -29,10 +30,8 @@ export async function hasBlocked(
   userId: string,
   blockedUserId: string,
 ): Promise<boolean> {
-  return (
-    (await findDocument(`blocks/${userId}_${blockedUserId}`, transaction)) !==
-    undefined
-  );
+  const path = `blocks/${getBlockId(userId, blockedUserId)}`;
+  return (await findDocument(path, transaction)) !== undefined;
 }
 
 async function readMember(

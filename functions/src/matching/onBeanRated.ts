@@ -1,10 +1,9 @@
 import type { Bean } from '../../../domain/beans/types';
 import type { BeanRating } from '../../../domain/matching/types';
-import { awardMiles } from '../miles/awardMiles';
+import { awardMilesToLiveUser } from '../miles/awardMilesToLiveUser';
 import { firestore } from '../shared/admin';
 import { defineTrigger } from '../shared/defineTrigger';
 import { findDocument } from '../shared/documents';
-import { findLiveUser } from '../shared/findLiveUser';
 
 /**
  * Awards Miles for a user's first rating of a catalog bean. A personal bean
@@ -17,20 +16,17 @@ export const onBeanRated = defineTrigger<BeanRating>(
       return;
     }
     await firestore.runTransaction(async transaction => {
-      const user = await findLiveUser(rating.userId, transaction);
       const bean = await findDocument<Bean>(
         `beans/${rating.beanId}`,
         transaction,
       );
-      if (user && bean) {
-        await awardMiles(transaction, user, [
-          {
-            kind: 'rating',
-            refId: `bean_${bean.id}`,
-            subjectName: bean.name,
-            createdAt: rating.createdAt,
-          },
-        ]);
+      if (bean) {
+        await awardMilesToLiveUser(transaction, rating.userId, {
+          kind: 'rating',
+          refId: `bean_${bean.id}`,
+          subjectName: bean.name,
+          createdAt: rating.createdAt,
+        });
       }
     });
   },

@@ -14,12 +14,9 @@ import type {
   MilesKind,
 } from '../../../domain/miles/types';
 import { encodeDocument } from '../../../domain/shared/documentTimes';
-import {
-  getLocalDate,
-  isValidTimeZone,
-} from '../../../domain/shared/localDate';
 import { firestore } from '../shared/admin';
 import { findDocument } from '../shared/documents';
+import { getUserLocalDate } from '../shared/getUserLocalDate';
 
 /** Longer than a trigger's retry period plus the 7 days that a brew may wait on the phone. */
 const COUNTER_LIFETIME_MS = 30 * millisecondsInDay;
@@ -66,9 +63,7 @@ async function evaluateAward(
   if (dailyCap === undefined) {
     return { event };
   }
-  // The security rules cannot check that the user's timeZone names a real zone.
-  const timeZone = isValidTimeZone(user.timeZone) ? user.timeZone : 'UTC';
-  const path = `milesCounters/${user.id}_${award.kind}_${getLocalDate(award.createdAt, timeZone)}`;
+  const path = `milesCounters/${user.id}_${award.kind}_${getUserLocalDate(user, award.createdAt)}`;
   const counter = await findDocument<{ count: number }>(path, transaction);
   const count = (counter?.count ?? 0) + 1;
   return count <= dailyCap ? { event, counter: { path, count } } : undefined;

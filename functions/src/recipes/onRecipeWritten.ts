@@ -1,11 +1,10 @@
 import { isEqual } from 'es-toolkit';
 import { buildSearchTerms } from '../../../domain/recipes/searchTerms';
 import type { Recipe } from '../../../domain/recipes/types';
-import { awardMiles } from '../miles/awardMiles';
+import { awardMilesToLiveUser } from '../miles/awardMilesToLiveUser';
 import { firestore } from '../shared/admin';
 import { defineTrigger } from '../shared/defineTrigger';
 import { findDocument } from '../shared/documents';
-import { findLiveUser } from '../shared/findLiveUser';
 
 type IndexedRecipe = Recipe & { authorId: string; searchTerms?: string[] };
 
@@ -27,19 +26,14 @@ async function updateSearchTerms(recipeId: string): Promise<void> {
 }
 
 async function awardPublicationMiles(recipe: IndexedRecipe): Promise<void> {
-  await firestore.runTransaction(async transaction => {
-    const author = await findLiveUser(recipe.authorId, transaction);
-    if (author) {
-      await awardMiles(transaction, author, [
-        {
-          kind: 'recipe',
-          refId: recipe.id,
-          subjectName: recipe.title,
-          createdAt: Date.now(),
-        },
-      ]);
-    }
-  });
+  await firestore.runTransaction(transaction =>
+    awardMilesToLiveUser(transaction, recipe.authorId, {
+      kind: 'recipe',
+      refId: recipe.id,
+      subjectName: recipe.title,
+      createdAt: Date.now(),
+    }),
+  );
 }
 
 /** Maintains `searchTerms`, and awards Miles when a recipe first becomes public. */

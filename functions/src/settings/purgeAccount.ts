@@ -50,6 +50,10 @@ function updateMatches(
   return drainQuery(query, reference => reference.update(changes));
 }
 
+function deleteMatches(query: Query): Promise<void> {
+  return drainQuery(query, reference => reference.delete());
+}
+
 async function anonymizePublicContent({
   id: userId,
   shouldEraseText,
@@ -68,7 +72,10 @@ async function anonymizePublicContent({
     photoUrl: null,
     ...(shouldEraseText && { comment: null }),
   });
-  await updateMatches(queryByField('moderationCases', 'authorId', userId), {
+  const cases = queryByField('moderationCases', 'authorId', userId);
+  // Recipes leave with their author, so no copy of their text may stay.
+  await deleteMatches(cases.where('contentKind', '==', 'recipe'));
+  await updateMatches(cases, {
     ...noAuthor,
     photoUrl: null,
     ...(shouldEraseText && { body: '' }),
@@ -103,9 +110,7 @@ export async function purgeAccount(deletion: AccountDeletion): Promise<void> {
     ...Object.entries(OWNED_COLLECTIONS),
     ...DEPENDENT_COLLECTIONS,
   ]) {
-    await drainQuery(queryByField(collection, field, userId), reference =>
-      reference.delete(),
-    );
+    await deleteMatches(queryByField(collection, field, userId));
   }
   await markPurgeComplete(userId);
 }

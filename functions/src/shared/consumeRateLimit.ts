@@ -9,6 +9,8 @@ interface RateLimit {
   key: string;
   maxCount: number;
   windowMs: number;
+  /** The refusal's reason; `rateLimited` by default. */
+  reason?: string;
 }
 
 interface RateLimitWindow {
@@ -16,11 +18,12 @@ interface RateLimitWindow {
   expiresAt: number;
 }
 
-/** Counts one attempt. Throws a refusal with the reason `rateLimited` when the window is full. */
+/** Counts one attempt. Throws a refusal when the window is full. */
 export async function consumeRateLimit({
   key,
   maxCount,
   windowMs,
+  reason = 'rateLimited',
 }: RateLimit): Promise<void> {
   const path = `rateLimits/${computeSha256(key)}`;
   await firestore.runTransaction(async transaction => {
@@ -32,7 +35,7 @@ export async function consumeRateLimit({
     if (count >= maxCount) {
       throw createRefusal(
         'resource-exhausted',
-        'rateLimited',
+        reason,
         `more than ${maxCount} attempts in ${windowMs} ms`,
       );
     }

@@ -9,8 +9,8 @@ import type { User } from '../../../domain/auth/types';
 import { createRefusal } from './createRefusal';
 import { findLiveUser } from './findLiveUser';
 
-/** In characters of JSON. The largest valid request, a passkey assertion, has about 82,000. */
-const MAX_REQUEST_LENGTH = 100_000;
+/** In characters of JSON. A passkey assertion has up to about 82,000. */
+const DEFAULT_MAX_REQUEST_LENGTH = 100_000;
 
 type Authentication = NonNullable<CallableRequest['auth']>;
 type Callable<Result> = CallableFunction<unknown, Promise<Result>>;
@@ -23,13 +23,14 @@ export interface Caller {
 async function validateInput<Input>(
   schema: Schema<Input>,
   data: unknown,
+  maxLength = DEFAULT_MAX_REQUEST_LENGTH,
 ): Promise<Input> {
   const input = data ?? {};
-  if (JSON.stringify(input).length > MAX_REQUEST_LENGTH) {
+  if (JSON.stringify(input).length > maxLength) {
     throw createRefusal(
       'invalid-argument',
       'invalidInput',
-      `data exceeds ${MAX_REQUEST_LENGTH} characters`,
+      `data exceeds ${maxLength} characters`,
     );
   }
   try {
@@ -79,6 +80,8 @@ export function defineCallable<Input, Result>(definition: {
   access: 'user' | 'curator';
   schema: Schema<Input>;
   options?: CallableOptions<unknown>;
+  /** In characters of JSON. */
+  maxRequestLength?: number;
   handleCall(input: Input, caller: Caller): Promise<Result>;
 }): Callable<Result> {
   return onCall(definition.options ?? {}, async request => {
@@ -94,7 +97,11 @@ export function defineCallable<Input, Result>(definition: {
       );
     }
     return definition.handleCall(
-      await validateInput(definition.schema, request.data),
+      await validateInput(
+        definition.schema,
+        request.data,
+        definition.maxRequestLength,
+      ),
       caller,
     );
   });

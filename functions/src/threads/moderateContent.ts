@@ -1,91 +1,51 @@
-import { without } from 'es-toolkit';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
-import { encodeDocument } from '../../../domain/shared/documentTimes';
-import { getContentPath } from '../../../domain/threads/documentIds';
 import {
   getCaseStatusAfter,
   listAllowedActions,
 } from '../../../domain/threads/moderation';
-import { CURATOR_PAUSE_MS } from '../../../domain/threads/postingLimits';
 import type {
   ModerationAction,
   ModerationCase,
 } from '../../../domain/threads/reportTypes';
 import { moderateContentSchema } from '../../../domain/threads/schemas';
-import type {
-  PostingPause,
-  ThreadModeration,
-} from '../../../domain/threads/types';
+import { requireDocument } from '../curation/preconditions';
 import { firestore } from '../shared/admin';
 import { createRefusal } from '../shared/createRefusal';
 import { defineCallable } from '../shared/defineCallable';
-import { findDocument } from '../shared/documents';
+import { findOtherPauseStart, writeCuratorPause } from './curatorPauses';
+import { setContentHidden } from './setContentHidden';
 
-/** An id matters only to threads that loaded the post before it was hidden. */
-const MAX_HIDDEN_POST_ID_COUNT = 200;
-
-async function setContentHidden(
+/** Returns the start of the author's pause after `action`, or undefined when the pause does not change. */
+async function resolvePauseStart(
   transaction: Transaction,
   moderationCase: ModerationCase,
-  isHidden: boolean,
-): Promise<void> {
-  const { contentKind, contentId, venueId } = moderationCase;
-  if (contentKind === 'post') {
-    const path = `threadModeration/${venueId}`;
-    const moderation = await findDocument<ThreadModeration>(path, transaction);
-    const otherPostIds = without(moderation?.hiddenPostIds ?? [], contentId);
-    transaction.set(firestore.doc(path), {
-      hiddenPostIds: isHidden
-        ? [...otherPostIds, contentId].slice(-MAX_HIDDEN_POST_ID_COUNT)
-        : otherPostIds,
-    });
-  }
-  transaction.update(firestore.doc(getContentPath(moderationCase)), {
-    status: isHidden ? 'hidden' : 'visible',
-    updatedAt: FieldValue.serverTimestamp(),
-  });
-}
-
-function updateAuthorPause(
-  transaction: Transaction,
-  { authorId, isAuthorPaused }: ModerationCase,
   action: ModerationAction,
-): void {
-  if (authorId === null) {
-    return;
-  }
-  const reference = firestore.doc(`postingPauses/${authorId}`);
+): Promise<number | undefined> {
   if (action === 'hideAndPause') {
-    const pause: PostingPause = {
-      userId: authorId,
-      cause: 'curator',
-      endsAt: Date.now() + CURATOR_PAUSE_MS,
-    };
-    transaction.set(reference, encodeDocument(pause));
-  } else if (action === 'restore' && isAuthorPaused) {
-    transaction.delete(reference);
+    return Date.now();
   }
+  return action === 'restore' && moderationCase.isAuthorPaused
+    ? findOtherPauseStart(transaction, moderationCase)
+    : undefined;
 }
 
 /** Applies a curator's decision to a case. Repeating a decision changes nothing. */
 export const moderateContent = defineCallable({
   access: 'curator',
   schema: moderateContentSchema,
-  async handleCall({ caseId, action }) {
-    await firestore.runTransaction(async transaction => {
-      const moderationCase = await findDocument<ModerationCase>(
-        `moderationCases/${caseId}`,
+  handleCall: ({ caseId, action }) =>
+    firestore.runTransaction(async transaction => {
+      const path = `moderationCases/${caseId}`;
+      const moderationCase = await requireDocument<ModerationCase>(
+        path,
         transaction,
       );
-      if (!moderationCase) {
-        throw createRefusal(
-          'not-found',
-          'notFound',
-          'caseId names no moderation case',
-        );
-      }
       const status = getCaseStatusAfter(action);
-      if (moderationCase.status === status) {
+      const isAuthorPaused = action === 'hideAndPause';
+      if (
+        moderationCase.status === status &&
+        moderationCase.isAuthorPaused === isAuthorPaused
+      ) {
         return;
       }
       if (!listAllowedActions(moderationCase).includes(action)) {
@@ -95,22 +55,26 @@ export const moderateContent = defineCallable({
           `action ${action} does not apply to this ${moderationCase.status} case`,
         );
       }
-      if (
-        action !== 'dismiss' &&
-        (await findDocument(getContentPath(moderationCase), transaction))
-      ) {
+
+      const pauseStart = await resolvePauseStart(
+        transaction,
+        moderationCase,
+        action,
+      );
+      if (action !== 'dismiss') {
         await setContentHidden(
           transaction,
           moderationCase,
           status === 'hidden',
         );
       }
-      updateAuthorPause(transaction, moderationCase, action);
-      transaction.update(firestore.doc(`moderationCases/${caseId}`), {
+      if (moderationCase.authorId !== null && pauseStart !== undefined) {
+        writeCuratorPause(transaction, moderationCase.authorId, pauseStart);
+      }
+      transaction.update(firestore.doc(path), {
         status,
-        isAuthorPaused: action === 'hideAndPause',
+        isAuthorPaused,
         decidedAt: FieldValue.serverTimestamp(),
       });
-    });
-  },
+    }),
 });

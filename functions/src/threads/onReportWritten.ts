@@ -1,28 +1,17 @@
-import type { VenueReview } from '../../../domain/checkIn/types';
 import { encodeDocument } from '../../../domain/shared/documentTimes';
-import { getCaseId, getContentPath } from '../../../domain/threads/documentIds';
+import { getCaseId } from '../../../domain/threads/documentIds';
 import { summarizeOpenReports } from '../../../domain/threads/moderation';
 import type {
   ContentReference,
   ModerationCase,
   Report,
 } from '../../../domain/threads/reportTypes';
-import type { ThreadPost } from '../../../domain/threads/types';
-import type { Venue } from '../../../domain/venues/types';
 import { firestore } from '../shared/admin';
 import { defineTrigger } from '../shared/defineTrigger';
 import { findDocument, listDocuments } from '../shared/documents';
+import { findReportedContent } from './findReportedContent';
 
 const MAX_COUNTED_REPORT_COUNT = 100;
-
-function getEvidence(
-  source: ModerationCase | ThreadPost | VenueReview,
-): Pick<ModerationCase, 'body' | 'photoUrl'> {
-  return {
-    body: 'body' in source ? source.body : (source.comment ?? ''),
-    photoUrl: 'photoUrl' in source ? source.photoUrl : null,
-  };
-}
 
 async function updateModerationCase(
   reference: ContentReference,
@@ -40,28 +29,22 @@ async function updateModerationCase(
       `moderationCases/${id}`,
       transaction,
     );
-    const content = await findDocument<ThreadPost | VenueReview>(
-      getContentPath(reference),
-      transaction,
-    );
-    const venue =
-      content && (await findDocument<Venue>(`venues/${content.venueId}`));
+    const content = await findReportedContent(reference, transaction);
     const decidedAt = currentCase?.decidedAt ?? null;
     const summary = summarizeOpenReports(
       await listDocuments<Report>(reportsQuery, transaction),
       decidedAt,
     );
-    if (content?.status !== 'visible' || !venue || !summary) {
+    if (!content || !summary) {
       return;
     }
     const moderationCase: ModerationCase = {
-      ...reference,
+      // An open case keeps its evidence, so the author cannot edit it away.
+      ...(currentCase?.status === 'open' ? currentCase : content),
       ...summary,
-      ...getEvidence(currentCase?.status === 'open' ? currentCase : content),
       id,
+      contentId: reference.contentId,
       status: 'open',
-      venueId: venue.id,
-      venueName: venue.name,
       authorId: content.authorId,
       authorName: content.authorName,
       isAuthorPaused: false,
@@ -74,7 +57,7 @@ async function updateModerationCase(
   });
 }
 
-/** Gathers the reports of one post or review into one case for the curators. */
+/** Gathers the reports of one post, review or recipe into one case for the curators. */
 export const onReportWritten = defineTrigger<Report>(
   'reports',
   async ({ after }) => {

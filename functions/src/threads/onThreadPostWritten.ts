@@ -1,10 +1,9 @@
 import type { ThreadPost } from '../../../domain/threads/types';
 import type { Venue } from '../../../domain/venues/types';
-import { awardMiles } from '../miles/awardMiles';
+import { awardMilesToLiveUser } from '../miles/awardMilesToLiveUser';
 import { firestore } from '../shared/admin';
 import { defineTrigger } from '../shared/defineTrigger';
 import { findDocument } from '../shared/documents';
-import { findLiveUser } from '../shared/findLiveUser';
 import { enforcePostingRate } from './enforcePostingRate';
 import { notifyOfNewPost, updatePostNotifications } from './postNotifications';
 import { updatePostAggregates } from './updatePostAggregates';
@@ -14,19 +13,14 @@ async function awardCommentMiles(
   post: ThreadPost,
   venue: Venue,
 ): Promise<void> {
-  await firestore.runTransaction(async transaction => {
-    const author = await findLiveUser(authorId, transaction);
-    if (author) {
-      await awardMiles(transaction, author, [
-        {
-          kind: 'comment',
-          refId: post.id,
-          subjectName: venue.name,
-          createdAt: post.createdAt,
-        },
-      ]);
-    }
-  });
+  await firestore.runTransaction(transaction =>
+    awardMilesToLiveUser(transaction, authorId, {
+      kind: 'comment',
+      refId: post.id,
+      subjectName: venue.name,
+      createdAt: post.createdAt,
+    }),
+  );
 }
 
 async function handleCreation(post: ThreadPost): Promise<void> {

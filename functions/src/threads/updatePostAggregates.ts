@@ -1,4 +1,4 @@
-import { isMatch } from 'es-toolkit/compat';
+import { isEqual } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { computePostAggregates } from '../../../domain/threads/computePostAggregates';
 import type { ThreadPost } from '../../../domain/threads/types';
@@ -28,7 +28,7 @@ export async function updatePostAggregates(postId: string): Promise<void> {
       replyCount: allReplies.data().count,
       ownerReplyCount: ownerReplies.data().count,
     });
-    if (isMatch(post, aggregates)) {
+    if (isEqual(post, { ...post, ...aggregates })) {
       return;
     }
     transaction.update(firestore.doc(`threadPosts/${postId}`), {

@@ -15,6 +15,12 @@ import { OptionRow } from '../ui/OptionRow';
 import { Sheet } from '../ui/Sheet';
 import { REPORT_REASON_ICONS } from './reportReasonIcons';
 
+const REPORT_LABEL_KEYS = {
+  post: 'safety.reportPost',
+  review: 'safety.reportReview',
+  recipe: 'safety.reportRecipe',
+} as const;
+
 function OpenContentSafetySheet({
   content,
   onClose,
@@ -62,11 +68,7 @@ function OpenContentSafetySheet({
       gap="none"
     >
       <ListRow
-        title={
-          content.contentKind === 'post'
-            ? t('safety.reportPost')
-            : t('safety.reportReview')
-        }
+        title={t(REPORT_LABEL_KEYS[content.contentKind])}
         leading={<IconTile icon={Flag} tone="neutral" size={40} isRound />}
         onPress={() => safety.startReport('content')}
       />
@@ -98,7 +100,7 @@ interface ContentSafetySheetProps {
   onClose: () => void;
 }
 
-/** Offers to report another user's post or review, to report its author, or to block them. */
+/** Offers to report another user's post, review or recipe, to report its author, or to block them. */
 export function ContentSafetySheet({
   content,
   onClose,

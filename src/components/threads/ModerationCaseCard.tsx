@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { listAllowedActions } from '../../../domain/threads/moderation';
 import {
   REPORT_REASONS,
@@ -10,25 +10,21 @@ import {
 } from '../../../domain/threads/reportTypes';
 import { useFormatters } from '../../hooks/i18n/useFormatters';
 import { useDecideCase } from '../../hooks/threads/useDecideCase';
-import { RADIUS } from '../../theme/metrics';
 import { joinDetails } from '../../utils/joinDetails';
-import { MediaImage } from '../shell/MediaImage';
-import { AppText } from '../ui/AppText';
-import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { ContextLink } from '../ui/ContextLink';
+import { ButtonRow } from '../ui/ButtonRow';
 import { Row } from '../ui/Row';
 import { Tag } from '../ui/Tag';
-import { TitleBlock } from '../ui/TitleBlock';
-import { POST_AVATAR_SIZE } from './PostLayout';
+import { ModerationCaseHeader } from './ModerationCaseHeader';
+import { ModerationEvidence } from './ModerationEvidence';
+import { ThreadQueueCard } from './ThreadQueueCard';
 import { REPORT_REASON_ICONS } from './reportReasonIcons';
 
 const BUTTON_APPEARANCES = {
   dismiss: { variant: 'outlined' },
-  hide: { variant: 'filled' },
-  hideAndPause: { variant: 'tonal', tone: 'accent' },
-  restore: { variant: 'tonal' },
+  hide: { variant: 'filled', icon: EyeOff },
+  hideAndPause: { variant: 'tonal', tone: 'accent', icon: Hourglass },
+  restore: { variant: 'tonal', icon: Undo2 },
 } as const;
 
 export function ModerationCaseCard({
@@ -36,54 +32,16 @@ export function ModerationCaseCard({
 }: {
   moderationCase: ModerationCase;
 }) {
-  const {
-    id: caseId,
-    contentKind,
-    contentId,
-    venueId,
-    venueName,
-    authorId,
-    authorName,
-    body,
-    photoUrl,
-    reasonCounts,
-  } = moderationCase;
+  const { reasonCounts } = moderationCase;
   const { t } = useTranslation('threads');
-  const { formatNumber, formatRelativeTime } = useFormatters();
-  const navigation = useNavigation();
-  const { decideCase, runningDecision } = useDecideCase();
-
-  function openContent(): void {
-    if (contentKind === 'post') {
-      navigation.navigate('Thread', { venueId, postId: contentId });
-    } else {
-      navigation.navigate('Venue', { venueId });
-    }
-  }
+  const { formatNumber } = useFormatters();
+  const { decideCase, runningAction } = useDecideCase(moderationCase.id);
 
   return (
-    <Card>
-      <ContextLink
-        label={t(`queue.${contentKind}`, { venueName })}
-        onPress={openContent}
-      />
-      <Row gap="md">
-        <Avatar name={authorName} userId={authorId} size={POST_AVATAR_SIZE} />
-        <TitleBlock
-          title={authorName ?? t('post.deletedUser')}
-          subtitle={formatRelativeTime(moderationCase.reportedAt)}
-        />
-      </Row>
-      <AppText variant="bodyLarge" isMuted={!body} selectable>
-        {body || t('queue.noText')}
-      </AppText>
-      {photoUrl !== null && (
-        <MediaImage
-          url={photoUrl}
-          accessibilityLabel={t('queue.photo')}
-          style={styles.photo}
-        />
-      )}
+    <ThreadQueueCard
+      header={<ModerationCaseHeader moderationCase={moderationCase} />}
+    >
+      <ModerationEvidence moderationCase={moderationCase} />
       <Row isWrapping>
         {REPORT_REASONS.filter(reason => reasonCounts[reason]).map(reason => (
           <Tag
@@ -103,26 +61,19 @@ export function ModerationCaseCard({
           <Tag label={t('queue.authorPaused')} icon={Hourglass} />
         )}
       </Row>
-      <Row isWrapping>
+      <ButtonRow>
         {listAllowedActions(moderationCase).map(action => (
           <Button
             key={action}
             {...BUTTON_APPEARANCES[action]}
             label={t(`queue.actions.${action}`)}
             size="small"
-            isExpanded
-            isBusy={
-              runningDecision?.caseId === caseId &&
-              runningDecision.action === action
-            }
-            onPress={() => decideCase({ caseId, action })}
+            isBusy={action === runningAction}
+            isDisabled={runningAction !== undefined && action !== runningAction}
+            onPress={() => decideCase(action)}
           />
         ))}
-      </Row>
-    </Card>
+      </ButtonRow>
+    </ThreadQueueCard>
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: RADIUS.medium },
-});

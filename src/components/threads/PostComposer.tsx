@@ -84,6 +84,7 @@ export function PostComposer({
           label={edit ? t('common:save') : t('composer.send')}
           variant="filled"
           size={52}
+          isBusy={composer.isSending}
           isDisabled={composer.pauseMessage !== undefined}
           onPress={composer.submitText}
         />

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { getBlockId } from '../../../domain/threads/documentIds';
 import { useConfirmation } from '../../context/ConfirmationContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { useUserId } from '../auth/useUserId';
-import { useEnqueueWrite } from '../data/useEnqueueWrite';
 import { useAction } from '../useAction';
+import { useBlockWrites } from './useBlockWrites';
 
 interface BlockedUser {
   userId: string;
@@ -17,7 +16,7 @@ export function useBlockUser(): (blockedUser: BlockedUser) => Promise<void> {
   const { showSnackbar } = useSnackbar();
   const { requestConfirmation } = useConfirmation();
   const userId = useUserId();
-  const enqueueWrite = useEnqueueWrite();
+  const { createBlock } = useBlockWrites();
 
   return useAction(
     async ({ userId: blockedUserId, displayName: name }: BlockedUser) => {
@@ -32,17 +31,11 @@ export function useBlockUser(): (blockedUser: BlockedUser) => Promise<void> {
         isDestructive: true,
       });
       if (isConfirmed) {
-        await enqueueWrite({
-          collection: 'blocks',
-          documentId: getBlockId(userId, blockedUserId),
-          operation: 'set',
-          fields: {
-            userId,
-            blockedUserId,
-            blockedName: name,
-            createdAt: Date.now(),
-          },
-          summary: { title: t('blocks.title') },
+        await createBlock({
+          userId,
+          blockedUserId,
+          blockedName: name,
+          createdAt: Date.now(),
         });
         showSnackbar({ message: t('blocks.blocked', { name }) });
       }

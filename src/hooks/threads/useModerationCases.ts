@@ -8,17 +8,12 @@ import { useSession } from '../auth/useSession';
 import type { Resource } from '../data/resource';
 import { useLiveRead } from '../data/useLiveRead';
 
-/** `data` is null for anyone but a curator. */
+/** Reads nothing for anyone but a curator. */
 export function useModerationCases(
   status: ReportQueueTab,
-): Resource<ModerationCase[] | null> {
-  const { userId, user, userResource } = useSession();
-  const isCurator = user?.role === 'curator';
-  const cases = useLiveRead(
+): Resource<ModerationCase[]> {
+  const isCurator = useSession().user?.role === 'curator';
+  return useLiveRead(
     useWatchModerationCasesQuery(isCurator ? status : skipToken),
   );
-  const isRoleKnown = userId === null || user !== undefined;
-  return isCurator
-    ? cases
-    : { ...userResource, data: isRoleKnown ? null : undefined };
 }

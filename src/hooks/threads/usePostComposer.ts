@@ -42,7 +42,7 @@ export function usePostComposer({
   const { createPost, editPost } = usePostWrites();
   const updatePreferences = useUpdatePreferences();
   const getValidationMessage = useValidationMessage();
-  const { offerNotifications } = useNotificationPermission();
+  const offerAction = useAction(useNotificationPermission().offerNotifications);
   const isOwner = isVenueOwner(venue, userId);
   const pauseMessage = usePostingPauseMessage(isOwner);
   const [isBlankRefused, setIsBlankRefused] = useState(false);
@@ -75,7 +75,8 @@ export function usePostComposer({
     );
     changeDraft(draftKey, { body: '', parentId: null });
     onSent(post);
-    await offerNotifications(post.isOwner ? 'venuePosts' : 'threadReplies');
+    // Not awaited: the Send button must not stay busy behind the permission sheet.
+    offerAction.run(post.isOwner ? 'venuePosts' : 'threadReplies');
   }
 
   const sendAction = useAction((user: User) =>
@@ -102,6 +103,7 @@ export function usePostComposer({
     text,
     isOwner,
     pauseMessage,
+    isSending: sendAction.isRunning,
     errorMessage: getErrorMessage(),
     changeText(newText: string) {
       setIsBlankRefused(false);

@@ -1,21 +1,16 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { RATE_LIMIT_PAUSE_MS } from '../../../domain/threads/postingLimits';
-import { useWatchPostingPauseQuery } from '../../store/threads/threadsApi';
-import { useUserId } from '../auth/useUserId';
-import { useLiveRead } from '../data/useLiveRead';
 import { useFormatters } from '../i18n/useFormatters';
 import { useNow } from '../time/useNow';
+import { usePostingPause } from './usePostingPause';
 
 /** Says for how long the user cannot post. Returns undefined when they can. */
 export function usePostingPauseMessage(isOwner: boolean): string | undefined {
   const { t } = useTranslation('threads');
   const { formatDate } = useFormatters();
   const now = useNow();
-  const pause = useLiveRead(
-    useWatchPostingPauseQuery(useUserId() ?? skipToken),
-  ).data;
+  const pause = usePostingPause();
 
   if (!pause || pause.endsAt <= now) {
     return undefined;

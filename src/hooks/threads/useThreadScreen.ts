@@ -28,8 +28,8 @@ export function useThreadScreen(
   const { deletePost } = usePostWrites();
   const changeDraft = useChangeDraft();
   const confirmDiscard = useConfirmDiscard();
-  const isEditing = useAppSelector(
-    state => selectDraft(state, venueId).edit !== null,
+  const editedPostId = useAppSelector(
+    state => selectDraft(state, venueId).edit?.postId,
   );
   const inputRef = useRef<TextInput>(null);
   const [filter, setFilter] = useState<ThreadFilter>('all');
@@ -62,13 +62,17 @@ export function useThreadScreen(
       confirmLabel: t('common:delete'),
       isDestructive: true,
     });
-    if (isConfirmed) {
-      await deletePost(post.id);
+    if (!isConfirmed) {
+      return;
+    }
+    await deletePost(post.id);
+    if (post.id === editedPostId) {
+      changeDraft(venueId, { edit: null });
     }
   });
 
   async function openComposer(changes: Partial<ThreadDraft>): Promise<void> {
-    if (!isEditing || (await confirmDiscard())) {
+    if (editedPostId === undefined || (await confirmDiscard())) {
       changeDraft(venueId, changes);
       inputRef.current?.focus();
     }

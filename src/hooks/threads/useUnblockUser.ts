@@ -1,23 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import type { Block } from '../../../domain/threads/types';
-import { useSnackbar } from '../../context/SnackbarContext';
-import { useEnqueueWrite } from '../data/useEnqueueWrite';
 import { useAction } from '../useAction';
+import { useOfferUndo } from '../useOfferUndo';
+import { useBlockWrites } from './useBlockWrites';
 
 export function useUnblockUser(): (block: Block) => void {
   const { t } = useTranslation('threads');
-  const { showSnackbar } = useSnackbar();
-  const enqueueWrite = useEnqueueWrite();
+  const offerUndo = useOfferUndo();
+  const { createBlock, deleteBlock } = useBlockWrites();
+  const undoAction = useAction(createBlock);
 
   return useAction(async (block: Block) => {
-    await enqueueWrite({
-      collection: 'blocks',
-      documentId: block.id,
-      operation: 'delete',
-      summary: { title: t('blocks.title') },
-    });
-    showSnackbar({
-      message: t('blocks.unblocked', { name: block.blockedName }),
-    });
+    await deleteBlock(block.id);
+    offerUndo(t('blocks.unblocked', { name: block.blockedName }), () =>
+      undoAction.run(block),
+    );
   }).run;
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { GuestState } from '../../components/shell/GuestState';
 import { ResourceList } from '../../components/shell/ResourceList';
 import { BlockedUserCard } from '../../components/threads/BlockedUserCard';
-import { AppText } from '../../components/ui/AppText';
+import { BlockingSummaryCard } from '../../components/threads/BlockingSummaryCard';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -20,7 +20,7 @@ export function BlockedUsersScreen() {
       <Screen header={header}>
         <GuestState
           illustration="account"
-          title={t('blocks.emptyTitle')}
+          title={t('blocks.headline')}
           message={t('blocks.guestMessage')}
         />
       </Screen>
@@ -32,11 +32,7 @@ export function BlockedUsersScreen() {
         resource={blocks}
         getKey={({ id }) => id}
         renderItem={block => <BlockedUserCard block={block} />}
-        header={
-          blockedUserIds.size > 0 && (
-            <AppText isMuted>{t('blocks.intro')}</AppText>
-          )
-        }
+        header={blockedUserIds.size > 0 && <BlockingSummaryCard />}
         emptyState={
           <EmptyState
             illustration="friends"

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { NotificationPermissionBanner } from '../../components/notifications/NotificationPermissionBanner';
 import { GuestState } from '../../components/shell/GuestState';
 import { ResourceList } from '../../components/shell/ResourceList';
+import { EmptyWaitingPosts } from '../../components/threads/EmptyWaitingPosts';
 import { PostComposer } from '../../components/threads/PostComposer';
 import { WaitingPostCard } from '../../components/threads/WaitingPostCard';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useUserId } from '../../hooks/auth/useUserId';
@@ -16,7 +16,13 @@ export function WaitingPostsScreen() {
   const userId = useUserId();
   const waitingPosts = useWaitingPosts();
   const { target, startReply, cancelReply, finishReply } = useWaitingReply();
-  const header = <ScreenHeader title={t('waiting.title')} />;
+  const count = waitingPosts.data?.length ?? 0;
+  const header = (
+    <ScreenHeader
+      title={t('waiting.title')}
+      subtitle={count > 0 ? t('postCount', { count }) : undefined}
+    />
+  );
 
   if (!userId) {
     return (
@@ -58,13 +64,7 @@ export function WaitingPostsScreen() {
           />
         )}
         header={<NotificationPermissionBanner />}
-        emptyState={
-          <EmptyState
-            illustration="allDone"
-            title={t('waiting.emptyTitle')}
-            message={t('waiting.emptyMessage')}
-          />
-        }
+        emptyState={<EmptyWaitingPosts />}
       />
     </Screen>
   );
