@@ -4,7 +4,7 @@ import { listMatchingDocuments } from '../support/database';
 import { pressButton } from '../support/interactions';
 import { launchApp } from '../support/launchApp';
 import { createOwnedVenue, createPost } from '../support/threadFactories';
-import { sendPost, waitForTextRemoval } from '../support/threadInteractions';
+import { sendPost, waitForSentPost } from '../support/threadInteractions';
 import { createVenue } from '../support/venueFactories';
 
 describe('acceptance check 12: owner badge', () => {
@@ -15,7 +15,7 @@ describe('acceptance check 12: owner badge', () => {
 
     await pressButton('Reply');
     await sendPost('Whole milk from a farm near Kolín.');
-    await waitForTextRemoval('Sending');
+    await waitForSentPost(venue.id, 'Whole milk from a farm near Kolín.');
 
     expect(
       screen.getByText('Whole milk from a farm near Kolín.'),
@@ -32,7 +32,7 @@ describe('acceptance check 12: owner badge', () => {
     await launchApp({ user: owner, path: `venue/${otherVenue.id}/thread` });
 
     await sendPost('Lovely espresso.');
-    await waitForTextRemoval('Sending');
+    await waitForSentPost(otherVenue.id, 'Lovely espresso.');
 
     expect(screen.queryByText('Owner')).not.toBeOnTheScreen();
     expect(
