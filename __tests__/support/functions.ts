@@ -8,7 +8,7 @@ import { httpsCallable } from 'firebase/functions';
 import type { User } from '../../domain/auth/types';
 import type { FirebaseClient } from '../../src/api/firebaseClient';
 import type { defineTrigger } from '../../functions/src/shared/defineTrigger';
-import './retryAbortedTransactions';
+import '../../dev/emulators/retryAbortedTransactions';
 
 type Trigger = ReturnType<typeof defineTrigger>;
 

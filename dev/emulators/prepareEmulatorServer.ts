@@ -80,6 +80,8 @@ export async function prepareEmulatorServer(
     env: {
       ...buildFunctionsEnvironment(suite),
       FUNCTIONS_DISCOVERY_TIMEOUT: String(FUNCTIONS_DISCOVERY_TIMEOUT_S),
+      // A trigger that throws kills the one functions process, which also fails the next call.
+      NODE_OPTIONS: `--require "${require.resolve('./retryAbortedTransactions')}"`,
       TMPDIR: temporaryDirectory,
     },
     readyText: 'All emulators ready',

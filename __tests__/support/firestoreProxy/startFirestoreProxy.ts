@@ -5,7 +5,6 @@
 import { once } from 'node:events';
 import {
   connect,
-  constants,
   createServer,
   type ClientHttp2Stream,
   type Http2Session,
@@ -13,7 +12,7 @@ import {
 } from 'node:http2';
 import type { AddressInfo } from 'node:net';
 import { LOOPBACK_HOST } from '../../../dev/emulators/emulatorSuites';
-import { createListenValidator } from './createListenValidator';
+import { forwardListenStream } from './forwardListenStream';
 
 const LISTEN_PATH = '/google.firestore.v1.Firestore/Listen';
 
@@ -33,31 +32,19 @@ function forwardMetadata(
   );
 }
 
-function forwardListenStream(
-  client: ServerHttp2Stream,
-  upstream: ClientHttp2Stream,
-): void {
-  // After this reset the SDK resumes its targets at once. After a corrupt frame it waits a minute.
-  const resetClient = () => client.close(constants.NGHTTP2_REFUSED_STREAM);
-  const validator = createListenValidator().on('error', resetClient);
-  upstream.pipe(validator).pipe(client);
-
-  // The emulator fails a commit that notifies a closing stream, so `upstream` stays open.
-  client.pipe(upstream, { end: false });
-  client.on('end', resetClient);
-  client.on('close', () => upstream.unpipe().resume());
-}
-
 /** Starts a proxy for the emulator at `emulatorPort`, on a free port. */
 export async function startFirestoreProxy(emulatorPort: number) {
   const server = createServer();
   const sessions: Http2Session[] = [];
+  const openUpstreams = new Set<ClientHttp2Stream>();
 
   server.on('session', clientSession => {
     const upstreamSession = connect(`http://${LOOPBACK_HOST}:${emulatorPort}`);
     sessions.push(clientSession, upstreamSession);
     clientSession.on('stream', (client, headers) => {
       const upstream = upstreamSession.request(headers);
+      openUpstreams.add(upstream);
+      upstream.on('close', () => openUpstreams.delete(upstream));
       upstream.on('error', error => client.destroy(error));
       // Node reports each reset as an error; the SDK receives it through the stream.
       client.on('error', () => upstream.unpipe().resume());
@@ -73,7 +60,11 @@ export async function startFirestoreProxy(emulatorPort: number) {
 
   return {
     port: (server.address() as AddressInfo).port,
-    stop() {
+    /** Ends the streams in order, so that the emulator first processes the removal of their targets. */
+    async stop() {
+      await Promise.all(
+        [...openUpstreams].map(upstream => once(upstream.end(), 'close')),
+      );
       sessions.forEach(session => session.destroy());
       server.close();
     },

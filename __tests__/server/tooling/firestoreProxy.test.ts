@@ -1,13 +1,14 @@
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import { createListenValidator } from '../../support/firestoreProxy/createListenValidator';
+import { validateListenResponse } from '../../support/firestoreProxy/forwardListenStream';
+import { createFrameInspector } from '../../support/firestoreProxy/grpcFrames';
 
 const HEADER = [0, 0, 0, 0, 4];
 const MESSAGE = [0x12, 2, 0x08, 1];
 
 function validateChunks(...chunks: number[][]) {
   const source = Readable.from(chunks.map(bytes => Buffer.from(bytes)));
-  return buffer(source.pipe(createListenValidator()));
+  return buffer(source.pipe(createFrameInspector(validateListenResponse)));
 }
 
 it('passes on a frame that arrives in two chunks', async () => {
