@@ -30,6 +30,11 @@ export function RecipeBrowserList({ browser }: { browser: RecipeBrowser }) {
   const contentInsets = useScreenContentInsets();
   const { isRefreshing, onRefresh } = usePullToRefresh(resource);
   const recipes = resource.data ?? [];
+  const isSearching = browser.searchText !== '';
+  // Above the bundled recipes, where the feed will appear; below search results, so that typing does not move them.
+  const skeleton = browser.isIncomplete && recipes.length > 0 && (
+    <ListSkeleton rowCount={2} />
+  );
 
   return (
     <VirtualList
@@ -50,7 +55,8 @@ export function RecipeBrowserList({ browser }: { browser: RecipeBrowser }) {
           {browser.view === 'discover' && (
             <>
               <RecipeFilterChips browser={browser} />
-              {browser.searchText === '' && <GearPrompt />}
+              {!isSearching && <GearPrompt />}
+              {!isSearching && skeleton}
             </>
           )}
         </Stack>
@@ -58,9 +64,7 @@ export function RecipeBrowserList({ browser }: { browser: RecipeBrowser }) {
       ListEmptyComponent={<EmptyRecipeList browser={browser} />}
       ListFooterComponent={
         <>
-          {browser.isIncomplete && recipes.length > 0 && (
-            <ListSkeleton rowCount={2} />
-          )}
+          {isSearching && skeleton}
           {loadMoreAction && (
             <Button
               label={t('list.showMore')}

@@ -14,6 +14,7 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Countdown } from './Countdown';
 import { PlayerControls } from './PlayerControls';
 import { StepInstructions } from './StepInstructions';
+import { UpcomingSteps } from './UpcomingSteps';
 
 interface ActivePlayerProps {
   session: BrewSession;
@@ -61,6 +62,7 @@ export function ActivePlayer({
       {isReady && (
         <NotificationPermissionBanner message={t('player.alertsMessage')} />
       )}
+      <UpcomingSteps session={session} />
     </Screen>
   );
 }
