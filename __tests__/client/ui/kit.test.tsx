@@ -9,10 +9,11 @@ import {
 import { createInstance } from 'i18next';
 import type { PropsWithChildren } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Avatar } from '../../../src/components/ui/Avatar';
 import { Button } from '../../../src/components/ui/Button';
+import { ListRow } from '../../../src/components/ui/ListRow';
 import { OptionSheet } from '../../../src/components/ui/OptionSheet';
 import { Sheet } from '../../../src/components/ui/Sheet';
 import { StarRatingInput } from '../../../src/components/ui/StarRatingInput';
@@ -52,6 +53,15 @@ describe('controls', () => {
     render(<Button label="Save" isBusy onPress={onPress} />, renderOptions);
 
     fireEvent.press(screen.getByRole('button', { name: 'Save', busy: true }));
+
+    expect(onPress).not.toHaveBeenCalled();
+  });
+
+  it('ignores a press on a busy row', () => {
+    const onPress = jest.fn();
+    render(<ListRow title="Export" isBusy onPress={onPress} />, renderOptions);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Export', busy: true }));
 
     expect(onPress).not.toHaveBeenCalled();
   });
@@ -102,6 +112,14 @@ describe('TextField', () => {
     expect(screen.getByLabelText('Password')).toHaveProp(
       'secureTextEntry',
       false,
+    );
+  });
+
+  it('announces an error to VoiceOver', () => {
+    render(<TextField label="Title" error="Too long" />, renderOptions);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Too long',
     );
   });
 

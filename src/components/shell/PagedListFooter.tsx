@@ -10,7 +10,7 @@ export function PagedListFooter({
 }: {
   resource: PagedResource<unknown>;
 }) {
-  const { t } = useTranslation('passport');
+  const { t } = useTranslation();
   const { hasMore, loadMore } = resource;
 
   if (!hasMore) {

@@ -36,6 +36,7 @@ export function ResourceList<Item>({
   if (!resource.data?.length) {
     return (
       <ScrollView contentContainerStyle={[contentInsets, styles.state]}>
+        {resource.data && <OfflineBanner />}
         {header}
         <ResourceView resource={resource} skeleton={<ListSkeleton />}>
           {() => emptyState}

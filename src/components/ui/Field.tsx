@@ -4,6 +4,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Stack } from './Stack';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -25,6 +26,8 @@ export function Field({
   isExpanded,
   children,
 }: FieldProps & { children: ReactNode }) {
+  useErrorAnnouncement(error);
+
   return (
     <Stack gap="xs" isExpanded={isExpanded}>
       {!isLabelHidden && (

@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useAppTheme } from '../../theme/useAppTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { listRowStyles } from './listRowStyles';
@@ -11,7 +12,7 @@ import { TitleBlock } from './TitleBlock';
 import { Touchable } from './Touchable';
 import { useIsLargeText } from './useIsLargeText';
 
-interface ListRowProps {
+export interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: LucideIcon;
@@ -25,6 +26,8 @@ interface ListRowProps {
   hasChevron?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
+  /** Shows a spinner instead of `trailing` and the chevron, and ignores presses. */
+  isBusy?: boolean;
 }
 
 export function ListRow({
@@ -39,7 +42,9 @@ export function ListRow({
   isDestructive,
   hasChevron = onPress !== undefined && !isDestructive,
   isDisabled,
+  isBusy = false,
 }: ListRowProps) {
+  const { colors } = useAppTheme();
   const color = isDestructive ? 'error' : undefined;
   const isLargeText = useIsLargeText();
   const badge = badgeCount > 0 && (
@@ -59,8 +64,12 @@ export function ListRow({
         </AppText>
       )}
       {!isLargeText && badge}
-      {trailing}
-      {hasChevron && <Icon icon={ChevronRight} size={18} />}
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors.primary} />
+      ) : (
+        trailing
+      )}
+      {hasChevron && !isBusy && <Icon icon={ChevronRight} size={18} />}
     </>
   );
 
@@ -69,7 +78,8 @@ export function ListRow({
   }
   return (
     <Touchable
-      disabled={isDisabled}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
       onPress={() => onPress()}
       style={[listRowStyles.row, isDisabled && listRowStyles.disabled]}
     >

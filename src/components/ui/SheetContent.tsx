@@ -14,12 +14,15 @@ import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { SHEET_HANDLE_HEIGHT } from './SheetModal';
 import { Stack } from './Stack';
 
 const CLOSE_BUTTON_SIZE = 36;
 
 // The handle and a strip of the backdrop stay visible below the status bar.
 const TOP_CLEARANCE = 40;
+// A snackbar of three lines fits above a sheet that leaves this much of the maximum height.
+const SNACKBAR_CLEARANCE = 120;
 
 export interface SheetContentProps {
   title: string;
@@ -60,11 +63,19 @@ export function SheetContent({
     safeArea.bottom + SPACING.xs,
   );
   const [footerHeight, setFooterHeight] = useState(0);
-  useSnackbarOffset(footer ? footerHeight + safeArea.bottom + SPACING.sm : 0);
+  const [sheetHeight, setSheetHeight] = useState(maxHeight);
+  const footerOffset = footer ? footerHeight + safeArea.bottom + SPACING.sm : 0;
+  // `sheetHeight` includes the keyboard, which a snackbar also adds to its offset.
+  useSnackbarOffset(
+    maxHeight - sheetHeight >= SNACKBAR_CLEARANCE
+      ? sheetHeight - keyboardHeight + SHEET_HANDLE_HEIGHT
+      : footerOffset,
+  );
 
   return (
     <Stack
       onAccessibilityEscape={onClose}
+      onLayout={event => setSheetHeight(event.nativeEvent.layout.height)}
       style={[{ maxHeight, paddingBottom }, isTall && { height: maxHeight }]}
     >
       <Row align="flex-start" hasGutter>

@@ -14,6 +14,8 @@ import Animated, {
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SheetContainer } from './SheetContainer';
 
+export const SHEET_HANDLE_HEIGHT = 24;
+
 const BACKDROP_OPACITY = 0.5;
 const ANIMATION_CONFIG = { duration: 240 };
 // Larger than a scroll view's touch slop, so that overflowing content scrolls instead of dragging the sheet.
@@ -114,7 +116,11 @@ const useStyles = createThemedStyles(({ colors, radius }) => ({
     backgroundColor: colors.surface,
     boxShadow: `0px -1px 0px ${colors.outlineVariant}`,
   },
-  handle: { height: 24, alignItems: 'center', justifyContent: 'center' },
+  handle: {
+    height: SHEET_HANDLE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   handleIndicator: {
     width: 36,
     height: 4,

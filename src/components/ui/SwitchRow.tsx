@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { Icon } from './Icon';
 import { Switch } from './Switch';
 import { TitleBlock } from './TitleBlock';
@@ -7,6 +8,7 @@ interface SwitchRowProps {
   title: string;
   subtitle?: string;
   icon?: LucideIcon;
+  leading?: ReactNode;
   value: boolean;
   onChange: (value: boolean) => void;
   isDisabled?: boolean;
@@ -16,6 +18,7 @@ export function SwitchRow({
   title,
   subtitle,
   icon,
+  leading,
   value,
   onChange,
   isDisabled,
@@ -29,6 +32,7 @@ export function SwitchRow({
       isDisabled={isDisabled}
     >
       {icon && <Icon icon={icon} />}
+      {leading}
       <TitleBlock title={title} subtitle={subtitle} />
     </Switch>
   );

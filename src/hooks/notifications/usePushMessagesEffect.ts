@@ -1,5 +1,5 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { isMatch } from 'es-toolkit/compat';
+import isMatch from 'es-toolkit/compat/isMatch';
 import { useContext, useEffect, useRef } from 'react';
 import type { UserNotification } from '../../../domain/notifications/types';
 import { useServices } from '../../context/ServicesContext';
