@@ -10,17 +10,17 @@ import { StoreProvider } from './src/context/StoreProvider';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import { RecoveryScreen } from './src/screens/shell/RecoveryScreen';
 import type { Services } from './src/services/Services';
-import { ThemeProvider } from './src/theme/ThemeProvider';
-
-function renderRecoveryScreen(restart: () => void) {
-  return (
-    <ThemeProvider appearance="system">
-      <RecoveryScreen onRestart={restart} />
-    </ThemeProvider>
-  );
-}
 
 export function App({ services }: { services: Services }) {
+  function renderRecoveryScreen(restart: () => void) {
+    return (
+      <RecoveryScreen
+        supportEmail={services.supportEmail}
+        onRestart={restart}
+      />
+    );
+  }
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

@@ -18,9 +18,9 @@ import { waitUntil } from '../../support/waitUntil';
 
 async function openSettings() {
   const user = await createUser();
-  const { device } = await launchApp({ user, path: 'settings' });
+  const { device, client } = await launchApp({ user, path: 'settings' });
   await screen.findByText(user.displayName);
-  return { user, device };
+  return { user, device, client };
 }
 
 async function renameUser(displayName) {
@@ -58,6 +58,30 @@ it('names the limit of a display name', async () => {
   expect(
     await screen.findByText('“Your name” can have at most 50 characters.'),
   ).toBeOnTheScreen();
+});
+
+it('starts from the current name after an edit is discarded', async () => {
+  const { user } = await openSettings();
+  await pressButton(/Your name/);
+  await fillField('Your name', 'Marta');
+
+  await pressButton('Close');
+  await pressButton('Discard');
+  await pressButton(/Your name/);
+
+  expect(await screen.findByLabelText('Your name')).toHaveDisplayValue(
+    user.displayName,
+  );
+});
+
+it('keeps the chosen appearance after a restart', async () => {
+  const { device, killApp } = await launchApp({ path: 'settings' });
+  await pressControl('radio', 'Dark');
+  await killApp();
+
+  await launchApp({ device, path: 'settings' });
+
+  expect(await screen.findByRole('radio', { name: 'Dark' })).toBeChecked();
 });
 
 it('saves a notification toggle', async () => {
@@ -145,13 +169,28 @@ describe('signing out', () => {
 });
 
 describe('account deletion', () => {
+  /** A test session is always recent, so the first refusal is simulated. */
+  async function openDeletionWithOldSession() {
+    const deletionSpy = jest
+      .spyOn(settingsApi, 'requestAccountDeletion')
+      .mockRejectedValueOnce(new AppError('recentSignInRequired'));
+    registerTeardown(() => deletionSpy.mockRestore());
+    const app = await openSettings();
+    await pressButton('Delete account');
+    return app;
+  }
+
+  async function confirmDeletion() {
+    await pressButton('Delete my account');
+    await pressButton('Delete for good');
+  }
+
   it('leaves nothing of the account on the phone', async () => {
     const { user, device } = await openSettings();
     await renameUser('Marta');
 
     await pressButton('Delete account');
-    await pressButton('Delete my account');
-    await pressButton('Delete for good');
+    await confirmDeletion();
 
     await screen.findByText('Your account has been deleted.');
     await waitFor(() =>
@@ -160,21 +199,28 @@ describe('account deletion', () => {
   });
 
   it('continues after the reauthentication that the server requires', async () => {
-    // A test session is always recent, so the first refusal is simulated.
-    const deletionSpy = jest
-      .spyOn(settingsApi, 'requestAccountDeletion')
-      .mockRejectedValueOnce(new AppError('recentSignInRequired'));
-    registerTeardown(() => deletionSpy.mockRestore());
-    const { user } = await openSettings();
-    await pressButton('Delete account');
-    await pressButton('Delete my account');
-    await pressButton('Delete for good');
+    const { user } = await openDeletionWithOldSession();
+    await confirmDeletion();
 
     await fillField('Password', user.password);
     await pressButton('Continue');
 
     await screen.findByText('Your account has been deleted.');
     expect(await findLiveUser(user.id)).toBeUndefined();
+  });
+
+  it('offers no code while the sign-in methods are unknown', async () => {
+    const { client } = await openDeletionWithOldSession();
+    jest
+      .spyOn(client.auth.currentUser, 'reload')
+      .mockRejectedValue(new AppError('unreachable'));
+
+    await confirmDeletion();
+
+    await screen.findByRole('button', { name: 'Retry' });
+    expect(
+      screen.queryByRole('button', { name: 'Send me a code' }),
+    ).not.toBeOnTheScreen();
   });
 
   it('signs out a second phone', async () => {

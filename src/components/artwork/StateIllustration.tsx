@@ -24,7 +24,12 @@ import {
   MapScene,
   PassportScene,
 } from './states/placeScenes';
-import { EnvelopeScene, KeyScene, WelcomeScene } from './states/signInScenes';
+import {
+  EnvelopeScene,
+  KeyScene,
+  PhoneScene,
+  WelcomeScene,
+} from './states/signInScenes';
 import { AllDoneScene, ErrorScene, OfflineScene } from './states/statusScenes';
 
 const SCENES = {
@@ -46,6 +51,7 @@ const SCENES = {
   notifications: NotificationsScene,
   offline: OfflineScene,
   passport: PassportScene,
+  phone: PhoneScene,
   recipes: RecipesScene,
   search: SearchScene,
   thread: ThreadScene,

@@ -7,23 +7,25 @@ import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 
 interface DisplayNameSheetProps {
-  isOpen: boolean;
   displayName: string;
   onClose: () => void;
 }
 
+/** Open while it is mounted, so that each opening starts from the current name. */
 export function DisplayNameSheet({
-  isOpen,
   displayName,
   onClose,
 }: DisplayNameSheetProps) {
   const { t } = useTranslation(['auth', 'common']);
-  const { form, submission } = useDisplayNameForm(displayName, onClose);
+  const { form, submission, closeForm } = useDisplayNameForm(
+    displayName,
+    onClose,
+  );
 
   return (
     <Sheet
-      isOpen={isOpen}
-      onClose={onClose}
+      isOpen
+      onClose={closeForm}
       title={t('name')}
       footer={
         <Button

@@ -1,58 +1,52 @@
-import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Reply from 'lucide-react-native/icons/reply';
 import { useTranslation } from 'react-i18next';
 import type { NotificationSettings, User } from '../../../domain/auth/types';
 import { useUpdatePreferences } from '../../hooks/auth/useUpdatePreferences';
-import { usePermission } from '../../hooks/device/usePermission';
 import { useAction } from '../../hooks/useAction';
+import { NotificationPermissionBanner } from '../notifications/NotificationPermissionBanner';
+import { IconTile } from '../ui/IconTile';
 import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
+import { MENU_TILE_SIZE } from '../ui/MenuRow';
+import { Stack } from '../ui/Stack';
 import { SwitchRow } from '../ui/SwitchRow';
 
-const DRINKER_SETTING_NAMES = [
-  'threadReplies',
-  'wantAlerts',
-  'decisions',
+const DRINKER_TOGGLES = [
+  { name: 'threadReplies', icon: Reply, tone: 'secondary' },
+  { name: 'wantAlerts', icon: BellRing, tone: 'accent' },
+  { name: 'decisions', icon: MapPin, tone: 'tertiary' },
 ] as const;
-const OWNER_SETTING_NAMES = [...DRINKER_SETTING_NAMES, 'venuePosts'] as const;
+const OWNER_TOGGLES = [
+  ...DRINKER_TOGGLES,
+  { name: 'venuePosts', icon: MessageCircle, tone: 'primary' },
+] as const;
 
 export function NotificationToggles({ user }: { user: User }) {
-  const { t } = useTranslation(['settings', 'common', 'notifications']);
-  const permission = usePermission('notifications');
+  const { t } = useTranslation('settings');
   const updatePreferences = useUpdatePreferences();
   const update = useAction((changes: Partial<NotificationSettings>) =>
     updatePreferences({
       notificationSettings: { ...user.notificationSettings, ...changes },
     }),
   );
-  const settingNames =
-    user.role === 'user' ? DRINKER_SETTING_NAMES : OWNER_SETTING_NAMES;
+  const toggles = user.role === 'user' ? DRINKER_TOGGLES : OWNER_TOGGLES;
 
   return (
-    <ListGroup title={t('profile.notifications')}>
-      {permission.status === 'undetermined' && (
-        <ListRow
-          icon={Bell}
-          title={t('notifications:permission.allow')}
-          onPress={permission.request}
-        />
-      )}
-      {permission.status === 'denied' && (
-        <ListRow
-          icon={BellOff}
-          title={t('common:openSettings')}
-          subtitle={t('notifications:permission.denied')}
-          onPress={permission.openSettings}
-        />
-      )}
-      {settingNames.map(name => (
-        <SwitchRow
-          key={name}
-          title={t(`notifications.${name}`)}
-          value={user.notificationSettings[name]}
-          onChange={isOn => update.run({ [name]: isOn })}
-        />
-      ))}
-    </ListGroup>
+    <Stack>
+      <ListGroup title={t('profile.notifications')}>
+        {toggles.map(({ name, icon, tone }) => (
+          <SwitchRow
+            key={name}
+            leading={<IconTile icon={icon} tone={tone} size={MENU_TILE_SIZE} />}
+            title={t(`notifications.${name}`)}
+            value={user.notificationSettings[name]}
+            onChange={isOn => update.run({ [name]: isOn })}
+          />
+        ))}
+      </ListGroup>
+      <NotificationPermissionBanner />
+    </Stack>
   );
 }

@@ -3,55 +3,55 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import type { PasskeySummary } from '../../../domain/auth/passkeys';
 import { useFormatters } from '../../hooks/i18n/useFormatters';
-import { Card } from '../ui/Card';
-import { EmptyState } from '../ui/EmptyState';
+import { useRemovePasskey } from '../../hooks/settings/useRemovePasskey';
+import { StateIllustration } from '../artwork/StateIllustration';
 import { IconButton } from '../ui/IconButton';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
+import { MenuRow } from '../ui/MenuRow';
 
-interface PasskeyListProps {
-  passkeys: PasskeySummary[];
-  onRemove: (passkeyId: string) => void;
-}
-
-export function PasskeyList({ passkeys, onRemove }: PasskeyListProps) {
+function PasskeyRow({ id, createdAt, lastUsedAt }: PasskeySummary) {
   const { t } = useTranslation('settings');
   const { formatDate } = useFormatters();
+  const removal = useRemovePasskey(id);
 
-  if (passkeys.length === 0) {
-    return (
-      <Card>
-        <EmptyState
-          illustration="key"
-          title={t('passkeys.emptyTitle')}
-          message={t('passkeys.emptyMessage')}
-          isCompact
+  return (
+    <MenuRow
+      icon={KeyRound}
+      tone="tertiary"
+      title={t('passkeys.createdOn', { date: formatDate(createdAt) })}
+      subtitle={
+        lastUsedAt
+          ? t('passkeys.lastUsedOn', { date: formatDate(lastUsedAt) })
+          : t('passkeys.neverUsed')
+      }
+      trailing={
+        <IconButton
+          icon={Trash}
+          variant="text"
+          label={t('passkeys.remove')}
+          isBusy={removal.isRunning}
+          onPress={removal.run}
         />
-      </Card>
-    );
-  }
+      }
+    />
+  );
+}
+
+export function PasskeyList({ passkeys }: { passkeys: PasskeySummary[] }) {
+  const { t } = useTranslation('settings');
 
   return (
     <ListGroup title={t('passkeys.title')}>
-      {passkeys.map(({ id, createdAt, lastUsedAt }) => (
+      {passkeys.length === 0 && (
         <ListRow
-          key={id}
-          icon={KeyRound}
-          title={t('passkeys.createdOn', { date: formatDate(createdAt) })}
-          subtitle={
-            lastUsedAt
-              ? t('passkeys.lastUsedOn', { date: formatDate(lastUsedAt) })
-              : t('passkeys.neverUsed')
-          }
-          trailing={
-            <IconButton
-              icon={Trash}
-              variant="text"
-              label={t('passkeys.remove')}
-              onPress={() => onRemove(id)}
-            />
-          }
+          leading={<StateIllustration name="key" size={72} />}
+          title={t('passkeys.emptyTitle')}
+          subtitle={t('passkeys.emptyMessage')}
         />
+      )}
+      {passkeys.map(passkey => (
+        <PasskeyRow key={passkey.id} {...passkey} />
       ))}
     </ListGroup>
   );

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useRefusedWrites } from '../../hooks/data/useRefusedWrites';
 import { useUnreadNotificationCount } from '../../hooks/notifications/useUnreadNotificationCount';
 import { ListGroup } from '../ui/ListGroup';
-import { MenuRow } from './MenuRow';
+import { MenuRow } from '../ui/MenuRow';
 
 export function ProfileMenu({ isSignedIn }: { isSignedIn: boolean }) {
   const { t } = useTranslation([
@@ -21,7 +21,7 @@ export function ProfileMenu({ isSignedIn }: { isSignedIn: boolean }) {
     'venues',
   ]);
   const { navigate } = useNavigation();
-  const refusedCount = useRefusedWrites().writes.length;
+  const refusedCount = useRefusedWrites().length;
   const unreadCount = useUnreadNotificationCount();
 
   return (

@@ -15,8 +15,7 @@ export function useReauthentication(
   onReauthenticated: () => void,
 ) {
   const dispatch = useAppDispatch();
-  const { hasPassword = false, isEmailVerified = false } =
-    useStoredRead(useGetSignInMethodsQuery()).data ?? {};
+  const methods = useStoredRead(useGetSignInMethodsQuery());
   const form = useSchemaForm(passwordSignInSchema, {
     email: contact,
     password: '',
@@ -39,12 +38,5 @@ export function useReauthentication(
     onReauthenticated();
   });
 
-  return {
-    hasPassword,
-    // A code for an unverified address would revoke this session along with the password.
-    canUseCode: !hasPassword || isEmailVerified,
-    form,
-    passwordSubmission,
-    challenge,
-  };
+  return { methods, form, passwordSubmission, challenge };
 }

@@ -9,7 +9,7 @@ function getDirectionsUrl({ lat, lon }: Coordinates): string {
     : `https://maps.apple.com/?daddr=${lat},${lon}`;
 }
 
-/** Opens the phone's maps app, browser or dialer. */
+/** Opens the phone's maps app, browser, mail app or dialer. */
 export function useExternalLinks() {
   const { run: openUrl } = useAction(async (url: string) => {
     try {
@@ -21,6 +21,7 @@ export function useExternalLinks() {
 
   return {
     openWebsite: openUrl,
+    openMailApp: (address: string) => openUrl(`mailto:${address}`),
     openDirections: (destination: Coordinates) =>
       openUrl(getDirectionsUrl(destination)),
     // In `+49 (0) 30`, the zero is not dialled.

@@ -2,11 +2,9 @@ import { useTranslation } from 'react-i18next';
 import {
   finishPasskeyRegistration,
   linkGoogleAccount,
-  removePasskey,
   requestEmailVerification,
   startPasskeyRegistration,
 } from '../../api/authMethods';
-import { useConfirmation } from '../../context/ConfirmationContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { useGetSignInMethodsQuery } from '../../store/auth/authApi';
@@ -15,10 +13,9 @@ import { useStoredRead } from '../data/useStoredRead';
 import { useAction } from '../useAction';
 
 export function useSignInMethods() {
-  const { t } = useTranslation(['settings', 'auth', 'common']);
+  const { t } = useTranslation(['settings', 'auth']);
   const { googleSignIn, passkeys } = useServices();
   const { showSnackbar } = useSnackbar();
-  const { requestConfirmation } = useConfirmation();
   const methods = useStoredRead(useGetSignInMethodsQuery());
   const sendVerification = useServerCall(requestEmailVerification);
   const linkGoogle = useServerCall(linkGoogleAccount);
@@ -26,7 +23,6 @@ export function useSignInMethods() {
   const finishRegistration = useServerCall(finishPasskeyRegistration, [
     'passkeys',
   ]);
-  const deletePasskey = useServerCall(removePasskey, ['passkeys']);
 
   const emailVerification = useAction(async (email: string) => {
     await sendVerification();
@@ -50,24 +46,11 @@ export function useSignInMethods() {
     }
   });
 
-  const passkeyRemoval = useAction(async (passkeyId: string) => {
-    const isConfirmed = await requestConfirmation({
-      title: t('passkeys.removeTitle'),
-      message: t('passkeys.removeMessage'),
-      confirmLabel: t('common:remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await deletePasskey(passkeyId);
-    }
-  });
-
   return {
     methods,
     isPasskeySupported: passkeys.isSupported(),
     emailVerification,
     googleLinking,
     passkeyRegistration,
-    passkeyRemoval,
   };
 }

@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { RoleMenu } from '../../components/business/RoleMenu';
 import { AccountInvitation } from '../../components/settings/AccountInvitation';
 import { ProfileCard } from '../../components/settings/ProfileCard';
+import { ProfileCardSkeleton } from '../../components/settings/ProfileCardSkeleton';
 import { ProfileMenu } from '../../components/settings/ProfileMenu';
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import { ResourceView } from '../../components/shell/ResourceView';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { Skeleton } from '../../components/ui/Skeleton';
-import { SkeletonGroup } from '../../components/ui/SkeletonGroup';
 import { useAccountContact } from '../../hooks/auth/useAccountContact';
 import { useSession } from '../../hooks/auth/useSession';
 
@@ -24,11 +23,7 @@ export function ProfileScreen() {
         <ResourceView
           resource={userResource}
           isCompact
-          skeleton={
-            <SkeletonGroup>
-              <Skeleton height={228} radius="extraLarge" />
-            </SkeletonGroup>
-          }
+          skeleton={<ProfileCardSkeleton />}
         >
           {loadedUser => <ProfileCard user={loadedUser} contact={contact} />}
         </ResourceView>

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { AccountInvitation } from '../../components/settings/AccountInvitation';
 import { AccountSettings } from '../../components/settings/AccountSettings';
 import { AppSettings } from '../../components/settings/AppSettings';
 import { DataSettings } from '../../components/settings/DataSettings';
+import { MenuSkeleton } from '../../components/settings/MenuSkeleton';
 import { NotificationToggles } from '../../components/settings/NotificationToggles';
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import { ResourceView } from '../../components/shell/ResourceView';
-import { ListSkeleton } from '../../components/ui/ListSkeleton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useSession } from '../../hooks/auth/useSession';
@@ -15,19 +16,21 @@ export function SettingsScreen() {
   const { userId, user, userResource } = useSession();
 
   return (
-    <Screen gap="xl" header={<ScreenHeader title={t('title')} />}>
+    <Screen header={<ScreenHeader title={t('title')} />}>
       <OfflineBanner />
-      {userId !== null && (
+      {userId === null ? (
+        <AccountInvitation />
+      ) : (
         <ResourceView
           resource={userResource}
-          skeleton={<ListSkeleton rowCount={3} />}
+          skeleton={<MenuSkeleton rowCount={4} />}
           isCompact
         >
           {loadedUser => <AccountSettings user={loadedUser} />}
         </ResourceView>
       )}
-      <AppSettings />
       {user && <NotificationToggles user={user} />}
+      <AppSettings />
       {userId !== null && <DataSettings />}
     </Screen>
   );

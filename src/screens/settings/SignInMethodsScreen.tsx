@@ -1,40 +1,32 @@
-import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import Mail from 'lucide-react-native/icons/mail';
 import Plus from 'lucide-react-native/icons/plus';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
-import { GoogleLogo } from '../../components/artwork/GoogleLogo';
+import { AccountAddressCard } from '../../components/settings/AccountAddressCard';
+import { MenuSkeleton } from '../../components/settings/MenuSkeleton';
+import { PasskeyList } from '../../components/settings/PasskeyList';
+import { SignInMethodList } from '../../components/settings/SignInMethodList';
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import { ResourceView } from '../../components/shell/ResourceView';
-import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
-import { ListGroup } from '../../components/ui/ListGroup';
-import { ListRow } from '../../components/ui/ListRow';
-import { ListSkeleton } from '../../components/ui/ListSkeleton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { PasskeyList } from '../../components/settings/PasskeyList';
-import { useSendPasswordLink } from '../../hooks/auth/useSendPasswordLink';
+import { Skeleton } from '../../components/ui/Skeleton';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
 import { useSignInMethods } from '../../hooks/settings/useSignInMethods';
 
 export function SignInMethodsScreen() {
-  const { t } = useTranslation(['settings', 'auth']);
+  const { t } = useTranslation('settings');
   const {
     methods,
     isPasskeySupported,
     emailVerification,
     googleLinking,
     passkeyRegistration,
-    passkeyRemoval,
   } = useSignInMethods();
-  const passwordLink = useSendPasswordLink();
   const pullToRefresh = usePullToRefresh(methods);
 
   return (
     <Screen
       {...pullToRefresh}
-      gap="xl"
       header={<ScreenHeader title={t('methods.title')} />}
       footer={
         isPasskeySupported &&
@@ -48,65 +40,29 @@ export function SignInMethodsScreen() {
         )
       }
     >
-      <ResourceView resource={methods} skeleton={<ListSkeleton rowCount={3} />}>
-        {({
-          email,
-          isEmailVerified,
-          phoneNumber,
-          hasPassword,
-          hasGoogle,
-          passkeys,
-        }) => (
+      <ResourceView
+        resource={methods}
+        skeleton={
+          <>
+            <Skeleton height={116} radius="extraLarge" />
+            <MenuSkeleton rowCount={3} />
+          </>
+        }
+      >
+        {loadedMethods => (
           <>
             <OfflineBanner />
-            {email !== null && !isEmailVerified && (
-              <Banner
-                tone="secondary"
-                icon={Mail}
-                message={t('methods.unverified')}
-                action={{
-                  label: t('auth:reset.action'),
-                  onPress: () => emailVerification.run(email),
-                }}
-              />
+            <AccountAddressCard
+              methods={loadedMethods}
+              emailVerification={emailVerification}
+            />
+            <SignInMethodList
+              methods={loadedMethods}
+              googleLinking={googleLinking}
+            />
+            {(isPasskeySupported || loadedMethods.passkeys.length > 0) && (
+              <PasskeyList passkeys={loadedMethods.passkeys} />
             )}
-            <ListGroup>
-              {email !== null && (
-                <ListRow
-                  icon={Mail}
-                  title={t('auth:methods.email')}
-                  subtitle={email}
-                />
-              )}
-              {phoneNumber !== null && (
-                <ListRow
-                  icon={Smartphone}
-                  title={t('auth:methods.phone')}
-                  subtitle={phoneNumber}
-                />
-              )}
-              {email !== null && (
-                <ListRow
-                  icon={LockKeyhole}
-                  title={t('auth:password')}
-                  subtitle={t(
-                    hasPassword
-                      ? 'methods.changePassword'
-                      : 'methods.setPassword',
-                  )}
-                  onPress={() => passwordLink.run(email)}
-                />
-              )}
-              <ListRow
-                leading={<GoogleLogo size={20} />}
-                title={t('auth:methods.google')}
-                subtitle={t(
-                  hasGoogle ? 'methods.connected' : 'methods.connectGoogle',
-                )}
-                onPress={hasGoogle ? undefined : googleLinking.run}
-              />
-            </ListGroup>
-            <PasskeyList passkeys={passkeys} onRemove={passkeyRemoval.run} />
           </>
         )}
       </ResourceView>

@@ -1,30 +1,45 @@
-import { View } from 'react-native';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { Screen } from '../../components/ui/Screen';
 import { getDeviceLanguage } from '../../i18n/deviceLocale';
 import { getI18n } from '../../i18n/getI18n';
-import { createThemedStyles } from '../../theme/createThemedStyles';
+import { ThemeProvider } from '../../theme/ThemeProvider';
 
-/** Replaces the app after a render error or an unreadable start-up state, so it uses no stored setting. */
-export function RecoveryScreen({ onRestart }: { onRestart: () => void }) {
-  const { t } = getI18n(getDeviceLanguage());
-  const styles = useStyles();
-  return (
-    <View style={styles.screen}>
-      <EmptyState
-        illustration="error"
-        title={t('app:recovery.title')}
-        message={t('app:recovery.message')}
-        action={{ label: t('app:recovery.action'), onPress: onRestart }}
-      />
-    </View>
-  );
+interface RecoveryScreenProps {
+  supportEmail: string;
+  onRestart: () => void;
 }
 
-const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  screen: {
-    flex: 1,
-    justifyContent: 'center',
-    padding: spacing.xl,
-    backgroundColor: colors.surface,
-  },
-}));
+/** Replaces the app after a render error or an unreadable start-up state, so it uses no stored setting. */
+export function RecoveryScreen({
+  supportEmail,
+  onRestart,
+}: RecoveryScreenProps) {
+  const language = getDeviceLanguage();
+  const { t } = getI18n(language);
+
+  return (
+    <ThemeProvider appearance="system" useSystemFont={language === 'ja'}>
+      <Screen
+        footer={
+          <Button
+            label={t('app:recovery.action')}
+            icon={RefreshCw}
+            onPress={onRestart}
+          />
+        }
+      >
+        <EmptyState
+          illustration="error"
+          title={t('app:recovery.title')}
+          message={t('app:recovery.message')}
+        />
+        <AppText isMuted selectable align="center">
+          {t('app:recovery.contact', { email: supportEmail })}
+        </AppText>
+      </Screen>
+    </ThemeProvider>
+  );
+}

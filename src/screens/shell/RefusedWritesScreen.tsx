@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { RefusedWriteCard } from '../../components/shell/RefusedWriteCard';
 import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useRefusedWrites } from '../../hooks/data/useRefusedWrites';
 
 export function RefusedWritesScreen() {
-  const { t } = useTranslation(['app', 'common']);
-  const { writes, removeWrite, shareText } = useRefusedWrites();
+  const { t } = useTranslation('app');
+  const writes = useRefusedWrites();
 
   return (
     <Screen header={<ScreenHeader title={t('refusedWrites.title')} />}>
@@ -21,33 +19,13 @@ export function RefusedWritesScreen() {
           message={t('refusedWrites.emptyMessage')}
         />
       ) : (
-        <AppText isMuted>{t('refusedWrites.intro')}</AppText>
+        <AppText variant="bodyLarge" isMuted>
+          {t('refusedWrites.intro')}
+        </AppText>
       )}
-      {writes.map(write => {
-        const { title, text } = write.summary;
-        return (
-          <Card key={write.writeId} gap="md">
-            <AppText variant="titleMedium">{title}</AppText>
-            {text ? <AppText selectable>{text}</AppText> : null}
-            <Row gap="sm" isWrapping>
-              {text ? (
-                <Button
-                  size="small"
-                  variant="tonal"
-                  label={t('refusedWrites.share')}
-                  onPress={() => shareText(text)}
-                />
-              ) : null}
-              <Button
-                size="small"
-                variant="text"
-                label={t('common:remove')}
-                onPress={() => removeWrite(write)}
-              />
-            </Row>
-          </Card>
-        );
-      })}
+      {[...writes].reverse().map(write => (
+        <RefusedWriteCard key={write.writeId} write={write} />
+      ))}
     </Screen>
   );
 }

@@ -36,6 +36,44 @@ export function EnvelopeScene() {
   );
 }
 
+export function PhoneScene() {
+  return (
+    <>
+      <G transform="rotate(-8 88 102)">
+        <Rect
+          x={50}
+          y={38}
+          width={74}
+          height={128}
+          rx={15}
+          fill={PAINT.forest}
+        />
+        <Rect
+          x={56}
+          y={44}
+          width={62}
+          height={116}
+          rx={10}
+          fill={PAINT.cream}
+        />
+        <Stroke d="M79 52h16" color={PAINT.forest} width={4} />
+        <Stroke d="M68 126h38M68 139h22" color={PAINT.paper} width={6} />
+      </G>
+      <Path
+        d="M94 64h62q14 0 14 14v16q0 14-14 14h-48l-17 12 2-12q-13-1-13-14V78q0-14 14-14Z"
+        fill={PAINT.gold}
+      />
+      {[103, 125, 147].map(x => (
+        <CoffeeBean
+          key={x}
+          transform={`translate(${x} 86) rotate(25) scale(0.8)`}
+        />
+      ))}
+      <Sparkle transform="translate(152 136)" color={PAINT.coral} />
+    </>
+  );
+}
+
 export function KeyScene() {
   return (
     <>
