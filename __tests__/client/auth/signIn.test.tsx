@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   EMULATOR_PROJECT_ID,
   TEST_SUITE,
@@ -130,6 +130,40 @@ describe('password', () => {
     ).toBeOnTheScreen();
   });
 
+  it('offers no retry of a refused password', async () => {
+    const user = await createUser();
+    await openSignIn();
+
+    await submitPassword({ ...user, password: 'wrong-password' });
+
+    await screen.findByRole('alert');
+    expect(
+      screen.queryByRole('button', { name: 'Retry' }),
+    ).not.toBeOnTheScreen();
+  });
+
+  it('signs in on a retry after a lost connection', async () => {
+    const user = await createUser();
+    const { device } = await openSignIn();
+    await act(async () => device.network.setOnline(false));
+    await submitPassword(user);
+    await act(async () => device.network.setOnline(true));
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText(user.displayName)).toBeOnTheScreen();
+  });
+
+  it('asks before discarding a started sign-up', async () => {
+    await launchApp({ path: 'profile' });
+    await pressButton('Create account');
+    await fillField('Your name', 'Noah');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('sends a reset link to the address from the sign-in form', async () => {
     const { email } = await createUser();
     await openSignIn();
@@ -190,6 +224,16 @@ describe('e-mailed code', () => {
     expect(await screen.findByText(user.displayName)).toBeOnTheScreen();
   });
 
+  it('clears a refusal when the code is edited', async () => {
+    const code = await requestEmailCode((await createUser()).email);
+    await fillField('Six-digit code', code === '000000' ? '111111' : '000000');
+    await screen.findByText(/That code is not right/);
+
+    await fillField('Six-digit code', '00');
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+
   it('counts down before a resend', async () => {
     await requestEmailCode((await createUser()).email);
 
@@ -210,10 +254,21 @@ describe('e-mailed code', () => {
   });
 });
 
+it('removes a passkey after a confirmation', async () => {
+  await launchApp({ user: await createUser(), path: 'settings' });
+  await pressButton(/Sign-in methods/);
+  await pressButton('Add a passkey');
+
+  await pressButton('Remove passkey');
+  await pressButton('Remove');
+
+  expect(await screen.findByText('No passkeys yet')).toBeOnTheScreen();
+});
+
 it('signs in with a passkey that was added in Settings', async () => {
   const user = await createUser();
   const { device, killApp } = await launchApp({ user, path: 'settings' });
-  await pressButton('Sign-in methods');
+  await pressButton(/Sign-in methods/);
   await pressButton('Add a passkey');
   await screen.findByText('Not used yet');
   await killApp();

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import type { Action } from '../../hooks/useAction';
-import { ErrorBanner } from '../shell/ErrorBanner';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { AuthErrorBanner } from './AuthErrorBanner';
 import { AuthIntro, type AuthIntroProps } from './AuthIntro';
 
 interface AuthFormScreenProps extends AuthIntroProps {
@@ -23,15 +23,17 @@ export function AuthFormScreen({
       gap="lg"
       header={<ScreenHeader />}
       footer={
-        <Button
-          label={submitLabel}
-          isBusy={submission.isRunning}
-          onPress={submission.run}
-        />
+        <>
+          <AuthErrorBanner failure={submission} onRetry={submission.run} />
+          <Button
+            label={submitLabel}
+            isBusy={submission.isRunning}
+            onPress={submission.run}
+          />
+        </>
       }
     >
       <AuthIntro {...introProps} />
-      <ErrorBanner message={submission.errorMessage} onRetry={submission.run} />
       {children}
     </Screen>
   );

@@ -18,7 +18,7 @@ interface CodeEntryProps {
 }
 
 export function CodeEntry({
-  challenge: { code, enterCode, sending, verification },
+  challenge: { code, enterCode, sending, codeError },
   sentCode,
 }: CodeEntryProps) {
   const { t } = useTranslation('auth');
@@ -33,7 +33,7 @@ export function CodeEntry({
         label={t('code.label')}
         value={code}
         onChangeText={enterCode}
-        error={verification.errorMessage}
+        error={codeError}
       />
       <ErrorBanner message={sending.errorMessage} />
       <Button

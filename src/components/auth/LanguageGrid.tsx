@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 import {
@@ -5,6 +6,7 @@ import {
   LANGUAGES,
   type Language,
 } from '../../../domain/shared/languages';
+import { getDeviceLanguage } from '../../i18n/deviceLocale';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -18,10 +20,12 @@ interface LanguageGridProps {
 
 export function LanguageGrid({ value, onChange }: LanguageGridProps) {
   const styles = useStyles();
+  // The default selection is then in view without scrolling.
+  const languages = uniq([getDeviceLanguage(), ...LANGUAGES]);
   return (
     <View role="radiogroup">
       <TileRow>
-        {LANGUAGES.map(language => {
+        {languages.map(language => {
           const isSelected = language === value;
           return (
             <Touchable

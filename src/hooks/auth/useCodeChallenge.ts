@@ -29,6 +29,7 @@ export function useCodeChallenge(
   const language = useLanguage();
   const [sentCode, setSentCode] = useState<SentCode | null>(null);
   const [code, setCode] = useState('');
+  const [isCodeSubmitted, setIsCodeSubmitted] = useState(false);
 
   const sending = useAction(
     async (recipient: string) => {
@@ -43,12 +44,14 @@ export function useCodeChallenge(
         resendAt: Date.now() + RESEND_DELAY_MS,
       });
       setCode('');
+      setIsCodeSubmitted(false);
     },
     { isErrorInline: true },
   );
 
   const verification = useAction(
     async (enteredCode: string) => {
+      setIsCodeSubmitted(true);
       if (!sentCode || enteredCode.length < SIGN_IN_CODE_LENGTH) {
         throw new AppError('incompleteSignInCode');
       }
@@ -63,8 +66,12 @@ export function useCodeChallenge(
 
   function enterCode(text: string): void {
     const enteredCode = extractSignInCode(text);
+    if (enteredCode === code) {
+      return;
+    }
     setCode(enteredCode);
-    if (enteredCode.length === SIGN_IN_CODE_LENGTH && enteredCode !== code) {
+    setIsCodeSubmitted(false);
+    if (enteredCode.length === SIGN_IN_CODE_LENGTH) {
       verification.run(enteredCode);
     }
   }
@@ -75,6 +82,8 @@ export function useCodeChallenge(
     enterCode,
     sending,
     verification,
+    /** A refusal applies only to the digits that were submitted. */
+    codeError: isCodeSubmitted ? verification.errorMessage : undefined,
     discardCode: () => setSentCode(null),
   };
 }

@@ -70,7 +70,10 @@ export function useSignIn() {
     signInWith: action.run,
     retrySignIn: () => action.run(lastMethod),
     runningMethod: action.isRunning ? lastMethod : null,
-    errorMessage: action.errorMessage,
+    failure: {
+      errorReason: action.errorReason,
+      errorMessage: action.errorMessage,
+    },
     isPhoneAvailable: signInOptions.data?.isPhoneAvailable ?? false,
     isPasskeyAvailable: passkeys.isSupported(),
   };

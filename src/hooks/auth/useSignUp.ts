@@ -4,6 +4,7 @@ import { signUpWithPassword } from '../../api/auth';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { signIn } from '../../store/auth/signIn';
 import { useAppDispatch } from '../../store/hooks';
+import { useDiscardGuard } from '../forms/useDiscardGuard';
 import { useSchemaForm } from '../forms/useSchemaForm';
 import { useAction } from '../useAction';
 
@@ -16,6 +17,7 @@ export function useSignUp(initialEmail: string) {
     email: initialEmail,
     password: '',
   });
+  useDiscardGuard(form.formState.isDirty);
 
   const submitForm = form.handleSubmit(async request => {
     await dispatch(

@@ -18,6 +18,7 @@ export function CodeSignInScreen({ route }: ScreenProps<'CodeSignIn'>) {
   const { channel, email = '' } = route.params;
   const { form, challenge, submission } = useCodeSignIn(channel, email);
   const { sentCode, code, verification, discardCode } = challenge;
+  const illustration = channel === 'email' ? 'envelope' : 'phone';
 
   if (sentCode) {
     return (
@@ -33,7 +34,7 @@ export function CodeSignInScreen({ route }: ScreenProps<'CodeSignIn'>) {
         }
       >
         <AuthIntro
-          illustration="envelope"
+          illustration={illustration}
           title={t('code.enterTitle')}
           message={t('code.sentTo', { recipient: sentCode.recipient })}
         />
@@ -44,7 +45,7 @@ export function CodeSignInScreen({ route }: ScreenProps<'CodeSignIn'>) {
 
   return (
     <AuthFormScreen
-      illustration="envelope"
+      illustration={illustration}
       title={t('code.title')}
       message={t(`code.message.${channel}`)}
       submitLabel={t('code.send')}

@@ -4,6 +4,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { GoogleLogo } from '../../components/artwork/GoogleLogo';
+import { AuthErrorBanner } from '../../components/auth/AuthErrorBanner';
 import { AuthIntro } from '../../components/auth/AuthIntro';
 import {
   EMAIL_INPUT_PROPS,
@@ -12,7 +13,6 @@ import {
 import { LabeledDivider } from '../../components/auth/LabeledDivider';
 import { SignInMethodTile } from '../../components/auth/SignInMethodTile';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { ErrorBanner } from '../../components/shell/ErrorBanner';
 import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { Row } from '../../components/ui/Row';
@@ -31,7 +31,7 @@ export function SignInScreen() {
     signInWith,
     retrySignIn,
     runningMethod,
-    errorMessage,
+    failure,
     isPhoneAvailable,
     isPasskeyAvailable,
   } = useSignIn();
@@ -54,11 +54,14 @@ export function SignInScreen() {
         />
       }
       footer={
-        <Button
-          label={t('common:signIn')}
-          isBusy={runningMethod === 'password'}
-          onPress={() => signInWith('password')}
-        />
+        <>
+          <AuthErrorBanner failure={failure} onRetry={retrySignIn} />
+          <Button
+            label={t('common:signIn')}
+            isBusy={runningMethod === 'password'}
+            onPress={() => signInWith('password')}
+          />
+        </>
       }
     >
       <AuthIntro
@@ -66,7 +69,6 @@ export function SignInScreen() {
         title={t('signIn.title')}
         message={t('signIn.message')}
       />
-      <ErrorBanner message={errorMessage} onRetry={retrySignIn} />
       <FormTextField
         {...EMAIL_INPUT_PROPS}
         control={form.control}
