@@ -2,18 +2,15 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { useFriendCode } from '../../hooks/friends/useFriendCode';
-import { useAppTheme } from '../../theme/useAppTheme';
 import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
+import { MenuRow } from '../ui/MenuRow';
 import { Sheet } from '../ui/Sheet';
 import { IssuedCodeView } from './IssuedCodeView';
 import { RedeemCodeSheet } from './RedeemCodeSheet';
 
 export function FriendCodeActions() {
   const { t } = useTranslation('friends');
-  const { colors } = useAppTheme();
   const { issuedCode, issueAction, shareCode, dismissCode } = useFriendCode();
   const [isEntryOpen, setIsEntryOpen] = useState(false);
   const closeEntry = () => setIsEntryOpen(false);
@@ -21,20 +18,17 @@ export function FriendCodeActions() {
   return (
     <>
       <ListGroup>
-        <ListRow
+        <MenuRow
           icon={Send}
+          tone="secondary"
           title={t('code.create')}
           subtitle={t('code.createHint')}
-          trailing={
-            issueAction.isRunning && (
-              <ActivityIndicator color={colors.primary} />
-            )
-          }
-          hasChevron={!issueAction.isRunning}
+          isBusy={issueAction.isRunning}
           onPress={issueAction.run}
         />
-        <ListRow
+        <MenuRow
           icon={Keyboard}
+          tone="tertiary"
           title={t('code.enter')}
           onPress={() => setIsEntryOpen(true)}
         />

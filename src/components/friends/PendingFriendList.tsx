@@ -2,11 +2,11 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { useDismissPendingFriend } from '../../hooks/friends/useDismissPendingFriend';
 import {
   usePendingFriends,
   type PendingFriend,
 } from '../../hooks/friends/usePendingFriends';
-import { useRemoveFriend } from '../../hooks/friends/useRemoveFriend';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
@@ -15,7 +15,7 @@ import { TitleBlock } from '../ui/TitleBlock';
 
 function PendingFriendCard({ userId, displayName, direction }: PendingFriend) {
   const { t } = useTranslation('friends');
-  const { removeAction } = useRemoveFriend();
+  const dismissal = useDismissPendingFriend();
 
   return (
     <Card
@@ -33,8 +33,8 @@ function PendingFriendCard({ userId, displayName, direction }: PendingFriend) {
           icon={X}
           label={t('waiting.dismiss', { name: displayName })}
           variant="text"
-          isBusy={removeAction.isRunning}
-          onPress={() => removeAction.run(userId)}
+          isBusy={dismissal.isRunning}
+          onPress={() => dismissal.run(userId)}
         />
       </Row>
     </Card>

@@ -18,15 +18,17 @@ export function FriendLinkScreen({ route }: ScreenProps<'FriendLink'>) {
     <Screen
       header={<ScreenHeader navigationIcon="close" />}
       footer={
-        <Button
-          label={t('code.submit')}
-          icon={UserPlus}
-          isBusy={isSubmitting}
-          onPress={() => submitPayload(formatFriendLink(route.params))}
-        />
+        <>
+          <ErrorBanner message={errorMessage} />
+          <Button
+            label={t('code.submit')}
+            icon={UserPlus}
+            isBusy={isSubmitting}
+            onPress={() => submitPayload(formatFriendLink(route.params))}
+          />
+        </>
       }
     >
-      <ErrorBanner message={errorMessage} />
       <EmptyState
         illustration="friends"
         title={t('link.title')}
