@@ -60,6 +60,7 @@
         top: 16px;
         left: 36px;
         font: 16px Onest-SemiBold;
+        color: var(--system-bar-color, CanvasText);
       }
       #home-indicator {
         bottom: 8px;
@@ -67,7 +68,7 @@
         width: 134px;
         height: 5px;
         border-radius: 3px;
-        background: CanvasText;
+        background: var(--system-bar-color, CanvasText);
       }
     </style>
   </head>

@@ -9,12 +9,16 @@ import { DEVELOPMENT_SUITE } from '../emulators/emulatorSuites';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { forwardServerNotifications } from '../fakes/forwardServerNotifications';
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
+import { storeRefusedWrites } from '../storeRefusedWrites';
 import { storeSession } from '../storeSession';
 import { storeSettings } from '../storeSettings';
 import { applyFontScale } from './applyFontScale';
 import { createConnectionControl } from './createConnectionControl';
+import { failStorageReads } from './failStorageReads';
 import { findLayoutProblems } from './findLayoutProblems';
 import { parsePhoneUrl, type PreviewSettings } from './previewSettings';
+import { startSystemBarUpdates } from './startSystemBarUpdates';
+import { stubCallables } from './stubCallables';
 import { waitUntilIdle } from './waitUntilIdle';
 
 /** The app reads the permissions and the position again when it returns to the foreground. */
@@ -28,6 +32,8 @@ async function startPhone(settings: PreviewSettings): Promise<void> {
     databaseId: settings.databaseId,
   });
   const services = { ...createFakeServices(), firebase };
+  // First, so that the connection control also stalls or fails a stubbed callable.
+  stubCallables(settings.callableReplies);
   const { activity, setConnection } = createConnectionControl(
     firebase.firestore,
     services.network,
@@ -55,7 +61,8 @@ async function startPhone(settings: PreviewSettings): Promise<void> {
   }
 
   applyFontScale(settings.fontScale);
-  services.crashReporter.reportError = console.error;
+  startSystemBarUpdates();
+  services.crashReporter.reportError = error => console.error(error);
   forwardServerNotifications(services.push, firebase);
   setPosition(settings.position);
   setPermissions(settings.permissions);
@@ -70,6 +77,14 @@ async function startPhone(settings: PreviewSettings): Promise<void> {
       contact: email,
       displayName,
     });
+    await storeRefusedWrites(
+      services.storage,
+      settings.login,
+      settings.refusedWrites,
+    );
+  }
+  if (!settings.isStorageReadable) {
+    failStorageReads(services.storage);
   }
   await setLogin(settings.login);
   await setConnection(settings.connection);

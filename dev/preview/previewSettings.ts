@@ -3,6 +3,7 @@ import type {
   PermissionKind,
   PermissionStatus,
 } from '../../src/services/permissions';
+import type { WriteSummary } from '../../src/store/writeQueue/writeQueueSlice';
 import { DEFAULT_DATABASE_ID } from '../emulators/emulatorSuites';
 import {
   DEFAULT_POSITION,
@@ -10,6 +11,7 @@ import {
 } from '../fakes/createFakeLocation';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { PHONE_PAGE_PATH } from '../metroAddress';
+import type { CallableReply } from './stubCallables';
 import type { TestLoginId } from '../seed/testLogins';
 
 /** With `stalled` and `failing` the phone is online, but requests hang or fail. */
@@ -30,6 +32,12 @@ export interface PreviewSettings {
   /** An omitted permission is granted. */
   permissions: Partial<Record<PermissionKind, PermissionStatus>>;
   databaseId: string;
+  /** By function name. These callables never reach the server, so they change no data. */
+  callableReplies: Record<string, CallableReply>;
+  /** The entries of the login's "Not saved" list. */
+  refusedWrites: WriteSummary[];
+  /** With `false`, the app starts on its recovery screen. */
+  isStorageReadable: boolean;
 }
 
 const DEFAULT_PREVIEW_SETTINGS: PreviewSettings = {
@@ -42,6 +50,9 @@ const DEFAULT_PREVIEW_SETTINGS: PreviewSettings = {
   connection: 'online',
   permissions: {},
   databaseId: DEFAULT_DATABASE_ID,
+  callableReplies: {},
+  refusedWrites: [],
+  isStorageReadable: true,
 };
 
 /** Lets the controls and the screenshot runner script the phone page from outside. */

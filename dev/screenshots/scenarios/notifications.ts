@@ -1,7 +1,14 @@
+import { seedBeans } from '../../seed/seedBeans';
+import { seedThreads } from '../../seed/seedThreads';
+import { seedVenues } from '../../seed/seedVenues';
 import type { Scenario } from '../scenario';
+import { changeConnection } from '../scenarioSteps';
 
 const path = 'notifications';
 const login = 'regular-drinker';
+
+/** Opening the list marks it read, which must not reach the shared database. */
+const seedSteps = [seedVenues, seedBeans, seedThreads];
 
 export const scenarios: Scenario[] = [
   {
@@ -9,13 +16,10 @@ export const scenarios: Scenario[] = [
     name: 'notifications-list',
     path: 'map',
     login,
+    seedSteps,
     height: 1400,
     async steps({ pressText, t }) {
-      await pressText(
-        new RegExp(
-          `^(${t('settings:profile.title')}|${t('settings:profile.titleWithUnread')})$`,
-        ),
-      );
+      await pressText(t('settings:profile.titleWithUnread'));
       await pressText(t('settings:profile.notifications'));
     },
   },
@@ -23,16 +27,25 @@ export const scenarios: Scenario[] = [
     name: 'notifications-offline',
     path,
     login,
-    steps: ({ setConnection }) => setConnection('offline'),
+    seedSteps,
+    steps: changeConnection('offline'),
   },
   { name: 'notifications-loading', path, login, connection: 'stalled' },
-  { name: 'notifications-error', path, login, connection: 'offline' },
+  { name: 'notifications-error', path, login, connection: 'failing' },
   {
     name: 'notifications-denied',
     path,
     login: 'venue-owner',
+    seedSteps,
     permissions: { notifications: 'denied' },
   },
-  { name: 'notifications-empty', path, login: 'new-drinker' },
+  { name: 'notifications-empty', path, login, seedSteps: [] },
+  {
+    name: 'notifications-empty-undetermined',
+    path,
+    login,
+    seedSteps: [],
+    permissions: { notifications: 'undetermined' },
+  },
   { name: 'notifications-guest', path },
 ];

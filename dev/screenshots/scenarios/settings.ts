@@ -1,57 +1,74 @@
+import {
+  buildQueuedFormScenarios,
+  buildReadScenarios,
+} from '../buildStateScenarios';
 import type { Scenario } from '../scenario';
+import {
+  chainSteps,
+  changeConnection,
+  enterText,
+  pressControls,
+} from '../scenarioSteps';
 
-const settings = { path: 'settings', login: 'regular-drinker' } as const;
+const login = 'regular-drinker';
+const settings = { path: 'settings', login } as const;
+const FULL_HEIGHT = 1340;
+
+const changeName = chainSteps(
+  pressControls('auth:name'),
+  enterText('auth:name', 'Marta K.'),
+);
 
 export const scenarios: Scenario[] = [
-  { name: 'settings-profile', path: 'profile', login: 'regular-drinker' },
+  { name: 'settings-profile', path: 'profile', login },
+  ...buildReadScenarios({ name: 'settings-profile', path: 'profile', login }),
   { name: 'settings-profile-guest', path: 'profile' },
+  { name: 'settings-profile-new', path: 'profile', login: 'new-drinker' },
   { name: 'settings-profile-owner', path: 'profile', login: 'venue-owner' },
-  { ...settings, name: 'settings-overview', height: 1180 },
-  {
-    ...settings,
-    name: 'settings-language',
-    steps: ({ pressText, t }) => pressText(t('settings:language')),
-  },
-  {
-    ...settings,
-    name: 'settings-sign-in-methods',
-    steps: ({ pressText, t }) => pressText(t('settings:methods.title')),
-  },
-  {
-    ...settings,
-    name: 'settings-deletion',
-    steps: ({ pressText, t }) => pressText(t('settings:deletion.title')),
-  },
-  { ...settings, name: 'settings-loading', connection: 'stalled' },
+  { name: 'settings-profile-curator', path: 'profile', login: 'curator' },
+  { ...settings, name: 'settings-overview', height: FULL_HEIGHT },
+  ...buildReadScenarios({ ...settings, name: 'settings' }),
   { name: 'settings-guest', path: 'settings' },
   {
     ...settings,
+    name: 'settings-notifications-denied',
+    login: 'venue-owner',
+    permissions: { notifications: 'denied' },
+  },
+  {
+    ...settings,
+    name: 'settings-language',
+    steps: pressControls('settings:language'),
+  },
+  { ...settings, name: 'settings-name', steps: pressControls('auth:name') },
+  ...buildQueuedFormScenarios({
+    ...settings,
     name: 'settings-name',
-    steps: ({ pressText, t }) => pressText(t('auth:name')),
-  },
-  { name: 'settings-about', path: 'about', height: 1180 },
+    steps: changeName,
+    submitKey: 'common:save',
+    leaveKey: 'common:close',
+  }),
   {
-    name: 'settings-deletion-confirm',
     ...settings,
-    async steps({ pressText, t }) {
-      await pressText(t('settings:deletion.title'));
-      await pressText(t('settings:deletion.action'));
-    },
+    name: 'settings-export-saving',
+    steps: chainSteps(
+      changeConnection('stalled'),
+      pressControls('settings:export.title'),
+    ),
   },
   {
+    ...settings,
     name: 'settings-sign-out',
+    steps: pressControls('settings:signOut.action'),
+  },
+  {
     ...settings,
-    steps: ({ pressText, t }) => pressText(t('settings:signOut.action')),
+    name: 'settings-sign-out-unsent',
+    steps: chainSteps(
+      changeConnection('offline'),
+      changeName,
+      pressControls('common:save', 'settings:signOut.action'),
+    ),
   },
-  {
-    name: 'settings-refused-writes-empty',
-    path: 'not-saved',
-    login: 'regular-drinker',
-  },
-  {
-    name: 'settings-profile-loading',
-    path: 'profile',
-    login: 'regular-drinker',
-    connection: 'stalled',
-  },
+  { name: 'settings-about', path: 'about', height: FULL_HEIGHT },
 ];
