@@ -22,7 +22,7 @@ export function ReportQueueScreen() {
     <CuratorGate title={t('queue.title')}>
       <Screen
         layout="list"
-        gap="xs"
+        gap="sm"
         header={<ScreenHeader title={t('queue.title')} />}
       >
         <Stack hasGutter>
