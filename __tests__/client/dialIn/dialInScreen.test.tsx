@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { buildDialInAttempt } from '../../support/buildDialInAttempt';
 import { listMatchingDocuments, storeDocument } from '../../support/database';
@@ -42,6 +43,18 @@ it('prefills the next shot with the suggested yield', async () => {
   );
   expect(screen.getByLabelText('Dose')).toHaveDisplayValue('18.5');
   expect(screen.getByLabelText('Time')).toHaveDisplayValue('');
+});
+
+it('announces the suggestion to a screen reader', async () => {
+  await launchApp({ user: await createUser(), path: 'dial-in' });
+
+  await submitShot({ dose: '18', shotYield: '36', time: '20', taste: 'Sour' });
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Grind finer',
+    ),
+  );
 });
 
 it('saves a balanced shot to the journal in one tap', async () => {

@@ -225,6 +225,9 @@ describe('Bean', () => {
     const bean = await createBean({ notes: ['blueberry', 'jasmine'] });
     const { device } = await launchApp({ user, path: `bean/${bean.id}` });
     await screen.findByText('Made for you');
+    // A saved neutral rating shows that the account has loaded, and changes no weight.
+    await pressControl('radio', '3 stars');
+    await screen.findByText('Saved. Your list stays as it is');
     await act(async () => device.network.setOnline(false));
 
     await pressControl('radio', '5 stars');

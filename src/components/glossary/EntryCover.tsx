@@ -1,15 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import type { GlossaryEntry } from '../../../domain/glossary/types';
 import { RADIUS, SPACING } from '../../theme/metrics';
-import { useAppTheme } from '../../theme/useAppTheme';
-import { CATEGORY_TONES } from './categoryTones';
+import { getArtworkBackground } from './categoryTones';
 import { EntryArtwork } from './EntryArtwork';
 
 /** The entry's drawing on a full-width panel in its category's colour. */
 export function EntryCover({ entry }: { entry: GlossaryEntry }) {
-  const { container } = useAppTheme().tones[CATEGORY_TONES[entry.category]];
+  const backgroundColor = getArtworkBackground(entry.category);
   return (
-    <View style={[styles.cover, { backgroundColor: container }]}>
+    <View style={[styles.cover, { backgroundColor }]}>
       <EntryArtwork entry={entry} size={72} />
     </View>
   );

@@ -3,13 +3,12 @@ import { View } from 'react-native';
 import { parseArticle } from '../../../domain/glossary/parseArticle';
 import type { GlossaryEntry } from '../../../domain/glossary/types';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { useAppTheme } from '../../theme/useAppTheme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
-import { CATEGORY_TONES } from './categoryTones';
+import { getArtworkBackground } from './categoryTones';
 import { EntryArtwork } from './EntryArtwork';
 
 export function EntryListItem({
@@ -20,8 +19,7 @@ export function EntryListItem({
   onPress: () => void;
 }) {
   const styles = useStyles();
-  const backgroundColor =
-    useAppTheme().tones[CATEGORY_TONES[entry.category]].container;
+  const backgroundColor = getArtworkBackground(entry.category);
 
   return (
     <Card padding="md" onPress={onPress} style={styles.card}>

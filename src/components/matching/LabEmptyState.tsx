@@ -118,7 +118,7 @@ function NoBeansState({ lab }: { lab: Lab }) {
             }
           : { label: t('beans:browse'), onPress: () => lab.setView('all') }
       }
-      isCompact
+      isCompact={lab.hasBeans}
     />
   );
 }

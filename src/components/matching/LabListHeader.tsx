@@ -21,16 +21,20 @@ export function LabListHeader({ lab }: { lab: Lab }) {
     <QuestionnaireInvitation />
   );
 
-  // The card would push search results under the keyboard, and an empty state's action under the tab bar.
+  // A hero card would push an empty state's actions under the tab bar.
+  const isEmptyStateVisible =
+    lab.resultCount === 0 && lab.viewResource.data !== undefined;
+  // The card would push search results under the keyboard.
   const isProfileCardVisible =
-    lab.query === '' &&
-    (Boolean(lab.profile) || lab.view === 'all' || lab.resultCount > 0);
+    lab.query === '' && (lab.profile !== null || !isEmptyStateVisible);
 
   return (
     <Stack style={styles.header}>
       <ReadErrorBanner resource={lab.resource} />
       {isProfileCardVisible && profileCard}
-      {lab.bestMatch && <BestMatchCard match={lab.bestMatch} />}
+      {lab.bestMatch && !isEmptyStateVisible && (
+        <BestMatchCard match={lab.bestMatch} />
+      )}
       {lab.hasBeans && <ListControls lab={lab} />}
     </Stack>
   );

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import type { InferType } from 'yup';
 import type { User } from '../../../domain/auth/types';
@@ -12,6 +12,7 @@ import { useFormatters } from '../i18n/useFormatters';
 import { useAction } from '../useAction';
 import { useLatestCallback } from '../useLatestCallback';
 import { useAttemptWrites } from './useAttemptWrites';
+import { useShotLabels } from './useShotLabels';
 
 const DEFAULT_DOSE_G = 18;
 const DEFAULT_YIELD_G = 36;
@@ -30,6 +31,7 @@ export function useShotForm(
 ) {
   const { formatInputNumber } = useFormatters();
   const { saveAttempt } = useAttemptWrites();
+  const { describeSuggestion } = useShotLabels();
   const [savedShotCount, setSavedShotCount] = useState(0);
 
   function buildFormValues(attempt: DialInAttempt | undefined): ShotFormValues {
@@ -68,6 +70,9 @@ export function useShotForm(
       Keyboard.dismiss();
       form.reset(buildFormValues(attempt));
       setSavedShotCount(count => count + 1);
+      AccessibilityInfo.announceForAccessibility(
+        describeSuggestion(shot).title,
+      );
     },
   );
   const saveShot = useRequireSignIn(saveAction.run);
