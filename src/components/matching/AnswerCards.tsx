@@ -23,8 +23,8 @@ import { NoteListTags } from './NoteListTags';
 
 const ARTWORK_SIZE = 36;
 
-/** Two cards share a line from a window width of 368, where the longest descriptor still fits. */
-const MIN_HALF_CARD_WIDTH = 160;
+/** Fits the longest descriptor of any language beside its artwork. */
+const MIN_HALF_CARD_WIDTH = 170;
 
 /** One card for each step, which opens that step for editing. */
 export function AnswerCards({ answers }: { answers: TasteAnswers }) {

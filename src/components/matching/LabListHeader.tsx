@@ -24,9 +24,9 @@ export function LabListHeader({ lab }: { lab: Lab }) {
   // A hero card would push an empty state's actions under the tab bar.
   const isEmptyStateVisible =
     lab.resultCount === 0 && lab.viewResource.data !== undefined;
-  // The card would push search results under the keyboard.
+  // The card would push search results under the keyboard. The invitation is a hero card too.
   const isProfileCardVisible =
-    lab.query === '' && (lab.profile !== null || !isEmptyStateVisible);
+    lab.query === '' && (lab.profile !== null || lab.resultCount > 0);
 
   return (
     <Stack style={styles.header}>
