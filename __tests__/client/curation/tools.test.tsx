@@ -93,6 +93,17 @@ it('saves a city stamp with uploaded artwork', async () => {
   ]);
 });
 
+it('leads from the stamp of an unknown city to the list of stamps', async () => {
+  await launchAsCurator('curator/stamps/unknown');
+  await screen.findByText('We do not know this city');
+
+  await pressButton('Choose a city');
+
+  expect(
+    await screen.findByText('Design a stamp or upload artwork'),
+  ).toBeOnTheScreen();
+});
+
 it("marks a public recipe as a champion's", async () => {
   const recipe = await storeDocument(
     'recipes',

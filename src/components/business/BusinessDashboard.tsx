@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
@@ -27,6 +28,7 @@ interface BusinessDashboardProps {
 
 export function BusinessDashboard({ venue, venues }: BusinessDashboardProps) {
   const { t } = useTranslation(['business', 'venues']);
+  const { navigate } = useNavigation();
   const statistics = useVenueStatistics(venue.id);
   const refreshProps = usePullToRefresh(statistics);
   const selectVenue = useSelectBusinessVenue();
@@ -56,6 +58,10 @@ export function BusinessDashboard({ venue, venues }: BusinessDashboardProps) {
           tone="secondary"
           icon={Info}
           message={t('venues:closedNotice')}
+          action={{
+            label: t('publicPage'),
+            onPress: () => navigate('Venue', { venueId: venue.id }),
+          }}
         />
       )}
       <ResourceView

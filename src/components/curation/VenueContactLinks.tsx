@@ -1,9 +1,11 @@
 import Globe from 'lucide-react-native/icons/globe';
 import Phone from 'lucide-react-native/icons/phone';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
 import { useTranslation } from 'react-i18next';
 import type { Venue } from '../../../domain/venues/types';
 import { useExternalLinks } from '../../hooks/device/useExternalLinks';
 import { AppText } from '../ui/AppText';
+import { Banner } from '../ui/Banner';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { Stack } from '../ui/Stack';
@@ -17,6 +19,9 @@ export function VenueContactLinks({
   const { t } = useTranslation('curation');
   const { openWebsite, openDialer } = useExternalLinks();
 
+  if (website === null && phone === null) {
+    return <Banner icon={PhoneOff} message={t('noContact')} />;
+  }
   return (
     <Stack gap="sm">
       <AppText variant="overline">{t('checkContact')}</AppText>
@@ -30,9 +35,6 @@ export function VenueContactLinks({
         )}
         {phone !== null && (
           <Chip icon={Phone} label={phone} onPress={() => openDialer(phone)} />
-        )}
-        {website === null && phone === null && (
-          <AppText isMuted>{t('noContact')}</AppText>
         )}
       </ChipRow>
     </Stack>
