@@ -1,118 +1,128 @@
-import { createFakeCrypto } from '../../fakes/createFakeCrypto';
-import { getSeedQrPayload } from '../../seed/checkIn/seedQrCodes';
+import { buildClaim, type OwnerClaim } from '../../../domain/business/claims';
+import { summarizeStatistics } from '../../../domain/business/statistics';
+import { getLocalDate } from '../../../domain/shared/localDate';
+import type { SeedStep } from '../../seed/seedContext';
+import { seedVenues } from '../../seed/seedVenues';
+import { TEST_LOGINS } from '../../seed/testLogins';
 import type { Scenario } from '../scenario';
+import type { ScenarioStep } from '../scenarioSteps';
+import {
+  buildDiscardScenario,
+  buildStateScenarios,
+  extendScenario,
+  stubNextCall,
+} from '../stateScenarios';
 
-const login = 'venue-owner';
-const BAR_PATH = 'business/lantern-room/bar';
-const CODE_PATH = 'business/lantern-room/code';
-const EVENTS_PATH = 'business/lantern-room/events';
+const dashboard: Scenario = {
+  name: 'business',
+  login: 'venue-owner',
+  path: 'business',
+};
+const claim: Scenario = {
+  name: 'business-claim',
+  login: 'regular-drinker',
+  path: 'venue/little-owl/claim',
+};
+const filledClaim: Scenario = {
+  ...claim,
+  path: 'venue/little-owl',
+  seedSteps: [seedVenues],
+  async steps({ pressText, fillField, t }) {
+    await pressText(t('business:claim.title'));
+    await fillField(t('business:claim.message'), 'I am named on our website.');
+  },
+};
+
+const switchVenue: ScenarioStep = async ({ pressText, t }) => {
+  await pressText(t('business:switchVenue'));
+  await pressText('North Slope Roasters');
+};
+
+const closeVenue: SeedStep = ({ writeDocuments }) =>
+  writeDocuments('venues', [{ id: 'lantern-room', status: 'closed' }]);
+
+function createClaimSeed(
+  decision: Pick<OwnerClaim, 'status' | 'reason'>,
+): SeedStep {
+  const { displayName, email } = TEST_LOGINS['regular-drinker'];
+  const details = {
+    claimantName: displayName,
+    contact: email,
+    message: 'I own it.',
+  };
+  return ({ writeDocuments }) =>
+    writeDocuments('ownerClaims', [
+      { ...buildClaim('regular-drinker', 'little-owl', details), ...decision },
+    ]);
+}
 
 export const scenarios: Scenario[] = [
-  { name: 'business-home', login, path: 'business' },
+  { ...dashboard, name: 'business-home' },
+  ...buildStateScenarios(dashboard, ['loading', 'error', 'offline', 'guest']),
+  { ...dashboard, name: 'business-empty', login: 'new-drinker' },
   {
-    name: 'business-switcher',
-    login,
-    path: 'business',
-    steps: ({ pressText, t }) => pressText(t('business:switchVenue')),
+    ...dashboard,
+    name: 'business-closed',
+    seedSteps: [seedVenues, closeVenue],
+  },
+  extendScenario(dashboard, 'switcher', ({ pressText, t }) =>
+    pressText(t('business:switchVenue')),
+  ),
+  extendScenario(dashboard, 'day', async ({ page, pressText, t }) => {
+    await pressText(t('business:statistics.metrics.wantAlertCount'));
+    await page.mouse.click(200, 250, { delay: 200 });
+  }),
+  extendScenario(dashboard, 'statistics-empty', async actions => {
+    const today = getLocalDate(Date.now(), 'Europe/Prague');
+    await stubNextCall(
+      actions,
+      'getVenueStatistics',
+      summarizeStatistics([], today),
+    );
+    await switchVenue(actions);
+  }),
+  extendScenario(dashboard, 'statistics-error', async actions => {
+    await actions.setConnection('failing');
+    await switchVenue(actions);
+  }),
+
+  claim,
+  ...buildStateScenarios(claim, ['loading', 'error', 'guest']),
+  extendScenario(claim, 'invalid', ({ pressText, t }) =>
+    pressText(t('business:claim.send')),
+  ),
+  buildDiscardScenario(filledClaim),
+  extendScenario(filledClaim, 'saved', ({ pressText, t }) =>
+    pressText(t('business:claim.send')),
+  ),
+  {
+    ...claim,
+    name: 'business-claim-pending',
+    seedSteps: [
+      seedVenues,
+      createClaimSeed({ status: 'pending', reason: null }),
+    ],
   },
   {
-    name: 'business-day',
-    login,
-    path: 'business',
-    async steps({ page, pressText, t }) {
-      await pressText(t('business:statistics.metrics.wantAlertCount'));
-      await page.mouse.click(200, 250, { delay: 200 });
-    },
-  },
-  { name: 'business-loading', login, path: 'business', connection: 'stalled' },
-  { name: 'business-error', login, path: 'business', connection: 'failing' },
-  { name: 'business-empty', login: 'new-drinker', path: 'business' },
-  { name: 'business-guest', path: 'business' },
-  { name: 'business-no-access', login: 'new-drinker', path: BAR_PATH },
-  { name: 'business-bar-list', login, path: BAR_PATH },
-  {
-    name: 'business-bar-offline',
-    login,
-    path: BAR_PATH,
-    async steps({ setConnection, pressText, t }) {
-      await setConnection('offline');
-      await pressText(t('business:bar.takeOff', { name: 'Guji Hambela' }));
-    },
+    ...claim,
+    name: 'business-claim-rejected',
+    seedSteps: [
+      seedVenues,
+      createClaimSeed({
+        status: 'rejected',
+        reason: 'We could not reach you at the café’s number.',
+      }),
+    ],
   },
   {
-    name: 'business-bar-method',
-    login,
-    path: BAR_PATH,
-    async steps({ fillField, pressText, t }) {
-      await pressText(t('business:bar.add'));
-      await fillField(t('beans:searchBeans'), 'Sidama Bensa');
-      await pressText('Sidama Bensa');
-    },
+    name: 'business-claim-owned',
+    login: 'venue-owner',
+    path: 'venue/lantern-room/claim',
   },
   {
-    name: 'business-bean-editor',
-    login,
-    path: BAR_PATH,
-    height: 1750,
-    async steps({ pressText, fillField, t }) {
-      await pressText(t('business:bar.add'));
-      await pressText(t('business:bean.add'));
-      await fillField(t('venues:fields.name'), 'Guji Hambela natural');
-      await fillField(t('venues:kinds.roaster'), 'North Slope');
-      await fillField(
-        t('beans:notes'),
-        'Blueberries, jasmine & campfire songs',
-      );
-    },
+    name: 'business-claim-closed',
+    login: 'curator',
+    path: 'venue/lantern-room/claim',
+    seedSteps: [seedVenues, closeVenue],
   },
-  { name: 'business-events', login, path: EVENTS_PATH },
-  {
-    name: 'business-event-editor',
-    login,
-    path: EVENTS_PATH,
-    steps: ({ pressText }) => pressText('Pour-over basics'),
-  },
-  { name: 'business-recipes', login, path: 'business/lantern-room/recipes' },
-  { name: 'business-details', login, path: 'business/lantern-room/details' },
-  { name: 'business-code-card', login, path: CODE_PATH },
-  {
-    name: 'business-code-check',
-    login,
-    path: CODE_PATH,
-    async steps({ pressText, emitCode, t }) {
-      await pressText(t('business:code.verify'));
-      await emitCode(
-        getSeedQrPayload('lantern-room', createFakeCrypto().computeHmacHex),
-      );
-    },
-  },
-  {
-    name: 'business-code-denied',
-    login,
-    path: CODE_PATH,
-    permissions: { camera: 'denied' },
-    steps: ({ pressText, t }) => pressText(t('business:code.verify')),
-  },
-  { name: 'business-mark', login, path: 'business/lantern-room/mark' },
-  {
-    name: 'business-claim',
-    login: 'regular-drinker',
-    path: 'venue/little-owl/claim',
-  },
-  {
-    name: 'business-code-replace',
-    login,
-    path: CODE_PATH,
-    steps: ({ pressText, t }) => pressText(t('business:code.replace')),
-  },
-  {
-    name: 'business-event-cancel',
-    login,
-    path: EVENTS_PATH,
-    async steps({ pressText, t }) {
-      await pressText('Pour-over basics');
-      await pressText(t('business:events.cancel'));
-    },
-  },
-  { name: 'business-claim-guest', path: 'venue/little-owl/claim' },
 ];

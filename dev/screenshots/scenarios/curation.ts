@@ -1,77 +1,195 @@
+import { joinDetails } from '../../../src/utils/joinDetails';
+import type { SeedStep } from '../../seed/seedContext';
+import { seedVenues } from '../../seed/seedVenues';
 import type { Scenario } from '../scenario';
+import type { ScenarioStep } from '../scenarioSteps';
+import {
+  buildCallScenarios,
+  buildDiscardScenario,
+  buildStateScenarios,
+  extendScenario,
+} from '../stateScenarios';
 
-const login = 'curator';
+function openPage(name: string, page: string): Scenario {
+  return {
+    name: `curation-${name}`,
+    login: 'curator',
+    path: `curator/${page}`,
+  };
+}
+
+const home: Scenario = { name: 'curation', login: 'curator', path: 'curator' };
+const submissions = openPage('submissions', 'submissions');
+const claims = openPage('claims', 'claims');
+const edits = openPage('edits', 'edits');
+const listed = openPage('listed', 'venues');
+const stamps = openPage('stamps', 'stamps');
+const festivals = openPage('festivals', 'festivals');
+const venue = openPage('venue', 'venues/little-owl');
+const vetting = openPage('vetting', 'venues/lantern-coffee/listing');
+const stamp = openPage('stamp', 'stamps/prague-cz');
+const lists = [home, submissions, claims, edits, listed, stamps, festivals];
+
+const pressSave: ScenarioStep = ({ pressText, t }) =>
+  pressText(t('common:save'));
+const pressReject: ScenarioStep = ({ pressText, t }) =>
+  pressText(t('curation:reject'));
+const pressRevoke: ScenarioStep = ({ pressText, t }) =>
+  pressText(t('curation:claims.revoke'));
+const pressCloseVenue: ScenarioStep = ({ pressText, t }) =>
+  pressText(t('curation:listed.close'));
+
+const closeVenue: SeedStep = ({ writeDocuments }) =>
+  writeDocuments('venues', [{ id: 'little-owl', status: 'closed' }]);
+
+const rejection: Scenario = {
+  ...claims,
+  name: 'curation-reason',
+  steps: pressReject,
+};
+const revocation: Scenario = {
+  ...openPage('revoke', 'venues/lantern-room'),
+  async steps(actions) {
+    await pressRevoke(actions);
+    await actions.fillField(
+      actions.t('curation:reason'),
+      'The café has been sold.',
+    );
+  },
+};
+const closure = extendScenario(venue, 'close', pressCloseVenue);
+const changedVetting: Scenario = {
+  ...vetting,
+  path: submissions.path,
+  async steps({ pressText, fillField, t }) {
+    await pressText('Lantern Coffee');
+    await fillField(t('venues:fields.address'), 'Maiselova 16, Old Town');
+  },
+};
+const changedStamp: Scenario = {
+  ...stamp,
+  path: stamps.path,
+  async steps({ pressText, t }) {
+    await pressText(/^Berl/);
+    await pressText(t('business:inks.teal'));
+  },
+};
+const festival: Scenario = {
+  ...festivals,
+  name: 'curation-festival',
+  steps: ({ pressText }) => pressText('Prague Filter Days'),
+};
+const changedFestival = extendScenario(festival, 'editor', ({ fillField, t }) =>
+  fillField(t('curation:festivals.site'), 'Holešovice Market, Hall 11'),
+);
+const newFestival: Scenario = {
+  ...festivals,
+  name: 'curation-festival-new',
+  steps: ({ pressText, t }) => pressText(t('curation:festivals.add')),
+};
 
 export const scenarios: Scenario[] = [
-  { name: 'curation-home', login, path: 'curator' },
-  { name: 'curation-loading', login, path: 'curator', connection: 'stalled' },
-  { name: 'curation-error', login, path: 'curator', connection: 'failing' },
+  { ...home, name: 'curation-home' },
+  ...[...lists, venue, vetting, stamp].flatMap(screen =>
+    buildStateScenarios(screen, ['loading', 'error']),
+  ),
+  ...[...lists, venue].flatMap(screen =>
+    buildStateScenarios(screen, ['offline']),
+  ),
+  // Every curator screen gets these two states from CuratorGate; these are its two headers.
+  ...[home, vetting].flatMap(screen =>
+    buildStateScenarios(screen, ['guest', 'no-access']),
+  ),
+  ...lists.map(screen => ({
+    ...screen,
+    name: `${screen.name}-empty`,
+    seedSteps: [],
+  })),
+
+  submissions,
+  vetting,
   {
-    name: 'curation-offline',
-    login,
-    path: 'curator/claims',
-    steps: ({ setConnection }) => setConnection('offline'),
-  },
-  { name: 'curation-no-access', login: 'new-drinker', path: 'curator' },
-  { name: 'curation-submissions', login, path: 'curator/submissions' },
-  {
-    name: 'curation-vetting',
-    login,
-    path: 'curator/venues/lantern-coffee/listing',
-  },
-  {
+    ...vetting,
     name: 'curation-pin',
-    login,
-    path: 'curator/venues/lantern-coffee/listing',
     steps: ({ pressText, t }) => pressText(t('curation:venues.movePin')),
   },
+  buildDiscardScenario(changedVetting),
+  ...buildCallScenarios(changedVetting, 'vetVenue', ({ pressText, t }) =>
+    pressText(t('curation:venues.vet')),
+  ),
+
+  claims,
+  extendScenario(claims, 'approved', ({ pressText, t }) =>
+    pressText(t('curation:claims.tabs.approved')),
+  ),
+  ...buildCallScenarios(claims, 'decideClaim', ({ pressText, t }) =>
+    pressText(t('curation:claims.approve')),
+  ),
+  rejection,
+  extendScenario(rejection, 'invalid', pressReject),
+  revocation,
+  ...buildCallScenarios(revocation, 'revokeClaim', pressRevoke),
+
+  { ...edits, height: 1750 },
+  ...buildCallScenarios(edits, 'decideEdit', ({ pressText, t }) =>
+    pressText(
+      joinDetails(
+        t('curation:edits.accept'),
+        'Slow Tram',
+        t('venues:fields.attributes'),
+      ),
+    ),
+  ),
+  extendScenario(edits, 'closure', ({ pressText, t }) =>
+    pressText(
+      joinDetails(
+        t('curation:edits.accept'),
+        'Depot Seven',
+        t('venues:fields.isClosed'),
+      ),
+    ),
+  ),
+
+  listed,
+  extendScenario(listed, 'no-results', ({ fillField, t }) =>
+    fillField(t('curation:listed.search'), 'Zzyzx'),
+  ),
+  { ...venue, name: 'curation-venue-unclaimed' },
+  { ...openPage('venue-owned', 'venues/lantern-room'), height: 1100 },
+  openPage('venue-missing', 'venues/unknown'),
   {
-    name: 'curation-claims-empty',
-    login,
-    path: 'curator/claims',
-    seedSteps: [],
+    ...venue,
+    name: 'curation-venue-closed',
+    seedSteps: [seedVenues, closeVenue],
   },
-  { name: 'curation-claims', login, path: 'curator/claims' },
+  closure,
+  ...buildCallScenarios(closure, 'closeVenue', pressCloseVenue),
+
+  stamps,
+  { ...stamp, name: 'curation-stamp-editor' },
+  extendScenario(stamp, 'picture', ({ pressText, t }) =>
+    pressText(t('curation:stamps.landmark')),
+  ),
+  extendScenario(stamp, 'artwork', ({ pressText, t }) =>
+    pressText(t('curation:stamps.upload')),
+  ),
+  openPage('stamp-missing', 'stamps/unknown'),
+  buildDiscardScenario(changedStamp),
+  ...buildCallScenarios(changedStamp, 'saveCityStamp', pressSave),
+
+  festivals,
+  newFestival,
+  changedFestival,
+  buildDiscardScenario(changedFestival),
+  ...buildCallScenarios(changedFestival, 'saveFestival', pressSave),
+  extendScenario(festival, 'cancel', ({ pressText, t }) =>
+    pressText(t('business:events.cancel')),
+  ),
+
   {
-    name: 'curation-reason',
-    login,
-    path: 'curator/claims',
-    steps: ({ pressText, t }) => pressText(t('curation:reject')),
+    name: 'curation-champion',
+    login: 'curator',
+    path: 'recipe/lantern-house-espresso',
+    steps: ({ scrollToText, t }) => scrollToText(t('curation:champion.hint')),
   },
-  { name: 'curation-edits', login, path: 'curator/edits', height: 1750 },
-  { name: 'curation-listed', login, path: 'curator/venues' },
-  {
-    name: 'curation-venue-unclaimed',
-    login,
-    path: 'curator/venues/little-owl',
-  },
-  { name: 'curation-venue-owned', login, path: 'curator/venues/lantern-room' },
-  { name: 'curation-stamps', login, path: 'curator/stamps' },
-  { name: 'curation-stamp-editor', login, path: 'curator/stamps/prague-cz' },
-  {
-    name: 'curation-stamp-picture',
-    login,
-    path: 'curator/stamps/prague-cz',
-    steps: ({ pressText, t }) => pressText(t('curation:stamps.landmark')),
-  },
-  {
-    name: 'curation-stamp-artwork',
-    login,
-    path: 'curator/stamps/prague-cz',
-    steps: ({ pressText, t }) => pressText(t('curation:stamps.upload')),
-  },
-  { name: 'curation-festivals', login, path: 'curator/festivals' },
-  {
-    name: 'curation-festival-editor',
-    login,
-    path: 'curator/festivals',
-    steps: ({ pressText }) => pressText('Prague Filter Days'),
-  },
-  {
-    name: 'curation-venue-close',
-    login,
-    path: 'curator/venues/little-owl',
-    steps: ({ pressText, t }) => pressText(t('curation:listed.close')),
-  },
-  { name: 'curation-stamp-missing', login, path: 'curator/stamps/unknown' },
 ];
