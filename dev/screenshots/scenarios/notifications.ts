@@ -1,6 +1,6 @@
-import { seedBeans } from '../../seed/seedBeans';
 import { seedThreads } from '../../seed/seedThreads';
 import { seedVenues } from '../../seed/seedVenues';
+import { failStorage } from '../buildStateScenarios';
 import type { Scenario } from '../scenario';
 import { changeConnection } from '../scenarioSteps';
 
@@ -8,7 +8,7 @@ const path = 'notifications';
 const login = 'regular-drinker';
 
 /** Opening the list marks it read, which must not reach the shared database. */
-const seedSteps = [seedVenues, seedBeans, seedThreads];
+const seedSteps = [seedVenues, seedThreads];
 
 export const scenarios: Scenario[] = [
   {
@@ -16,10 +16,16 @@ export const scenarios: Scenario[] = [
     name: 'notifications-list',
     path: 'map',
     login,
-    seedSteps,
     height: 1400,
-    async steps({ pressText, t }) {
-      await pressText(t('settings:profile.titleWithUnread'));
+    async steps(actions) {
+      const { pressText, t } = actions;
+      // The map needs the shared database. Without storage, no "read" mark is queued for it.
+      await failStorage(actions);
+      await pressText(
+        new RegExp(
+          `^(${t('settings:profile.title')}|${t('settings:profile.titleWithUnread')})$`,
+        ),
+      );
       await pressText(t('settings:profile.notifications'));
     },
   },

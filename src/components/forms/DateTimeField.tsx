@@ -2,7 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useFormatters } from '../../hooks/i18n/useFormatters';
 import type { DateTimePickerProps } from '../../services/dateTimePicker';
@@ -13,6 +13,8 @@ import { SelectField } from '../ui/SelectField';
 type Part = DateTimePickerProps['mode'];
 
 const PART_ICONS = { date: CalendarDays, time: Clock };
+/** In points, at the default text size. */
+const MIN_PART_WIDTHS = { date: 180, time: 155 };
 
 /** Times are epoch milliseconds. */
 interface DateTimeFieldProps extends FieldProps {
@@ -33,6 +35,7 @@ export function DateTimeField({
   const { t } = useTranslation('dateTime');
   const { DateTimePicker } = useServices();
   const { formatDate, formatTime } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const [openPart, setOpenPart] = useState<Part | null>(null);
   const { label } = fieldProps;
   const parts: Part[] = mode === 'dateTime' ? ['date', 'time'] : [mode];
@@ -46,7 +49,13 @@ export function DateTimeField({
     <Field {...fieldProps}>
       <Row isWrapping>
         {parts.map(part => (
-          <View key={part} style={styles[part]}>
+          <View
+            key={part}
+            style={[
+              styles.part,
+              { flexBasis: MIN_PART_WIDTHS[part] * fontScale },
+            ]}
+          >
             <SelectField
               isLabelHidden
               label={mode === 'dateTime' ? t(part, { label }) : label}
@@ -76,7 +85,4 @@ export function DateTimeField({
   );
 }
 
-const styles = StyleSheet.create({
-  date: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
-  time: { flexGrow: 1, flexShrink: 1, flexBasis: 155 },
-});
+const styles = StyleSheet.create({ part: { flexGrow: 1, flexShrink: 1 } });

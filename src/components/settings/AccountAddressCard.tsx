@@ -3,6 +3,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import type { SignInMethods } from '../../api/authMethods';
 import type { Action } from '../../hooks/useAction';
+import { makeAddressWrappable } from '../../utils/makeAddressWrappable';
 import { StateIllustration } from '../artwork/StateIllustration';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -35,8 +36,8 @@ export function AccountAddressCard({
           </AppText>
         }
       >
-        <AppText variant="titleMedium" selectable>
-          {email ?? phoneNumber}
+        <AppText variant="titleMedium">
+          {makeAddressWrappable(email ?? phoneNumber)}
         </AppText>
         {isUnverified ? (
           <AppText>{t('methods.unverified')}</AppText>

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { User } from '../../../domain/auth/types';
 import { useAccountContact } from '../../hooks/auth/useAccountContact';
+import { makeAddressWrappable } from '../../utils/makeAddressWrappable';
 import { Avatar } from '../ui/Avatar';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -37,7 +38,7 @@ export function AccountSettings({ user }: { user: User }) {
           icon={KeyRound}
           tone="secondary"
           title={t('methods.title')}
-          subtitle={contact}
+          subtitle={makeAddressWrappable(contact)}
           onPress={() => navigation.navigate('SignInMethods')}
         />
         <MenuRow

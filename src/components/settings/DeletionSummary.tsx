@@ -5,6 +5,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { useAccountContact } from '../../hooks/auth/useAccountContact';
 import { useSession } from '../../hooks/auth/useSession';
+import { makeAddressWrappable } from '../../utils/makeAddressWrappable';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Banner } from '../ui/Banner';
@@ -32,7 +33,7 @@ export function DeletionSummary() {
           <Avatar name={user.displayName} userId={userId} size={52} />
           <Stack gap="none" isExpanded>
             <AppText variant="titleLarge">{user.displayName}</AppText>
-            <AppText isMuted>{contact}</AppText>
+            <AppText isMuted>{makeAddressWrappable(contact)}</AppText>
           </Stack>
         </Row>
       )}

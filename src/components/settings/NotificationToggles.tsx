@@ -12,6 +12,7 @@ import { ListGroup } from '../ui/ListGroup';
 import { MENU_TILE_SIZE } from '../ui/MenuRow';
 import { Stack } from '../ui/Stack';
 import { SwitchRow } from '../ui/SwitchRow';
+import { useIsCompactWidth } from '../ui/useIsCompactWidth';
 
 const DRINKER_TOGGLES = [
   { name: 'threadReplies', icon: Reply, tone: 'secondary' },
@@ -25,6 +26,7 @@ const OWNER_TOGGLES = [
 
 export function NotificationToggles({ user }: { user: User }) {
   const { t } = useTranslation('settings');
+  const isCompactWidth = useIsCompactWidth();
   const updatePreferences = useUpdatePreferences();
   const update = useAction((changes: Partial<NotificationSettings>) =>
     updatePreferences({
@@ -39,7 +41,11 @@ export function NotificationToggles({ user }: { user: User }) {
         {toggles.map(({ name, icon, tone }) => (
           <SwitchRow
             key={name}
-            leading={<IconTile icon={icon} tone={tone} size={MENU_TILE_SIZE} />}
+            leading={
+              !isCompactWidth && (
+                <IconTile icon={icon} tone={tone} size={MENU_TILE_SIZE} />
+              )
+            }
             title={t(`notifications.${name}`)}
             value={user.notificationSettings[name]}
             onChange={isOn => update.run({ [name]: isOn })}

@@ -11,11 +11,13 @@ import { MENU_TILE_SIZE } from '../../components/ui/MenuRow';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SwitchRow } from '../../components/ui/SwitchRow';
+import { useIsCompactWidth } from '../../components/ui/useIsCompactWidth';
 import { useAccountContact } from '../../hooks/auth/useAccountContact';
 import { useAccountDeletion } from '../../hooks/settings/useAccountDeletion';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation('settings');
+  const isCompactWidth = useIsCompactWidth();
   const contact = useAccountContact();
   const {
     shouldEraseText,
@@ -47,7 +49,11 @@ export function DeleteAccountScreen() {
       </ListGroup>
       <ListGroup title={t('deletion.keptTitle')}>
         <SwitchRow
-          leading={<IconTile icon={MessagesSquare} size={MENU_TILE_SIZE} />}
+          leading={
+            !isCompactWidth && (
+              <IconTile icon={MessagesSquare} size={MENU_TILE_SIZE} />
+            )
+          }
           title={t('deletion.eraseText')}
           subtitle={t('deletion.eraseTextHint')}
           value={shouldEraseText}
