@@ -4,6 +4,7 @@ import { parseFriendLink } from '../../../domain/friends/friendQr';
 import { scanFriendQr } from '../../api/friends';
 import { AppError, isConnectionError } from '../../utils/errors';
 import { useRequireSignIn } from '../auth/useRequireSignIn';
+import { useUserId } from '../auth/useUserId';
 import { useServerCall } from '../data/useServerCall';
 import { useAction } from '../useAction';
 import { useAnnounceFriendResult } from './useAnnounceFriendResult';
@@ -11,6 +12,7 @@ import { useAnnounceFriendResult } from './useAnnounceFriendResult';
 /** Submits the text of a scanned QR code, and goes to the People screen when it is accepted. */
 export function useScanFriendQr() {
   const navigation = useNavigation();
+  const userId = useUserId();
   const callScanFriendQr = useServerCall(scanFriendQr);
   const announceResult = useAnnounceFriendResult();
   const [lastPayload, setLastPayload] = useState('');
@@ -30,10 +32,13 @@ export function useScanFriendQr() {
     { isErrorInline: true },
   );
 
+  const submitAfterSignIn = useRequireSignIn((_user, payload: string) =>
+    scanAction.run(payload),
+  );
+
   return {
-    submitPayload: useRequireSignIn((_user, payload: string) =>
-      scanAction.run(payload),
-    ),
+    // A session is enough; waiting for the `users` document would show no progress.
+    submitPayload: userId ? scanAction.run : submitAfterSignIn,
     /** Null unless the last submission failed to reach the server. */
     retrySubmission: isConnectionError({ reason: scanAction.errorReason })
       ? () => scanAction.run(lastPayload)
