@@ -1,5 +1,4 @@
 import { parseISO } from 'date-fns/parseISO';
-import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 import type { BrewMethod } from '../../../../domain/brewing/brewMethods';
 import {
@@ -12,7 +11,6 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { DISABLED_OPACITY } from '../../../theme/metrics';
 import { BrewMethodTile } from '../../artwork/BrewMethodTile';
 import { AppText } from '../../ui/AppText';
-import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
 
 const TILE_SIZE = 32;
@@ -65,7 +63,7 @@ export function CalendarDay({
           ]}
         >
           {hasBrew && <BrewMethodTile method={method} size={TILE_SIZE} />}
-          {isEmptyToday && <Icon icon={Plus} size={16} color="accent" />}
+          {isEmptyToday && <View style={styles.todayDot} />}
         </View>
         <View
           style={[styles.connector, isConnectedTo(1) && styles.connected]}
@@ -105,6 +103,15 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     borderStyle: 'dashed',
     borderColor: colors.accent,
   },
-  number: { paddingHorizontal: spacing.sm, borderRadius: radius.full },
+  todayDot: {
+    padding: spacing.xs,
+    borderRadius: radius.full,
+    backgroundColor: colors.accent,
+  },
+  number: {
+    minWidth: TILE_SIZE,
+    alignItems: 'center',
+    borderRadius: radius.full,
+  },
   selectedNumber: { backgroundColor: colors.primary },
 }));

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { BrewSession } from '../../../../domain/recipes/brewSession';
+import type { RecipeStep } from '../../../../domain/recipes/types';
 import { useRecipeLabels } from '../../../hooks/recipes/useRecipeLabels';
+import { joinDetails } from '../../../utils/joinDetails';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
@@ -25,25 +27,35 @@ export function UpcomingSteps({
   if (steps.length === 0) {
     return null;
   }
-  return (
-    <Card>
-      {steps.map((step, index) => (
-        <Row key={index} accessible>
-          <AppText isMuted>
-            {t(index === 0 ? 'player.next' : 'player.then')}
-          </AppText>
-          <Stack isExpanded>
-            <AppText
-              variant={index === 0 ? 'labelLarge' : 'bodyMedium'}
-              isMuted={index > 0}
-              numberOfLines={isLargeText ? 3 : 1}
-            >
-              {formatWaterTarget(step, recipe.method) ?? step.text}
-            </AppText>
-          </Stack>
-          <AppText isMuted>{formatStepDuration(step)}</AppText>
-        </Row>
-      ))}
-    </Card>
-  );
+
+  function renderStep(step: RecipeStep, index: number) {
+    const isNext = index === 0;
+    const label = t(isNext ? 'player.next' : 'player.then');
+    const duration = formatStepDuration(step);
+    const instruction = (
+      <AppText
+        variant={isNext ? 'labelLarge' : 'bodyMedium'}
+        isMuted={!isNext}
+        numberOfLines={isLargeText ? 3 : 1}
+      >
+        {formatWaterTarget(step, recipe.method) ?? step.text}
+      </AppText>
+    );
+    return isLargeText ? (
+      <Stack key={index} gap="none" accessible>
+        <AppText variant="bodySmall" isMuted>
+          {joinDetails(label, duration)}
+        </AppText>
+        {instruction}
+      </Stack>
+    ) : (
+      <Row key={index} accessible>
+        <AppText isMuted>{label}</AppText>
+        <Stack isExpanded>{instruction}</Stack>
+        <AppText isMuted>{duration}</AppText>
+      </Row>
+    );
+  }
+
+  return <Card>{steps.map(renderStep)}</Card>;
 }
