@@ -73,6 +73,16 @@ describe('suggestions', () => {
     ).toBeOnTheScreen();
   });
 
+  it('offers no edit of a venue that waits for a curator', async () => {
+    const user = await createUser();
+    const venue = await createVenue({ status: 'submitted', userId: user.id });
+
+    await launchApp({ user, path: `venue/${venue.id}/suggest-edit` });
+
+    await screen.findByText(venue.name);
+    expect(screen.getByText('This place is not listed')).toBeOnTheScreen();
+  });
+
   it('sends the hours entered in the editor', async () => {
     const [venue, user] = await Promise.all([createVenue(), createUser()]);
     await launchApp({ user, path: `venue/${venue.id}/suggest-edit` });

@@ -55,6 +55,17 @@ export const scenarios: Scenario[] = [
   },
   {
     ...SCANNER,
+    name: 'check-in-camera-error',
+    steps: ({ page }) =>
+      page.evaluate(() => {
+        const { ScannerView, crashReporter } = window.preview.services;
+        // The preview logs each report as a console error, which would fail the capture.
+        crashReporter.reportError = () => {};
+        ScannerView.emitError(new Error('The camera is in use'));
+      }),
+  },
+  {
+    ...SCANNER,
     name: 'check-in-too-far',
     steps: createScanSteps(getQrPayload()),
   },

@@ -8,7 +8,7 @@ const READ_STATES = [
 ] as const;
 const LONG_NAME_VENUE = getSeedVenue('kaffeehaus-morgenroete');
 const EMPTY_AREA_POSITION = { lat: 49.195, lon: 16.608 };
-/** The festival with the longest location name; no venue is in view there. */
+/** Near the festival with the longest location name. */
 const FESTIVAL_POSITION = { lat: 50.105, lon: 14.4461 };
 
 async function searchMap(
@@ -90,7 +90,10 @@ export const scenarios: Scenario[] = [
     name: 'map-event-card',
     ...MAP,
     position: FESTIVAL_POSITION,
-    steps: ({ scrollToText }) => scrollToText('Prague Filter Days'),
+    steps: ({ page }) =>
+      page.getByTestId('mapCarousel').evaluate(carousel => {
+        carousel.scrollLeft = carousel.scrollWidth;
+      }),
   },
   {
     name: 'map-search-empty',

@@ -102,8 +102,15 @@ const newVenueScenarios: Scenario[] = [
   {
     ...SUGGEST,
     name: 'venues-suggest-form',
-    height: 1900,
     steps: actions => fillVenueForm(actions, DUPLICATE_NAME),
+  },
+  {
+    ...SUGGEST,
+    name: 'venues-suggest-details',
+    async steps(actions) {
+      await fillVenueForm(actions);
+      await actions.scrollToText(actions.t('venues:fields.brewMethods'));
+    },
   },
   {
     ...SUGGEST,

@@ -24,9 +24,6 @@ export function EventListEmptyState({
       <EmptyState
         illustration="search"
         title={t('common:noResults')}
-        message={t(
-          scope === 'interested' ? 'noInterests.message' : 'empty.message',
-        )}
         action={{ label: t('common:clearFilters'), onPress: onClearFilter }}
       />
     );

@@ -17,6 +17,7 @@ import { Row } from '../ui/Row';
 import { Skeleton } from '../ui/Skeleton';
 import { SkeletonGroup } from '../ui/SkeletonGroup';
 import { Stack } from '../ui/Stack';
+import { useIsLargeText } from '../ui/useIsLargeText';
 import { VenueCard } from '../venues/VenueCard';
 import { MapNoticeCard } from './MapNoticeCard';
 
@@ -26,8 +27,6 @@ const CARD_GAP = SPACING.sm;
 /** This much of the next card shows, which tells that the row scrolls. */
 const NEXT_CARD_WIDTH = 18;
 const MIN_CARD_HEIGHT = 131;
-/** Keeps a long name from covering the map. */
-const MAX_LINE_COUNT = 2;
 
 export type MapCard = { id: string } & (
   | { venue: Venue }
@@ -50,6 +49,8 @@ export function MapCarousel({
   const styles = useStyles();
   const navigation = useNavigation();
   const { width } = useSafeAreaFrame();
+  // Keeps long names from covering the map.
+  const maxLineCount = useIsLargeText() ? 1 : 2;
   const listRef = useRef<FlatList<MapCard>>(null);
   const [initialIndex] = useState(selectedIndex);
   const scrolledIndexRef = useRef(selectedIndex);
@@ -85,7 +86,7 @@ export function MapCarousel({
     if ('venue' in card) {
       return (
         <VenueCard
-          maxLineCount={MAX_LINE_COUNT}
+          maxLineCount={maxLineCount}
           venue={card.venue}
           style={cardStyle}
           onPress={() => navigation.navigate('Venue', { venueId: card.id })}
@@ -95,7 +96,7 @@ export function MapCarousel({
     if ('event' in card) {
       return (
         <EventListItem
-          maxLineCount={MAX_LINE_COUNT}
+          maxLineCount={maxLineCount}
           summary={card.event}
           style={cardStyle}
         />

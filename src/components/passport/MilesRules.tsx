@@ -4,10 +4,7 @@ import {
   POINTS_BY_KIND,
 } from '../../../domain/miles/points';
 import type { MilesKind } from '../../../domain/miles/types';
-import { IconTile } from '../ui/IconTile';
-import { ListRow } from '../ui/ListRow';
-import { EarnedMiles } from './EarnedMiles';
-import { MILES_KIND_STYLES } from './milesKindStyles';
+import { MilesRow } from './MilesRow';
 
 const KINDS_BY_POINTS: MilesKind[] = [
   'visit',
@@ -18,19 +15,19 @@ const KINDS_BY_POINTS: MilesKind[] = [
   'comment',
 ];
 
-/** One `ListRow` for each way to earn Miles. */
+/** One row for each way to earn Miles. */
 export function MilesRules() {
   const { t } = useTranslation('passport');
 
   return KINDS_BY_POINTS.map(kind => {
     const limit = DAILY_CAP_BY_KIND[kind];
     return (
-      <ListRow
+      <MilesRow
         key={kind}
-        leading={<IconTile {...MILES_KIND_STYLES[kind]} size={40} isRound />}
+        kind={kind}
+        points={POINTS_BY_KIND[kind]}
         title={t(`history.kinds.${kind}`)}
         subtitle={limit ? t('history.dailyCap', { limit }) : undefined}
-        trailing={<EarnedMiles points={POINTS_BY_KIND[kind]} />}
       />
     );
   });

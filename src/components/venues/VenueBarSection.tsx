@@ -6,6 +6,7 @@ import {
   matchesBarFilter,
   type BarFilter,
 } from '../../../domain/venues/barFilter';
+import type { Venue } from '../../../domain/venues/types';
 import { useBarEntries } from '../../hooks/venues/useBarEntries';
 import { BarBeanCard } from '../beans/BarBeanCard';
 import { ResourceView } from '../shell/ResourceView';
@@ -18,10 +19,10 @@ import { Skeleton } from '../ui/Skeleton';
 import { Stack } from '../ui/Stack';
 import { BarFilterSheet } from './BarFilterSheet';
 
-export function VenueBarSection({ venueId }: { venueId: string }) {
+export function VenueBarSection({ venue }: { venue: Venue }) {
   const { t } = useTranslation(['venues', 'common']);
   const navigation = useNavigation();
-  const barEntries = useBarEntries(venueId);
+  const barEntries = useBarEntries(venue.id, venue.barSummary);
   const [filter, setFilter] = useState<BarFilter>({});
   const [isFilterOpen, setIsFilterOpen] = useState(false);
 

@@ -20,6 +20,7 @@ import { VenueThumbnail } from './VenueThumbnail';
 
 const THUMBNAIL_SIZE = 104;
 const COMPACT_THUMBNAIL_SIZE = 56;
+const MAX_LARGE_NAME_LENGTH = 24;
 const GOOD_MATCH_SCORE = 75;
 
 interface VenueCardProps {
@@ -53,7 +54,14 @@ export function VenueCard({
         }
         heading={
           <>
-            <AppText variant="titleLarge" numberOfLines={maxLineCount}>
+            <AppText
+              variant={
+                venue.name.length > MAX_LARGE_NAME_LENGTH
+                  ? 'titleMedium'
+                  : 'titleLarge'
+              }
+              numberOfLines={maxLineCount}
+            >
               {venue.name}
             </AppText>
             <Row gap="xs" align="flex-start">

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { isPersonalBean, type Bean } from '../../../domain/beans/types';
-import type { BarItem } from '../../../domain/venues/types';
+import { getBarItemId } from '../../../domain/venues/barItems';
+import type { BarItem, BarSummaryItem } from '../../../domain/venues/types';
 import type { Overlaid } from '../../store/writeQueue/overlay';
 import { useBeanCatalog } from '../beans/useBeanCatalog';
 import { refreshResources, type Resource } from '../data/resource';
@@ -12,8 +13,11 @@ export interface BarEntry {
   bean: Bean;
 }
 
-/** Follows a venue's active bar items, each with its bean. */
-export function useBarEntries(venueId: string): Resource<BarEntry[]> {
+/** Follows a venue's active bar items, each with its bean. `barSummary` replaces them while they cannot be read. */
+export function useBarEntries(
+  venueId: string,
+  barSummary?: BarSummaryItem[],
+): Resource<BarEntry[]> {
   const barItems = useBarItems(venueId);
   const { beansById, resource: catalog } = useBeanCatalog();
   const refreshCatalog = useLatestCallback(catalog.refresh);
@@ -28,7 +32,15 @@ export function useBarEntries(venueId: string): Resource<BarEntry[]> {
     }
   }, [missingBeanId, refreshCatalog]);
 
-  const entries = barItems.data?.flatMap(barItem => {
+  const summaryItems = barSummary?.map((item): BarItem => ({
+    ...item,
+    id: getBarItemId({ ...item, venueId }),
+    venueId,
+    active: true,
+  }));
+  const items =
+    barItems.data ?? (barItems.errorReason ? summaryItems : undefined);
+  const entries = items?.flatMap(barItem => {
     const bean = beansById.get(barItem.beanId);
     return bean && !isPersonalBean(bean) ? { barItem, bean } : [];
   });

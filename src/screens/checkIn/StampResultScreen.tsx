@@ -45,13 +45,6 @@ export function StampResultScreen({ route }: ScreenProps<'StampResult'>) {
       header={<ScreenHeader navigationIcon="close" />}
       footer={
         <>
-          {photo && (
-            <PhotoUploadStatus
-              key={visit.id}
-              visitId={visit.id}
-              photo={photo}
-            />
-          )}
           {visitIdToRate ? (
             <Button
               label={t('result.rate')}
@@ -75,6 +68,13 @@ export function StampResultScreen({ route }: ScreenProps<'StampResult'>) {
         </>
       }
     >
+      {photo && (
+        <PhotoUploadStatus
+          key={`${visit.id}-photo`}
+          visitId={visit.id}
+          photo={photo}
+        />
+      )}
       <Stack key={visit.id} gap="xl" justify="center" style={styles.content}>
         <StampLanding earnedStamp={result} />
         <Animated.View entering={FadeInDown.delay(LANDING_TIME_MS)}>

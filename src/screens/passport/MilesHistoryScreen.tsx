@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LevelCard } from '../../components/passport/LevelCard';
 import { LevelStampRow } from '../../components/passport/LevelStampRow';
 import { MilesEventRow } from '../../components/passport/MilesEventRow';
+import { MilesHistorySkeleton } from '../../components/passport/MilesHistorySkeleton';
 import { MilesRules } from '../../components/passport/MilesRules';
 import { GuestState } from '../../components/shell/GuestState';
 import { PagedListFooter } from '../../components/shell/PagedListFooter';
@@ -75,8 +76,8 @@ export function MilesHistoryScreen() {
         ListEmptyComponent={
           <ResourceView
             resource={history}
-            skeleton={<ListSkeleton />}
-            isCompact
+            skeleton={user ? <ListSkeleton /> : <MilesHistorySkeleton />}
+            isCompact={user !== undefined}
           >
             {() => (
               <EmptyState

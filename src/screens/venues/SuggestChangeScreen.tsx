@@ -73,6 +73,7 @@ export function SuggestChangeScreen({ route }: ScreenProps<'SuggestChange'>) {
         <FormProvider {...form}>
           <ListedValueCard venue={venue} field={detailField} />
           <VenueDetailField name={detailField} />
+          <EditRewardNote />
         </FormProvider>
       ) : (
         <VenueStorefrontCard
@@ -87,7 +88,6 @@ export function SuggestChangeScreen({ route }: ScreenProps<'SuggestChange'>) {
           </AppText>
         </VenueStorefrontCard>
       )}
-      <EditRewardNote />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import Info from 'lucide-react-native/icons/info';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import { VenueRoleRows } from '../../components/business/VenueRoleRows';
@@ -7,7 +6,6 @@ import { VenueEventsSection } from '../../components/events/VenueEventsSection';
 import { VenueRecipesSection } from '../../components/recipes/VenueRecipesSection';
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import { VenueThreadPreview } from '../../components/threads/VenueThreadPreview';
-import { Banner } from '../../components/ui/Banner';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -18,6 +16,7 @@ import { VenueFactsSection } from '../../components/venues/VenueFactsSection';
 import { VenueHero } from '../../components/venues/VenueHero';
 import { VenueResourceView } from '../../components/venues/VenueResourceView';
 import { VenueSkeleton } from '../../components/venues/VenueSkeleton';
+import { VenueStatusBanner } from '../../components/venues/VenueStatusBanner';
 import { VenueSummary } from '../../components/venues/VenueSummary';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
 import { useExternalLinks } from '../../hooks/device/useExternalLinks';
@@ -62,19 +61,11 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>) {
         {venue => (
           <>
             <OfflineBanner />
-            {venue.status !== 'vetted' && (
-              <Banner
-                tone="secondary"
-                icon={Info}
-                message={t(
-                  venue.status === 'closed' ? 'closedNotice' : 'unlistedNotice',
-                )}
-              />
-            )}
+            <VenueStatusBanner venue={venue} />
             <VenueSummary venue={venue} />
             {venue.status === 'vetted' && (
               <>
-                <VenueBarSection venueId={venueId} />
+                <VenueBarSection venue={venue} />
                 {venue.kind === 'roaster' && (
                   <RoasterSections roasterId={venueId} />
                 )}
@@ -84,6 +75,9 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>) {
                 <VenueReviewsSection venue={venue} />
                 <VenueRecipesSection venueId={venueId} />
               </>
+            )}
+            {venue.status === 'submitted' && (
+              <VenueFactsSection venue={venue} />
             )}
             <VenueRoleRows venue={venue} />
           </>
