@@ -27,3 +27,8 @@ export interface DialInAttempt extends Shot {
   brewEntryId: string | null;
   createdAt: number;
 }
+
+export interface NumberedAttempt extends DialInAttempt {
+  /** The 1-based position among the user's attempts with that bean. Derived on read, never written. */
+  shotNumber: number;
+}

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { AccessibilityInfo } from 'react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { buildDialInAttempt } from '../../support/buildDialInAttempt';
@@ -8,6 +9,7 @@ import {
   pressButton,
   pressControl,
 } from '../../support/interactions';
+import { createBrewEntry } from '../../support/journal/brewEntries';
 import { launchApp } from '../../support/launchApp';
 import { createUser } from '../../support/users';
 import { waitUntil } from '../../support/waitUntil';
@@ -75,6 +77,48 @@ it('saves a balanced shot to the journal in one tap', async () => {
       await listMatchingDocuments('brewEntries', { userId: user.id }),
     ).toMatchObject([{ method: 'espresso', doseG: 18, yieldG: 36, timeS: 28 }]),
   );
+  await waitUntil(async () =>
+    expect(
+      await listMatchingDocuments('dialIns', { userId: user.id }),
+    ).toMatchObject([{ brewEntryId: expect.any(String) }]),
+  );
+});
+
+it('offers to save a shot again after its journal entry is deleted', async () => {
+  const user = await createUser();
+  const entry = await createBrewEntry(user);
+  await storeDocument(
+    'dialIns',
+    buildDialInAttempt(user.id, { brewEntryId: entry.id }),
+  );
+  await launchApp({ user, path: 'dial-in' });
+  await pressButton('View in journal');
+
+  await pressButton('Delete');
+
+  expect(
+    await screen.findByRole('button', { name: 'Save to journal' }),
+  ).toBeOnTheScreen();
+});
+
+it('counts the attempts beyond the newest 30 in a shot number', async () => {
+  const user = await createUser();
+  await Promise.all(
+    range(32).map(index =>
+      storeDocument(
+        'dialIns',
+        buildDialInAttempt(user.id, {
+          id: `attempt-${user.id}-${index}`,
+          createdAt: Date.parse('2026-03-10') + index,
+        }),
+      ),
+    ),
+  );
+
+  await launchApp({ user, path: 'dial-in' });
+
+  expect(await screen.findByText('After shot 32')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Delete shot 3')).toBeOnTheScreen();
 });
 
 it('asks for the taste when it is missing', async () => {

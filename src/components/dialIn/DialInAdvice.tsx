@@ -1,4 +1,4 @@
-import type { DialInAttempt } from '../../../domain/dialIn/types';
+import type { NumberedAttempt } from '../../../domain/dialIn/types';
 import type { Resource } from '../../hooks/data/resource';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
@@ -12,14 +12,12 @@ import { TargetCard } from './TargetCard';
 export function DialInAdvice({
   attempts: { data, errorReason },
 }: {
-  attempts: Resource<DialInAttempt[]>;
+  attempts: Resource<NumberedAttempt[]>;
 }) {
   const latestAttempt = data?.at(-1);
 
-  if (data && latestAttempt) {
-    return (
-      <ShotSuggestionCard attempt={latestAttempt} shotNumber={data.length} />
-    );
+  if (latestAttempt) {
+    return <ShotSuggestionCard attempt={latestAttempt} />;
   }
   const isLoading = data === undefined && errorReason === undefined;
   return isLoading ? <AdviceSkeleton /> : <TargetCard />;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Circle, G, Line, Polyline, Rect, Svg, Text } from 'react-native-svg';
-import type { Shot } from '../../../domain/dialIn/types';
+import type { NumberedAttempt } from '../../../domain/dialIn/types';
 import { useFormatters } from '../../hooks/i18n/useFormatters';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { layOutShotChart, SHOT_CHART } from './layOutShotChart';
@@ -10,12 +10,12 @@ const FONT_SIZE = 12;
 const BASELINE_OFFSET = 4;
 const POINT_RADIUS = 12;
 
-export function ShotChart({ shots }: { shots: Shot[] }) {
+export function ShotChart({ attempts }: { attempts: NumberedAttempt[] }) {
   const { t } = useTranslation('dialIn');
   const { colors, tones, fonts, radius } = useAppTheme();
   const { formatRatio } = useFormatters();
   const { timeTicks, ratioTicks, targetWindow, points } =
-    layOutShotChart(shots);
+    layOutShotChart(attempts);
 
   return (
     <Svg
@@ -63,8 +63,8 @@ export function ShotChart({ shots }: { shots: Shot[] }) {
         strokeWidth={1.5}
         strokeDasharray={[3, 4]}
       />
-      {points.map(({ x, y, taste }, index) => (
-        <G key={index}>
+      {points.map(({ x, y, taste, shotNumber }) => (
+        <G key={shotNumber}>
           <Circle
             cx={x}
             cy={y}
@@ -81,7 +81,7 @@ export function ShotChart({ shots }: { shots: Shot[] }) {
             fontSize={FONT_SIZE}
             textAnchor="middle"
           >
-            {index + 1}
+            {shotNumber}
           </Text>
         </G>
       ))}

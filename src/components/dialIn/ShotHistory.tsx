@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SHOT_TASTES, type DialInAttempt } from '../../../domain/dialIn/types';
+import {
+  SHOT_TASTES,
+  type NumberedAttempt,
+} from '../../../domain/dialIn/types';
 import { useAttemptWrites } from '../../hooks/dialIn/useAttemptWrites';
 import { useShotLabels } from '../../hooks/dialIn/useShotLabels';
 import { useAppTheme } from '../../theme/useAppTheme';
@@ -15,7 +18,7 @@ import { ShotRow } from './ShotRow';
 import { TASTE_TONES } from './tasteTones';
 
 /** The chart and the list of `attempts`, which are oldest first. */
-export function ShotHistory({ attempts }: { attempts: DialInAttempt[] }) {
+export function ShotHistory({ attempts }: { attempts: NumberedAttempt[] }) {
   const { t } = useTranslation('dialIn');
   const { tones } = useAppTheme();
   const { formatAmounts } = useShotLabels();
@@ -38,7 +41,7 @@ export function ShotHistory({ attempts }: { attempts: DialInAttempt[] }) {
           })}
           style={styles.chart}
         >
-          <ShotChart shots={attempts} />
+          <ShotChart attempts={attempts} />
         </View>
         <Row gap="xs" isWrapping>
           <Tag label={t('chart.target')} tone="tertiary" />
@@ -53,11 +56,10 @@ export function ShotHistory({ attempts }: { attempts: DialInAttempt[] }) {
       </Card>
       <ListGroup>
         {attempts
-          .map((attempt, index) => (
+          .map(attempt => (
             <ShotRow
               key={attempt.id}
               attempt={attempt}
-              shotNumber={index + 1}
               onDelete={deleteAttempt}
             />
           ))

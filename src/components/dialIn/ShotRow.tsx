@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { DialInAttempt } from '../../../domain/dialIn/types';
+import type { NumberedAttempt } from '../../../domain/dialIn/types';
 import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { useShotLabels } from '../../hooks/dialIn/useShotLabels';
 import { useFormatters } from '../../hooks/i18n/useFormatters';
@@ -17,13 +17,13 @@ import { Stack } from '../ui/Stack';
 import { TASTE_TONES } from './tasteTones';
 
 interface ShotRowProps {
-  attempt: Overlaid<DialInAttempt>;
-  shotNumber: number;
-  onDelete: (attempt: DialInAttempt) => void;
+  attempt: Overlaid<NumberedAttempt>;
+  onDelete: (attempt: NumberedAttempt) => void;
 }
 
-export function ShotRow({ attempt, shotNumber, onDelete }: ShotRowProps) {
+export function ShotRow({ attempt, onDelete }: ShotRowProps) {
   const { t } = useTranslation('dialIn');
+  const { shotNumber } = attempt;
   const { formatRelativeTime } = useFormatters();
   const { formatAmounts } = useShotLabels();
   const isOnline = useIsOnline();

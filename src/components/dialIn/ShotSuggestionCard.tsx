@@ -7,8 +7,12 @@ import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useTranslation } from 'react-i18next';
-import type { DialInAction, DialInAttempt } from '../../../domain/dialIn/types';
+import type {
+  DialInAction,
+  NumberedAttempt,
+} from '../../../domain/dialIn/types';
 import { useSaveShotToJournal } from '../../hooks/dialIn/useSaveShotToJournal';
+import { useShotEntryId } from '../../hooks/dialIn/useShotEntryId';
 import { useShotLabels } from '../../hooks/dialIn/useShotLabels';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
@@ -23,22 +27,14 @@ const ACTION_ICONS: Record<DialInAction, LucideIcon> = {
   noChange: Check,
 };
 
-interface ShotSuggestionCardProps {
-  attempt: DialInAttempt;
-  shotNumber: number;
-}
-
-export function ShotSuggestionCard({
-  attempt,
-  shotNumber,
-}: ShotSuggestionCardProps) {
+export function ShotSuggestionCard({ attempt }: { attempt: NumberedAttempt }) {
   const { t } = useTranslation('dialIn');
   const navigation = useNavigation();
   const saveAction = useSaveShotToJournal(attempt);
   const { action, title, explanation } =
     useShotLabels().describeSuggestion(attempt);
   const tone = action === 'noChange' ? 'tertiary' : 'primary';
-  const entryId = attempt.brewEntryId;
+  const entryId = useShotEntryId(attempt);
 
   return (
     <AdviceCard
@@ -46,7 +42,7 @@ export function ShotSuggestionCard({
       leading={
         <IconTile icon={ACTION_ICONS[action]} tone={tone} variant="filled" />
       }
-      overline={t('afterShot', { number: shotNumber })}
+      overline={t('afterShot', { number: attempt.shotNumber })}
       title={title}
       explanation={explanation}
     >

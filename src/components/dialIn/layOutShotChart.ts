@@ -4,7 +4,7 @@ import {
   TARGET_RATIO,
   TARGET_TIME_RANGE_S,
 } from '../../../domain/dialIn/suggestDialIn';
-import type { Shot } from '../../../domain/dialIn/types';
+import type { NumberedAttempt, Shot } from '../../../domain/dialIn/types';
 
 /** All lengths are in view box units. */
 export const SHOT_CHART = {
@@ -50,7 +50,7 @@ function createAxis(
 }
 
 /** Positions the shots and the target window, with time horizontal and ratio vertical. */
-export function layOutShotChart(shots: Shot[]) {
+export function layOutShotChart(shots: NumberedAttempt[]) {
   const getRatio = (shot: Shot) => shot.yieldG / shot.doseG;
   const timeAxis = createAxis(
     shots.map(shot => shot.timeS),
@@ -80,6 +80,7 @@ export function layOutShotChart(shots: Shot[]) {
       x: timeAxis.getPosition(shot.timeS),
       y: ratioAxis.getPosition(getRatio(shot)),
       taste: shot.taste,
+      shotNumber: shot.shotNumber,
     })),
   };
 }

@@ -21,11 +21,13 @@ export function useAttemptWrites() {
     };
   }
 
-  function saveAttempt(attempt: Overlaid<DialInAttempt>): Promise<void> {
+  function saveAttempt(
+    attempt: Overlaid<DialInAttempt> & { shotNumber?: number },
+  ): Promise<void> {
     return enqueueWrite({
       ...buildWriteTarget(attempt),
       operation: 'set',
-      fields: omit(attempt, ['isPending']),
+      fields: omit(attempt, ['isPending', 'shotNumber']),
     });
   }
 
