@@ -170,6 +170,17 @@ describe('after an offline restart', () => {
     ).toBeOnTheScreen();
   });
 
+  it('starts a linked editor from the last brew', async () => {
+    await launchApp({
+      ...(await createSyncedOfflineDevice()),
+      path: 'journal/editor',
+    });
+
+    expect(await screen.findByLabelText('Grind')).toHaveDisplayValue(
+      '22 clicks',
+    );
+  });
+
   it('lists a new brew as pending', async () => {
     await launchApp({
       ...(await createSyncedOfflineDevice()),
