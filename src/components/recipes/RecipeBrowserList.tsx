@@ -4,7 +4,7 @@ import type { Recipe } from '../../../domain/recipes/types';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
 import type { RecipeBrowser } from '../../hooks/recipes/useRecipeBrowser';
 import { SPACING } from '../../theme/metrics';
-import { StaleListBanner } from '../brewing/StaleListBanner';
+import { ReadErrorBanner } from '../shell/ReadErrorBanner';
 import { Button } from '../ui/Button';
 import { ListSkeleton } from '../ui/ListSkeleton';
 import { PullToRefresh } from '../ui/PullToRefresh';
@@ -51,7 +51,7 @@ export function RecipeBrowserList({ browser }: { browser: RecipeBrowser }) {
       }
       ListHeaderComponent={
         <Stack style={styles.row}>
-          {resource.data && <StaleListBanner resource={resource} />}
+          {resource.data && <ReadErrorBanner resource={resource} />}
           {browser.view === 'discover' && (
             <>
               <RecipeFilterChips browser={browser} />

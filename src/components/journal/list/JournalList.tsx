@@ -11,7 +11,7 @@ import {
 } from '../../../hooks/journal/useJournalFilters';
 import { useToday } from '../../../hooks/time/useToday';
 import { SPACING } from '../../../theme/metrics';
-import { StaleListBanner } from '../../brewing/StaleListBanner';
+import { ReadErrorBanner } from '../../shell/ReadErrorBanner';
 import { AppText } from '../../ui/AppText';
 import { EmptyState } from '../../ui/EmptyState';
 import { PullToRefresh } from '../../ui/PullToRefresh';
@@ -74,7 +74,7 @@ export function JournalList({
         refreshControl={
           <PullToRefresh refreshing={isRefreshing} onRefresh={onRefresh} />
         }
-        ListHeaderComponent={<StaleListBanner resource={resource} />}
+        ListHeaderComponent={<ReadErrorBanner resource={resource} />}
         ListEmptyComponent={
           <EmptyState
             illustration="search"
