@@ -8,9 +8,13 @@ import type {
 import { useFormatters } from '../../../hooks/i18n/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
 import { NotificationPermissionBanner } from '../../notifications/NotificationPermissionBanner';
+import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
+import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { TitleBlock } from '../../ui/TitleBlock';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { Countdown } from './Countdown';
 import { PlayerControls } from './PlayerControls';
 import { StepInstructions } from './StepInstructions';
@@ -31,18 +35,21 @@ export function ActivePlayer({
   const { formatGrams, formatCelsius } = useFormatters();
   const { title, doseG, waterG, waterTemperatureC } = session.recipe;
   const isReady = session.status === 'ready';
+  const amounts = joinDetails(
+    formatGrams(doseG),
+    formatGrams(waterG),
+    waterTemperatureC !== null && formatCelsius(waterTemperatureC),
+  );
+  // In the header, large text would be truncated and would push the instruction out of view.
+  const isLargeText = useIsLargeText();
   useKeepAwake();
 
   return (
     <Screen
       header={
         <ScreenHeader
-          title={title}
-          subtitle={joinDetails(
-            formatGrams(doseG),
-            formatGrams(waterG),
-            waterTemperatureC !== null && formatCelsius(waterTemperatureC),
-          )}
+          title={isLargeText ? undefined : title}
+          subtitle={isLargeText ? undefined : amounts}
           actions={
             !isReady && (
               <IconButton
@@ -63,6 +70,13 @@ export function ActivePlayer({
         <NotificationPermissionBanner message={t('player.alertsMessage')} />
       )}
       <UpcomingSteps session={session} />
+      {isLargeText && (
+        <Card>
+          <Row>
+            <TitleBlock title={title} subtitle={amounts} />
+          </Row>
+        </Card>
+      )}
     </Screen>
   );
 }
