@@ -7,7 +7,7 @@ import { joinDetails } from '../../utils/joinDetails';
 import { ResourceView } from '../shell/ResourceView';
 import { Card } from '../ui/Card';
 import { ContextLink } from '../ui/ContextLink';
-import { ListSkeleton } from '../ui/ListSkeleton';
+import { QueueSkeleton } from '../ui/QueueSkeleton';
 
 interface QueueCardProps {
   venueId: string;
@@ -23,7 +23,7 @@ export function QueueCard({ venueId, children }: QueueCardProps) {
     <ResourceView
       resource={useVenue(venueId)}
       isCompact
-      skeleton={<ListSkeleton rowCount={1} />}
+      skeleton={<QueueSkeleton cardCount={1} />}
     >
       {venue =>
         venue && (

@@ -4,7 +4,7 @@ import { useApprovedClaims } from '../../hooks/curation/useCuratorQueues';
 import { ResourceView } from '../shell/ResourceView';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { ListSkeleton } from '../ui/ListSkeleton';
+import { QueueSkeleton } from '../ui/QueueSkeleton';
 import { SectionHeader } from '../ui/SectionHeader';
 import { ClaimReview } from './ClaimReview';
 
@@ -19,7 +19,7 @@ export function VenueOwnersSection({ venue }: { venue: Venue }) {
       <ResourceView
         resource={resource}
         isCompact
-        skeleton={<ListSkeleton rowCount={1} />}
+        skeleton={<QueueSkeleton cardCount={1} />}
       >
         {claims =>
           claims.map(claim => (

@@ -16,6 +16,8 @@ interface ResourceListProps<Item> {
   renderItem: (item: Item) => ReactNode;
   emptyState: ReactNode;
   header?: ReactNode;
+  /** Defaults to a `ListSkeleton`. */
+  skeleton?: ReactNode;
 }
 
 /** Keeps a reader at the top when a new item arrives there. */
@@ -28,6 +30,7 @@ export function ResourceList<Item>({
   renderItem,
   emptyState,
   header,
+  skeleton = <ListSkeleton />,
 }: ResourceListProps<Item>) {
   const contentInsets = useScreenContentInsets();
   const isReconnecting =
@@ -38,7 +41,7 @@ export function ResourceList<Item>({
       <ScrollView contentContainerStyle={[contentInsets, styles.state]}>
         {resource.data && <OfflineBanner />}
         {header}
-        <ResourceView resource={resource} skeleton={<ListSkeleton />}>
+        <ResourceView resource={resource} skeleton={skeleton}>
           {() => emptyState}
         </ResourceView>
       </ScrollView>

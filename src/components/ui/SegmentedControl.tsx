@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-interface SegmentedControlProps<Value> {
+export interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string; icon?: LucideIcon }[];
   value: Value | null;
   onChange: (value: Value) => void;

@@ -4,7 +4,7 @@ import type {
   ReportQueueTab,
 } from '../../../domain/threads/reportTypes';
 import { useWatchModerationCasesQuery } from '../../store/threads/threadsApi';
-import { useSession } from '../auth/useSession';
+import { useIsCurator } from '../auth/useIsCurator';
 import type { Resource } from '../data/resource';
 import { useLiveRead } from '../data/useLiveRead';
 
@@ -12,7 +12,7 @@ import { useLiveRead } from '../data/useLiveRead';
 export function useModerationCases(
   status: ReportQueueTab,
 ): Resource<ModerationCase[]> {
-  const isCurator = useSession().user?.role === 'curator';
+  const isCurator = useIsCurator();
   return useLiveRead(
     useWatchModerationCasesQuery(isCurator ? status : skipToken),
   );

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ClaimReview } from '../../components/curation/ClaimReview';
 import { QueueCard } from '../../components/curation/QueueCard';
 import { QueueScreen } from '../../components/curation/QueueScreen';
-import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { useClaimQueue } from '../../hooks/curation/useCuratorQueues';
 
 const TABS = ['pending', 'approved'] as const;
@@ -15,16 +14,14 @@ export function ClaimQueueScreen() {
   return (
     <QueueScreen
       title={t('claims.title')}
-      tabs={
-        <SegmentedControl
-          options={TABS.map(value => ({
-            value,
-            label: t(`claims.tabs.${value}`),
-          }))}
-          value={status}
-          onChange={setStatus}
-        />
-      }
+      tabs={{
+        options: TABS.map(value => ({
+          value,
+          label: t(`claims.tabs.${value}`),
+        })),
+        value: status,
+        onChange: setStatus,
+      }}
       resource={useClaimQueue(status)}
       renderItem={claim => (
         <QueueCard venueId={claim.venueId}>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { QueueScreen } from '../../components/curation/QueueScreen';
 import { SubmittedVenueCard } from '../../components/curation/SubmittedVenueCard';
+import { ListSkeleton } from '../../components/ui/ListSkeleton';
 import { useVenueQueue } from '../../hooks/curation/useCuratorQueues';
 
 export function VenueQueueScreen() {
@@ -11,6 +12,7 @@ export function VenueQueueScreen() {
       title={t('venues.title')}
       resource={useVenueQueue()}
       renderItem={venue => <SubmittedVenueCard venue={venue} />}
+      skeleton={<ListSkeleton />}
       emptyMessage={t('venues.emptyMessage')}
     />
   );

@@ -5,6 +5,7 @@ import { ResourceList } from '../../components/shell/ResourceList';
 import { EmptyWaitingPosts } from '../../components/threads/EmptyWaitingPosts';
 import { PostComposer } from '../../components/threads/PostComposer';
 import { WaitingPostCard } from '../../components/threads/WaitingPostCard';
+import { QueueSkeleton } from '../../components/ui/QueueSkeleton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useUserId } from '../../hooks/auth/useUserId';
@@ -64,6 +65,7 @@ export function WaitingPostsScreen() {
           />
         )}
         header={<NotificationPermissionBanner />}
+        skeleton={<QueueSkeleton />}
         emptyState={<EmptyWaitingPosts />}
       />
     </Screen>
