@@ -35,6 +35,14 @@ export function joinRecipeText(recipe: Recipe): string {
   ]).join('\n');
 }
 
+/** A curator can open neither hidden content nor a recipe that only its author's friends may read. */
+export function canOpenContent(moderationCase: ModerationCase): boolean {
+  return (
+    moderationCase.status === 'open' &&
+    !(moderationCase.contentKind === 'recipe' && moderationCase.isFriendsOnly)
+  );
+}
+
 export function listAllowedActions(
   moderationCase: ModerationCase,
 ): ModerationAction[] {

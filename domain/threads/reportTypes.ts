@@ -37,7 +37,7 @@ export interface Report extends ContentReference {
 /** The content as it was when its case opened; a later edit does not change it. */
 export type CaseEvidence = { body: string; photoUrl: string | null } & (
   | { contentKind: 'post' | 'review'; venueId: string; venueName: string }
-  | { contentKind: 'recipe'; title: string }
+  | { contentKind: 'recipe'; title: string; isFriendsOnly?: boolean }
 );
 
 /** `moderationCases/{contentKind}_{contentId}`: all reports of one content. */

@@ -1,4 +1,5 @@
 import type { Recipe } from '../../../domain/recipes/types';
+import { canOpenContent } from '../../../domain/threads/moderation';
 import { firestore } from '../../../functions/src/shared/admin';
 import { findDocument } from '../../../functions/src/shared/documents';
 import { buildRecipe, buildSteps } from '../../support/buildRecipe';
@@ -35,6 +36,20 @@ it("opens a case with all of the recipe's text", async () => {
     body: 'Visit my shop\nAny\n1. Instruction 1\n2. Instruction 2',
   });
 });
+
+it.each([
+  ['public', true],
+  ['friends', false],
+] as const)(
+  'for the visibility %s, canOpenContent is %p',
+  async (visibility, expectedResult) => {
+    const { caseId } = await createReportedRecipe({ visibility });
+
+    const moderationCase = await findDocument(`moderationCases/${caseId}`);
+
+    expect(canOpenContent(moderationCase)).toBe(expectedResult);
+  },
+);
 
 it('opens no case for a recipe that has become private', async () => {
   const { caseId } = await createReportedRecipe({ visibility: 'private' });

@@ -26,6 +26,7 @@ async function findSharedRecipe(
   return {
     contentKind: 'recipe',
     title: recipe.title,
+    isFriendsOnly: recipe.visibility === 'friends',
     authorId: recipe.authorId,
     authorName: recipe.authorName,
     body: joinRecipeText(recipe),

@@ -3,6 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
+import { canOpenContent } from '../../../domain/threads/moderation';
 import type { ModerationCase } from '../../../domain/threads/reportTypes';
 import { useFormatters } from '../../hooks/i18n/useFormatters';
 import { joinDetails } from '../../utils/joinDetails';
@@ -15,7 +16,7 @@ const KIND_TILES = {
   recipe: { icon: BookOpen, tone: 'tertiary' },
 } as const;
 
-/** Names the reported content, and opens it unless it is hidden. */
+/** Names the reported content, and opens it if the curator can read it. */
 export function ModerationCaseHeader({
   moderationCase,
 }: {
@@ -24,7 +25,7 @@ export function ModerationCaseHeader({
   const { t } = useTranslation('threads');
   const { formatRelativeTime } = useFormatters();
   const navigation = useNavigation();
-  const { contentId, status, reportedAt } = moderationCase;
+  const { contentId, reportedAt } = moderationCase;
   const title =
     moderationCase.contentKind === 'recipe'
       ? t('queue.recipe', { title: moderationCase.title })
@@ -58,7 +59,7 @@ export function ModerationCaseHeader({
         t('queue.lastReport'),
         formatRelativeTime(reportedAt),
       )}
-      onPress={status === 'open' ? openContent : undefined}
+      onPress={canOpenContent(moderationCase) ? openContent : undefined}
     />
   );
 }
