@@ -1,11 +1,7 @@
-import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import type { EventKind } from '../../../../domain/events/types';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { SCREEN_PADDING } from '../../../theme/metrics';
-import { useAppTheme } from '../../../theme/useAppTheme';
-import { EventScene } from '../../artwork/EventScene';
-import { EVENT_KIND_TONES } from '../../events/eventTones';
+import { RADIUS } from '../../../theme/metrics';
+import { EventCardArtwork } from '../../events/EventCardArtwork';
 
 interface EventBannerProps {
   kind: EventKind;
@@ -13,31 +9,16 @@ interface EventBannerProps {
   isCardHeader?: boolean;
 }
 
-/** The picture of the event's public page, as wide as a screen's content. */
+/** The picture of the event's public page, with rounded corners. */
 export function EventBanner({ kind, isCardHeader }: EventBannerProps) {
-  const styles = useStyles();
-  const backgroundColor = useAppTheme().tones[EVENT_KIND_TONES[kind]].container;
-  const width = useSafeAreaFrame().width - 2 * SCREEN_PADDING;
-
   return (
-    <View
-      style={[
-        styles.banner,
-        isCardHeader && styles.cardHeader,
-        { backgroundColor },
-      ]}
-    >
-      <EventScene kind={kind} width={width} />
+    <View style={[styles.banner, isCardHeader && styles.cardHeader]}>
+      <EventCardArtwork kind={kind} />
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ radius, spacing }) => ({
-  banner: {
-    alignItems: 'center',
-    overflow: 'hidden',
-    paddingTop: spacing.xs,
-    borderRadius: radius.large,
-  },
+const styles = StyleSheet.create({
+  banner: { overflow: 'hidden', borderRadius: RADIUS.large },
   cardHeader: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-}));
+});
