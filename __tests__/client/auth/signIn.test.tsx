@@ -101,6 +101,15 @@ describe('password', () => {
     });
   });
 
+  it('closes a finished sign-up without the discard question', async () => {
+    await openSignIn();
+
+    await signUp(`${createId('new')}@peaberry.test`);
+
+    expect(await screen.findByText('Noah Berg')).toBeOnTheScreen();
+    expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
+  });
+
   it('sends a verification after sign-up', async () => {
     const email = `${createId('new')}@peaberry.test`;
     await openSignIn();
@@ -147,6 +156,7 @@ describe('password', () => {
     const { device } = await openSignIn();
     await act(async () => device.network.setOnline(false));
     await submitPassword(user);
+    await screen.findByRole('button', { name: 'Retry' });
     await act(async () => device.network.setOnline(true));
 
     await pressButton('Retry');
