@@ -9,7 +9,7 @@ import { Icon } from './Icon';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Touchable } from './Touchable';
-import { useErrorAnnouncement } from './useErrorAnnouncement';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 interface BannerProps {
   message: string;
@@ -28,7 +28,7 @@ export function Banner({
   action,
 }: BannerProps) {
   const { container, content } = useAppTheme().tones[tone];
-  useErrorAnnouncement(tone === 'error' ? message : undefined);
+  useVoiceOverAnnouncement(tone === 'error' ? message : undefined);
 
   return (
     <ContentColorContext value={content}>

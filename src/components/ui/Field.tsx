@@ -4,7 +4,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Stack } from './Stack';
-import { useErrorAnnouncement } from './useErrorAnnouncement';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -26,7 +26,7 @@ export function Field({
   isExpanded,
   children,
 }: FieldProps & { children: ReactNode }) {
-  useErrorAnnouncement(error);
+  useVoiceOverAnnouncement(error);
 
   return (
     <Stack gap="xs" isExpanded={isExpanded}>
