@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { getFamilyNotes } from '../../../domain/beans/flavorNotes';
 import type { TasteAnswers } from '../../../domain/matching/types';
@@ -235,6 +236,21 @@ describe('Bean', () => {
     expect(
       await screen.findByText('Berry and floral beans moved up your list'),
     ).toBeOnTheScreen();
+  });
+
+  it('announces what a rating moved to a screen reader', async () => {
+    const user = await createUserWithProfile();
+    const bean = await createBean({ notes: ['jasmine'] });
+    await launchApp({ user, path: `bean/${bean.id}` });
+    await screen.findByLabelText(/^Match score/);
+
+    await pressControl('radio', '5 stars');
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+        'Floral beans moved up your list',
+      ),
+    );
   });
 
   it('stores Want with the chosen radius', async () => {

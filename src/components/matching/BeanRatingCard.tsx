@@ -17,6 +17,7 @@ import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { StarRatingInput } from '../ui/StarRatingInput';
 import { Touchable } from '../ui/Touchable';
+import { useVoiceOverAnnouncement } from '../ui/useVoiceOverAnnouncement';
 
 const EFFECT_APPEARANCES = {
   up: { icon: TrendingUp, tone: 'tertiary' },
@@ -67,16 +68,16 @@ function RatingEffectBanner({
 }) {
   const { t } = useTranslation('matching');
   const { formatList } = useFormatters();
-  const message =
+  const message = upperFirst(
     direction === 'none' || families.length === 0
       ? t(`rating.similarMoved.${direction}`)
       : t(`rating.familiesMoved.${direction}`, {
           families: formatList(
             families.map(family => t(`learnedAttributes.family.${family}`)),
           ),
-        });
-
-  return (
-    <Banner {...EFFECT_APPEARANCES[direction]} message={upperFirst(message)} />
+        }),
   );
+  useVoiceOverAnnouncement(message);
+
+  return <Banner {...EFFECT_APPEARANCES[direction]} message={message} />;
 }
