@@ -103,6 +103,9 @@ async function startPhone(settings: PreviewSettings): Promise<void> {
     setPermissions,
     setPosition,
     setConnection,
+    addCallableReplies(replies) {
+      Object.assign(settings.callableReplies, replies);
+    },
     findLayoutProblems,
     waitUntilIdle: timeoutMs => waitUntilIdle(activity, timeoutMs),
   };

@@ -62,6 +62,7 @@ interface PreviewHandle {
   setPermissions(permissions: PreviewSettings['permissions']): void;
   setPosition(position: PreviewSettings['position']): void;
   setConnection(connection: Connection): Promise<void>;
+  addCallableReplies(replies: PreviewSettings['callableReplies']): void;
   /** Resolves to `false` when the page is still changing or loading after `timeoutMs`. */
   waitUntilIdle(timeoutMs: number): Promise<boolean>;
   findLayoutProblems(): string[];

@@ -65,6 +65,10 @@ export function createScenarioActions(
       );
       await waitUntilPageIdle(page);
     },
+    stubCallable: (name, reply) =>
+      page.evaluate(replies => window.preview.addCallableReplies(replies), {
+        [name]: reply,
+      }),
     async setConnection(connection) {
       await page.evaluate(
         value => window.preview.setConnection(value),

@@ -1,6 +1,7 @@
 import type { i18n } from 'i18next';
 import type { Page } from 'playwright-core';
 import type { Connection, PreviewSettings } from '../preview/previewSettings';
+import type { CallableReply } from '../preview/stubCallables';
 import type { SeedStep } from '../seed/seedContext';
 
 /**
@@ -17,6 +18,8 @@ export interface ScenarioActions {
   /** Shows `code` to the open scanner. */
   emitCode(code: string): Promise<void>;
   setConnection(connection: Connection): Promise<void>;
+  /** Adds an entry to the scenario's `callableReplies`. */
+  stubCallable(name: string, reply: CallableReply): Promise<void>;
 }
 
 /** A file in `scenarios/` exports `scenarios: Scenario[]`. Each starts from empty storage. */

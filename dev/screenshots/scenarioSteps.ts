@@ -1,12 +1,11 @@
-import type { ParseKeys } from 'i18next';
+import type { FlatNamespace, ParseKeys } from 'i18next';
 import type { Connection } from '../preview/previewSettings';
 import type { ScenarioActions } from './scenario';
 
 export type ScenarioStep = (actions: ScenarioActions) => Promise<void>;
 
-export type TextKey = ParseKeys<
-  ['common', 'app', 'auth', 'friends', 'settings']
->;
+/** `namespace:key`. */
+export type TextKey = ParseKeys<['common', ...FlatNamespace[]]>;
 
 /** Returns the step that runs `steps` in order. */
 export function chainSteps(...steps: ScenarioStep[]): ScenarioStep {
@@ -32,4 +31,26 @@ export function enterText(labelKey: TextKey, text: string): ScenarioStep {
 
 export function changeConnection(connection: Connection): ScenarioStep {
   return ({ setConnection }) => setConnection(connection);
+}
+
+/** A queued save is busy only until it is stored on the phone. */
+export async function stallStorage({
+  page,
+  setConnection,
+}: ScenarioActions): Promise<void> {
+  await setConnection('stalled');
+  await page.evaluate(() => {
+    const { storage } = window.preview.services;
+    storage.setItem = () => new Promise(() => {});
+    storage.multiSet = () => new Promise(() => {});
+  });
+}
+
+export function failStorage({ page }: ScenarioActions): Promise<void> {
+  return page.evaluate(() => {
+    const { storage, crashReporter } = window.preview.services;
+    storage.shouldFailWrites = true;
+    // The preview logs each report as a console error, which would fail the capture.
+    crashReporter.reportError = () => {};
+  });
 }

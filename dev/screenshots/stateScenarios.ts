@@ -1,15 +1,31 @@
 /** Builds the scenarios of the states that many screens have in common. */
-import type { Scenario, ScenarioActions } from './scenario';
-import type { ScenarioStep } from './scenarioSteps';
+import type { Scenario } from './scenario';
+import {
+  chainSteps,
+  changeConnection,
+  failStorage,
+  pressControls,
+  stallStorage,
+  type ScenarioStep,
+  type TextKey,
+} from './scenarioSteps';
 
 /** Each state overrides these fields of a screen's scenario. */
 const STATE_OVERRIDES = {
   loading: { connection: 'stalled' },
   error: { connection: 'failing' },
-  offline: { steps: ({ setConnection }) => setConnection('offline') },
+  offline: { steps: changeConnection('offline') },
   guest: { login: 'guest' },
   'no-access': { login: 'new-drinker' },
 } satisfies Record<string, Partial<Scenario>>;
+
+interface FormScenario extends Scenario {
+  /** Opens the form and changes it, so that it is valid. */
+  steps: ScenarioStep;
+  /** The text keys of the form's buttons. */
+  submitKey: TextKey;
+  leaveKey: TextKey;
+}
 
 type ScreenState = keyof typeof STATE_OVERRIDES;
 
@@ -23,6 +39,13 @@ export function buildStateScenarios(
     ...STATE_OVERRIDES[state],
     name: `${screen.name}-${state}`,
   }));
+}
+
+/** Returns the loading, error and offline states of a screen that reads from the server. */
+export function buildReadScenarios(
+  screen: Omit<Scenario, 'steps'>,
+): Scenario[] {
+  return buildStateScenarios(screen, ['loading', 'error', 'offline']);
 }
 
 /** Returns `<name>-<suffix>`, which runs `nextSteps` after the steps of `scenario`. */
@@ -43,26 +66,7 @@ export function extendScenario(
 
 /** Closes the form that the steps of `changedForm` have changed. */
 export function buildDiscardScenario(changedForm: Scenario): Scenario {
-  return extendScenario(changedForm, 'discard', ({ pressText, t }) =>
-    pressText(t('common:close')),
-  );
-}
-
-/** Answers the next call of `callableName` in the browser, so the seeded database is unchanged. */
-export async function stubNextCall(
-  { page }: ScenarioActions,
-  callableName: string,
-  result: unknown = null,
-): Promise<void> {
-  await page.route(
-    `**/${callableName}`,
-    route =>
-      route.fulfill({
-        json: { result },
-        headers: { 'access-control-allow-origin': '*' },
-      }),
-    { times: 1 },
-  );
+  return extendScenario(changedForm, 'discard', pressControls('common:close'));
 }
 
 /** Returns the busy, failed and confirmed states of `pressButton`, which calls `callableName`. */
@@ -71,18 +75,41 @@ export function buildCallScenarios(
   callableName: string,
   pressButton: ScenarioStep,
 ): Scenario[] {
+  const stubSuccess: ScenarioStep = ({ stubCallable }) =>
+    stubCallable(callableName, { result: null });
   return [
-    extendScenario(scenario, 'saving', async actions => {
-      await actions.setConnection('stalled');
-      await pressButton(actions);
-    }),
-    extendScenario(scenario, 'failed', async actions => {
-      await actions.setConnection('offline');
-      await pressButton(actions);
-    }),
-    extendScenario(scenario, 'saved', async actions => {
-      await stubNextCall(actions, callableName);
-      await pressButton(actions);
-    }),
+    extendScenario(
+      scenario,
+      'saving',
+      chainSteps(changeConnection('stalled'), pressButton),
+    ),
+    extendScenario(
+      scenario,
+      'failed',
+      chainSteps(changeConnection('offline'), pressButton),
+    ),
+    extendScenario(scenario, 'saved', chainSteps(stubSuccess, pressButton)),
+  ];
+}
+
+/**
+ * Returns the busy, confirmed, failed and discarded states of a form that saves through the write
+ * queue. `-saved` runs offline, so that the shared database stays unchanged.
+ */
+export function buildQueuedFormScenarios({
+  submitKey,
+  leaveKey,
+  ...form
+}: FormScenario): Scenario[] {
+  const submitForm = pressControls(submitKey);
+  return [
+    extendScenario(form, 'saving', chainSteps(stallStorage, submitForm)),
+    extendScenario(
+      form,
+      'saved',
+      chainSteps(changeConnection('offline'), submitForm),
+    ),
+    extendScenario(form, 'save-error', chainSteps(failStorage, submitForm)),
+    extendScenario(form, 'discard', pressControls(leaveKey)),
   ];
 }

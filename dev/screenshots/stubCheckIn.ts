@@ -1,18 +1,18 @@
-import type { Page } from 'playwright-core';
 import { getNextCountedAt } from '../../domain/checkIn/checkInRules';
 import { planVisit } from '../../domain/checkIn/planVisit';
 import type { CheckInResult, Visit } from '../../domain/checkIn/types';
 import { buildMilesEvents } from '../seed/checkIn/buildSeedVisits';
 import { getSeedVenue } from '../seed/venues/seedVenueList';
+import type { ScenarioActions } from './scenario';
 
 export const STAMP_ANIMATION_MS = 1500;
 
 /**
- * Answers the next `checkIn` call in the browser with a first visit to Lantern Room,
+ * Answers `checkIn` in the browser with a first visit to Lantern Room,
  * so that a capture leaves the seeded passport unchanged.
  */
 export async function stubCheckIn(
-  page: Page,
+  { stubCallable }: ScenarioActions,
   visitFields: Partial<Visit>,
   resultFields: Partial<CheckInResult>,
 ): Promise<void> {
@@ -40,7 +40,5 @@ export async function stubCheckIn(
     newBadgeCodes: [],
     ...resultFields,
   };
-  await page.route('**/checkIn', route => route.fulfill({ json: { result } }), {
-    times: 1,
-  });
+  await stubCallable('checkIn', { result });
 }

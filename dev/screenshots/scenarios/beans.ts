@@ -1,8 +1,8 @@
 import type { PersonalBean } from '../../../domain/beans/types';
 import { PERSONAL_BEAN_ID } from '../../seed/journal/brewSeries';
 import type { SeedContext } from '../../seed/seedContext';
-import { buildReadScenarios } from '../buildStateScenarios';
 import type { Scenario } from '../scenario';
+import { buildReadScenarios } from '../stateScenarios';
 
 const login = 'regular-drinker';
 

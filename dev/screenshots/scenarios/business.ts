@@ -10,7 +10,6 @@ import {
   buildDiscardScenario,
   buildStateScenarios,
   extendScenario,
-  stubNextCall,
 } from '../stateScenarios';
 
 const dashboard: Scenario = {
@@ -74,11 +73,9 @@ export const scenarios: Scenario[] = [
   }),
   extendScenario(dashboard, 'statistics-empty', async actions => {
     const today = getLocalDate(Date.now(), 'Europe/Prague');
-    await stubNextCall(
-      actions,
-      'getVenueStatistics',
-      summarizeStatistics([], today),
-    );
+    await actions.stubCallable('getVenueStatistics', {
+      result: summarizeStatistics([], today),
+    });
     await switchVenue(actions);
   }),
   extendScenario(dashboard, 'statistics-error', async actions => {

@@ -2,11 +2,11 @@ import { createFakeCrypto } from '../../fakes/createFakeCrypto';
 import { getSeedQrPayload } from '../../seed/checkIn/seedQrCodes';
 import { seedBeans } from '../../seed/seedBeans';
 import { seedVenues } from '../../seed/seedVenues';
-import { buildQueuedFormScenarios } from '../buildStateScenarios';
 import type { Scenario, ScenarioActions } from '../scenario';
 import { chainSteps, type ScenarioStep } from '../scenarioSteps';
 import {
   buildCallScenarios,
+  buildQueuedFormScenarios,
   buildStateScenarios,
   extendScenario,
 } from '../stateScenarios';

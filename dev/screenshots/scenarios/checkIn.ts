@@ -27,10 +27,10 @@ function createResultScenario(
     ...SCANNER,
     name,
     position,
-    async steps({ page, emitCode }) {
-      await stubCheckIn(page, visitFields, resultFields);
-      await emitCode(getQrPayload());
-      await page.waitForTimeout(STAMP_ANIMATION_MS);
+    async steps(actions) {
+      await stubCheckIn(actions, visitFields, resultFields);
+      await actions.emitCode(getQrPayload());
+      await actions.page.waitForTimeout(STAMP_ANIMATION_MS);
     },
   };
 }

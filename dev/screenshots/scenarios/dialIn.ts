@@ -1,8 +1,8 @@
+import type { Scenario, ScenarioActions } from '../scenario';
 import {
   buildQueuedFormScenarios,
   buildReadScenarios,
-} from '../buildStateScenarios';
-import type { Scenario, ScenarioActions } from '../scenario';
+} from '../stateScenarios';
 
 const path = 'dial-in';
 const login = 'regular-drinker';

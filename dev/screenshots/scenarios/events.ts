@@ -1,8 +1,8 @@
 import { seedEvents } from '../../seed/seedEvents';
 import type { SeedContext } from '../../seed/seedContext';
-import { buildReadScenarios } from '../buildStateScenarios';
 import { waitUntilPageIdle } from '../createScenarioActions';
 import type { Scenario, ScenarioActions } from '../scenario';
+import { buildReadScenarios } from '../stateScenarios';
 
 const login = 'regular-drinker';
 const LIST = { path: 'events', login } as const;

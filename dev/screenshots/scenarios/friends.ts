@@ -1,5 +1,4 @@
 import { FRIEND_CODE_LIFETIME_MS } from '../../../domain/friends/friendCode';
-import { buildReadScenarios } from '../buildStateScenarios';
 import type { Scenario } from '../scenario';
 import {
   chainSteps,
@@ -8,6 +7,7 @@ import {
   pressControls,
   type ScenarioStep,
 } from '../scenarioSteps';
+import { buildReadScenarios } from '../stateScenarios';
 
 const login = 'regular-drinker';
 const people = { path: 'people', login } as const;

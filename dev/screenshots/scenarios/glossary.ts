@@ -1,7 +1,7 @@
 import { LANGUAGE_NAMES } from '../../../domain/shared/languages';
 import type { Connection } from '../../preview/previewSettings';
-import { buildReadScenarios } from '../buildStateScenarios';
 import type { Scenario, ScenarioActions } from '../scenario';
+import { buildReadScenarios } from '../stateScenarios';
 
 /** Opens the English editor of an entry, then runs `steps`. */
 function buildEditorScenario(

@@ -1,5 +1,5 @@
-import { buildReadScenarios } from '../buildStateScenarios';
 import type { Scenario } from '../scenario';
+import { buildReadScenarios } from '../stateScenarios';
 
 const login = 'regular-drinker';
 const ENTRY_PATH = 'journal/entry/brew-guji-hambela-1';

@@ -1,5 +1,5 @@
-import { buildQueuedFormScenarios } from '../buildStateScenarios';
 import type { Scenario, ScenarioActions } from '../scenario';
+import { buildQueuedFormScenarios } from '../stateScenarios';
 
 const login = 'regular-drinker';
 const BAG_PATH = 'journal/bag?beanId=personal-finca-la-loma';

@@ -1,5 +1,5 @@
-import { buildReadScenarios } from '../buildStateScenarios';
 import type { Scenario, ScenarioActions } from '../scenario';
+import { buildReadScenarios } from '../stateScenarios';
 
 const path = 'lab';
 const login = 'regular-drinker';

@@ -1,8 +1,7 @@
 import { seedThreads } from '../../seed/seedThreads';
 import { seedVenues } from '../../seed/seedVenues';
-import { failStorage } from '../buildStateScenarios';
 import type { Scenario } from '../scenario';
-import { changeConnection } from '../scenarioSteps';
+import { changeConnection, failStorage } from '../scenarioSteps';
 
 const path = 'notifications';
 const login = 'regular-drinker';

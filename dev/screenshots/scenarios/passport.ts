@@ -1,5 +1,5 @@
-import { buildReadScenarios } from '../buildStateScenarios';
 import type { Scenario } from '../scenario';
+import { buildReadScenarios } from '../stateScenarios';
 
 const PASSPORT = { path: 'passport', login: 'regular-drinker' } as const;
 const CITY = { ...PASSPORT, name: 'passport-city', path: 'passport/prague-cz' };

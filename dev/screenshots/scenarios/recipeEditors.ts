@@ -1,5 +1,5 @@
-import { buildQueuedFormScenarios } from '../buildStateScenarios';
 import type { Scenario } from '../scenario';
+import { buildQueuedFormScenarios } from '../stateScenarios';
 
 const login = 'regular-drinker';
 const EDITOR_PATH = 'recipe-editor?recipeId=marta-guji-v60';

@@ -1,7 +1,7 @@
 import { COMMUNITY_RECIPES } from '../../seed/recipes/communityRecipes';
 import type { SeedContext } from '../../seed/seedContext';
-import { buildReadScenarios } from '../buildStateScenarios';
 import type { Scenario, ScenarioActions } from '../scenario';
+import { buildReadScenarios } from '../stateScenarios';
 
 const login = 'regular-drinker';
 const RECIPE_PATH = 'recipe/sweet-five-pour-v60';

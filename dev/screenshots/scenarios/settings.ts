@@ -1,7 +1,3 @@
-import {
-  buildQueuedFormScenarios,
-  buildReadScenarios,
-} from '../buildStateScenarios';
 import type { Scenario } from '../scenario';
 import {
   chainSteps,
@@ -9,6 +5,10 @@ import {
   enterText,
   pressControls,
 } from '../scenarioSteps';
+import {
+  buildQueuedFormScenarios,
+  buildReadScenarios,
+} from '../stateScenarios';
 
 const login = 'regular-drinker';
 const settings = { path: 'settings', login } as const;

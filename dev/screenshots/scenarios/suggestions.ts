@@ -1,9 +1,9 @@
 import type { VenueEditField } from '../../../domain/venues/types';
+import type { Scenario, ScenarioActions } from '../scenario';
 import {
   buildQueuedFormScenarios,
   buildReadScenarios,
-} from '../buildStateScenarios';
-import type { Scenario, ScenarioActions } from '../scenario';
+} from '../stateScenarios';
 
 const login = 'regular-drinker';
 const EDIT = { path: 'venue/little-owl/suggest-edit', login } as const;
@@ -152,13 +152,8 @@ const newVenueScenarios: Scenario[] = [
   buildSendScenario('venues-suggest-offline', ({ setConnection }) =>
     setConnection('offline'),
   ),
-  // Answers the call in the browser, so that a capture adds no venue to the shared database.
-  buildSendScenario('venues-suggest-saved', ({ page }) =>
-    page.route(
-      '**/submitVenue',
-      route => route.fulfill({ json: { result: null } }),
-      { times: 1 },
-    ),
+  buildSendScenario('venues-suggest-saved', ({ stubCallable }) =>
+    stubCallable('submitVenue', { result: null }),
   ),
 ];
 

@@ -2,11 +2,11 @@ import { upperFirst } from 'es-toolkit';
 import { QUESTIONNAIRE_STEPS } from '../../../domain/matching/questionnaire';
 import { seedBeans } from '../../seed/seedBeans';
 import { seedMatching } from '../../seed/seedMatching';
+import type { Scenario, ScenarioActions } from '../scenario';
 import {
   buildQueuedFormScenarios,
   buildReadScenarios,
-} from '../buildStateScenarios';
-import type { Scenario, ScenarioActions } from '../scenario';
+} from '../stateScenarios';
 
 const login = 'regular-drinker';
 

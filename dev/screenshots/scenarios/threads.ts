@@ -3,8 +3,8 @@ import type { PostingPause } from '../../../domain/threads/types';
 import type { SeedStep } from '../../seed/seedContext';
 import { seedThreads } from '../../seed/seedThreads';
 import { seedVenues } from '../../seed/seedVenues';
-import { failStorage, stallStorage } from '../buildStateScenarios';
 import type { Scenario, ScenarioActions } from '../scenario';
+import { failStorage, stallStorage } from '../scenarioSteps';
 import { extendScenario } from '../stateScenarios';
 
 const THREAD_PATH = 'venue/lantern-room/thread';

@@ -1,6 +1,6 @@
 import { seedVenues } from '../../seed/seedVenues';
-import { buildReadScenarios } from '../buildStateScenarios';
 import type { Scenario } from '../scenario';
+import { buildReadScenarios } from '../stateScenarios';
 
 const login = 'regular-drinker';
 const VENUE_PATH = 'venue/lantern-room';

@@ -1,6 +1,6 @@
 import { getSeedVenue } from '../../seed/venues/seedVenueList';
-import { buildReadScenarios } from '../buildStateScenarios';
 import type { Scenario, ScenarioActions } from '../scenario';
+import { buildReadScenarios } from '../stateScenarios';
 import { STAMP_ANIMATION_MS, stubCheckIn } from '../stubCheckIn';
 
 const login = 'regular-drinker';
@@ -50,28 +50,11 @@ function buildSubmitScenario(
   };
 }
 
-function stubRatedVisit({ page }: ScenarioActions): Promise<void> {
+function stubRatedVisit(actions: ScenarioActions): Promise<void> {
   return stubCheckIn(
-    page,
+    actions,
     { hasCreatedStamp: false, rating: 5, ratedAt: Date.now() },
     { visitIdToRate: null },
-  );
-}
-
-function stubRefusal(
-  { page }: ScenarioActions,
-  functionName: string,
-  reason: string,
-) {
-  const error = {
-    status: 'FAILED_PRECONDITION',
-    message: reason,
-    details: { reason },
-  };
-  return page.route(
-    `**/${functionName}`,
-    route => route.fulfill({ status: 400, json: { error } }),
-    { times: 1 },
   );
 }
 
@@ -136,13 +119,13 @@ const formScenarios: Scenario[] = [
     setConnection('stalled'),
   ),
   buildSubmitScenario('refused', actions =>
-    stubRefusal(actions, 'checkIn', 'postingPaused'),
+    actions.stubCallable('checkIn', { reason: 'postingPaused' }),
   ),
   buildSubmitScenario('saved', stubRatedVisit),
   buildSubmitScenario('photo-error', async actions => {
     await choosePhoto(actions);
     await stubRatedVisit(actions);
-    await stubRefusal(actions, 'attachVisitPhoto', 'postingPaused');
+    await actions.stubCallable('attachVisitPhoto', { reason: 'postingPaused' });
   }),
 ];
 
