@@ -80,8 +80,6 @@ export async function prepareEmulatorServer(
     env: {
       ...buildFunctionsEnvironment(suite),
       FUNCTIONS_DISCOVERY_TIMEOUT: String(FUNCTIONS_DISCOVERY_TIMEOUT_S),
-      // In a run of minutes, the JVM's optimizing compiler costs more CPU time than it saves.
-      JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
       // A trigger that throws kills the one functions process, which also fails the next call.
       NODE_OPTIONS: `--require "${require.resolve('./retryAbortedTransactions')}"`,
       TMPDIR: temporaryDirectory,
