@@ -20,6 +20,12 @@ const FUNCTIONS_DISCOVERY_TIMEOUT_S = 90;
 /** Without this file, the emulator asks Secret Manager for the functions' secrets. */
 const LOCAL_SECRETS_PATH = 'functions/.secret.local';
 
+/** A trigger that throws kills the one functions process, which also fails the next call. */
+const PRELOADED_MODULES = [
+  './deferFunctionRequests',
+  './retryAbortedTransactions',
+];
+
 function requirePrerequisites(): void {
   if (!findExecutable('firebase')) {
     throw new Error(
@@ -80,8 +86,9 @@ export async function prepareEmulatorServer(
     env: {
       ...buildFunctionsEnvironment(suite),
       FUNCTIONS_DISCOVERY_TIMEOUT: String(FUNCTIONS_DISCOVERY_TIMEOUT_S),
-      // A trigger that throws kills the one functions process, which also fails the next call.
-      NODE_OPTIONS: `--require "${require.resolve('./retryAbortedTransactions')}"`,
+      NODE_OPTIONS: PRELOADED_MODULES.map(
+        name => `--require "${require.resolve(name)}"`,
+      ).join(' '),
       TMPDIR: temporaryDirectory,
     },
     readyText: 'All emulators ready',
