@@ -4,6 +4,7 @@ import { dirname, join } from 'node:path';
 import { orderBy, round, uniq } from 'es-toolkit';
 import Papa from 'papaparse';
 import { computeNameKey, splitNameWords } from '../domain/map/nameKeys';
+import { getPortableTimeZone } from '../domain/shared/timeZones';
 
 const OUTPUT_PATH = 'domain/map/cities.generated.json';
 const MAX_OUTPUT_BYTES = 600000;
@@ -56,16 +57,6 @@ function readCityRecords() {
 }
 
 type CityRecord = ReturnType<typeof readCityRecords>[number];
-
-/** Hermes throws for a name that the system does not list: Android 7 lacks recent names, and iOS `Asia/Kolkata`. */
-const PORTABLE_TIME_ZONES: Record<string, string> = {
-  'America/Ciudad_Juarez': 'America/Denver',
-  'America/Nuuk': 'America/Godthab',
-  'Asia/Kolkata': 'Asia/Calcutta',
-  'Asia/Qostanay': 'Asia/Almaty',
-  'Asia/Yangon': 'Asia/Rangoon',
-  'Europe/Kyiv': 'Europe/Kiev',
-};
 
 function getRegion({ timezone }: CityRecord): 'europe' | 'elsewhere' {
   return /^(Europe|Atlantic)\//.test(timezone) ? 'europe' : 'elsewhere';
@@ -148,9 +139,7 @@ function generateCities(): void {
     ].join('|');
   });
 
-  const portableTimeZones = timeZones.map(
-    name => PORTABLE_TIME_ZONES[name] ?? name,
-  );
+  const portableTimeZones = timeZones.map(getPortableTimeZone);
   const output = `${JSON.stringify({ credit: CREDIT, timeZones: portableTimeZones, rows }, null, 1)}\n`;
   const byteCount = Buffer.byteLength(output);
   if (byteCount > MAX_OUTPUT_BYTES) {

@@ -1,3 +1,4 @@
+import { getPortableTimeZone } from '../shared/timeZones';
 import type { City } from './types';
 
 /** One language's names by city slug. Omits a name that equals the bundled one. */
@@ -17,7 +18,7 @@ function findTranslatedCitySlug(
     string,
     Record<string, string>
   > = require('./citySlugs.generated.json');
-  return slugsByTimeZone[timeZone]?.[name];
+  return slugsByTimeZone[getPortableTimeZone(timeZone)]?.[name];
 }
 
 /** Returns the name in `cityNames`, or the stored name of a city that has none there. */

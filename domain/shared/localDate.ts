@@ -1,5 +1,5 @@
-import { tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { getUtcOffsetMinutes } from './timeZones';
 
 /** A calendar date without a time zone, as `YYYY-MM-DD`. */
 export type LocalDate = string;
@@ -10,7 +10,7 @@ function formatUtcDate(timeMs: number): LocalDate {
 
 /** Returns the calendar date of the instant `timeMs` in the IANA zone `timeZone`. */
 export function getLocalDate(timeMs: number, timeZone: string): LocalDate {
-  const offsetMinutes = tzOffset(timeZone, new Date(timeMs));
+  const offsetMinutes = getUtcOffsetMinutes(timeZone, new Date(timeMs));
   return formatUtcDate(timeMs + offsetMinutes * millisecondsInMinute);
 }
 
@@ -22,5 +22,5 @@ export function addLocalDays(
 }
 
 export function isValidTimeZone(timeZone: string): boolean {
-  return !Number.isNaN(tzOffset(timeZone, new Date(0)));
+  return !Number.isNaN(getUtcOffsetMinutes(timeZone, new Date(0)));
 }

@@ -1,4 +1,3 @@
-import { tzOffset } from '@date-fns/tz';
 import {
   daysInWeek,
   millisecondsInMinute,
@@ -6,6 +5,7 @@ import {
   minutesInHour,
 } from 'date-fns/constants';
 import { minBy } from 'es-toolkit';
+import { getUtcOffsetMinutes } from '../shared/timeZones';
 import type { OpeningInterval } from './types';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -45,7 +45,7 @@ function getOffsetMinutes(timeZone: string, now: Date): number {
   if (lastOffset?.timeMs === now.getTime()) {
     return lastOffset.minutes;
   }
-  const minutes = tzOffset(timeZone, now);
+  const minutes = getUtcOffsetMinutes(timeZone, now);
   lastOffsetsByTimeZone.set(timeZone, { timeMs: now.getTime(), minutes });
   return minutes;
 }

@@ -6,6 +6,7 @@ import { getCityName, type CityReference } from '../../domain/map/cityNames';
 import { METERS_PER_KILOMETER } from '../../domain/shared/coordinates';
 import type { Language } from '../../domain/shared/languages';
 import type { LocalDate } from '../../domain/shared/localDate';
+import { getPortableTimeZone } from '../../domain/shared/timeZones';
 import { CITY_NAME_LOADERS } from './cityNameLoaders';
 import { getLocaleTag } from './deviceLocale';
 import { getDateLocale } from './getDateLocale';
@@ -40,8 +41,11 @@ export function createFormatters(language: Language) {
     { getCacheKey: JSON.stringify },
   );
   const getDateTimeFormat = memoize(
-    (options: Intl.DateTimeFormatOptions) =>
-      new Intl.DateTimeFormat(localeTag, options),
+    ({ timeZone, ...options }: Intl.DateTimeFormatOptions) =>
+      new Intl.DateTimeFormat(localeTag, {
+        ...options,
+        timeZone: timeZone && getPortableTimeZone(timeZone),
+      }),
     { getCacheKey: JSON.stringify },
   );
   const getListFormat = once(() => new Intl.ListFormat(localeTag));

@@ -5,6 +5,7 @@ import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 import { pick } from 'es-toolkit';
 import type { CoffeeEvent, EventDetails } from '../../../domain/events/types';
+import { getPortableTimeZone } from '../../../domain/shared/timeZones';
 
 const DEFAULT_START_HOUR = 17;
 const DEFAULT_DURATION_MS = 2 * millisecondsInHour;
@@ -19,7 +20,8 @@ export function getEventFormValues(
   if (event) {
     return pick(event, ['title', 'description', 'startsAt', 'endsAt']);
   }
-  const tomorrow = addDays(startOfDay(new TZDate(Date.now(), timeZone)), 1);
+  const now = new TZDate(Date.now(), timeZone && getPortableTimeZone(timeZone));
+  const tomorrow = addDays(startOfDay(now), 1);
   const startsAt = setHours(tomorrow, DEFAULT_START_HOUR).getTime();
 
   return {
