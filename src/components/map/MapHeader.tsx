@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   countActiveFilters,
@@ -20,17 +21,15 @@ interface MapHeaderProps {
   cityName: string | undefined;
   filter: VenueFilter;
   onChangeFilter: (filter: VenueFilter) => void;
-  onOpenSearch: () => void;
-  onOpenFilters: () => void;
+  onOpenSheet: (sheet: 'search' | 'filters') => void;
   onHeightChange: (height: number) => void;
 }
 
-export function MapHeader({
+function MapHeaderView({
   cityName,
   filter,
   onChangeFilter,
-  onOpenSearch,
-  onOpenFilters,
+  onOpenSheet,
   onHeightChange,
 }: MapHeaderProps) {
   const { t } = useTranslation(['map', 'common']);
@@ -47,7 +46,7 @@ export function MapHeader({
         <Touchable
           aria-label={t('common:search')}
           aria-valuetext={cityName}
-          onPress={onOpenSearch}
+          onPress={() => onOpenSheet('search')}
           style={styles.searchButton}
         >
           <Icon icon={Search} size={20} />
@@ -71,7 +70,7 @@ export function MapHeader({
               : t('common:filters')
           }
           isSelected={filterCount > 0}
-          onPress={onOpenFilters}
+          onPress={() => onOpenSheet('filters')}
         />
         <QuickFilterChips
           isFloating
@@ -82,6 +81,8 @@ export function MapHeader({
     </Stack>
   );
 }
+
+export const MapHeader = memo(MapHeaderView);
 
 const useStyles = createThemedStyles(
   ({ colors, radius, shadows, spacing }) => ({

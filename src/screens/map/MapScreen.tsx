@@ -82,8 +82,7 @@ export function MapScreen() {
           cityName={cityName}
           filter={filter}
           onChangeFilter={setFilter}
-          onOpenSearch={openSearch}
-          onOpenFilters={() => setSheet('filters')}
+          onOpenSheet={setSheet}
           onHeightChange={setHeaderHeight}
         />
       }

@@ -1,4 +1,5 @@
 import Scale from 'lucide-react-native/icons/scale';
+import { memo } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,7 +16,7 @@ import { AppText } from '../../ui/AppText';
 import { Row } from '../../ui/Row';
 import { Tag } from '../../ui/Tag';
 
-export function BrewParameterFields({ form: { control } }: { form: BrewForm }) {
+function BrewParameterFieldsView({ form: { control } }: { form: BrewForm }) {
   const { t } = useTranslation('journal');
   const { formatRatio } = useFormatters();
   const { getFieldLabel } = useBrewLabels();
@@ -91,5 +92,7 @@ export function BrewParameterFields({ form: { control } }: { form: BrewForm }) {
     </>
   );
 }
+
+export const BrewParameterFields = memo(BrewParameterFieldsView);
 
 const styles = StyleSheet.create({ heading: { paddingTop: SPACING.sm } });

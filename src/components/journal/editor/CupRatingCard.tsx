@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../context/ServicesContext';
@@ -8,7 +9,7 @@ import { Card } from '../../ui/Card';
 import { Stack } from '../../ui/Stack';
 import { StarRatingInput } from '../../ui/StarRatingInput';
 
-export function CupRatingCard({ form }: { form: BrewForm }) {
+function CupRatingCardView({ form }: { form: BrewForm }) {
   const { t } = useTranslation('journal');
   const { haptics } = useServices();
   const { getVerdict } = useBrewLabels();
@@ -35,3 +36,5 @@ export function CupRatingCard({ form }: { form: BrewForm }) {
     </Card>
   );
 }
+
+export const CupRatingCard = memo(CupRatingCardView);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { RecipeForm } from '../../../hooks/recipes/recipeFormValues';
@@ -7,7 +8,7 @@ import { GramsField } from '../../brewing/GramsField';
 import { FormTextField } from '../../forms/FormTextField';
 import { Row } from '../../ui/Row';
 
-export function AmountFields({ form }: { form: RecipeForm }) {
+function AmountFieldsView({ form }: { form: RecipeForm }) {
   const { t } = useTranslation(['recipes', 'journal']);
   const { getWaterLabel } = useRecipeLabels();
   const { control } = form;
@@ -57,3 +58,5 @@ export function AmountFields({ form }: { form: RecipeForm }) {
     </>
   );
 }
+
+export const AmountFields = memo(AmountFieldsView);

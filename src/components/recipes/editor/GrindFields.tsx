@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { GRIND_SIZES } from '../../../../domain/recipes/types';
@@ -7,7 +8,7 @@ import { FormTextField } from '../../forms/FormTextField';
 import { OptionField } from '../../forms/OptionField';
 import { Row } from '../../ui/Row';
 
-export function GrindFields({ form: { control } }: { form: RecipeForm }) {
+function GrindFieldsView({ form: { control } }: { form: RecipeForm }) {
   const { t } = useTranslation('recipes');
   const grinder = useController({ control, name: 'grinder' }).field;
   const grindSize = useController({ control, name: 'grindSize' }).field;
@@ -40,3 +41,5 @@ export function GrindFields({ form: { control } }: { form: RecipeForm }) {
     </>
   );
 }
+
+export const GrindFields = memo(GrindFieldsView);

@@ -1,4 +1,5 @@
 import { intersection } from 'es-toolkit';
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BREWERS, type Brewer } from '../../../../domain/brewing/brewers';
@@ -12,7 +13,7 @@ function listMethodBrewers(method: BrewMethod): Brewer[] {
   return BREWERS.filter(brewer => listGearMethods([brewer]).includes(method));
 }
 
-export function MethodFields({ form: { control } }: { form: RecipeForm }) {
+function MethodFieldsView({ form: { control } }: { form: RecipeForm }) {
   const { t } = useTranslation(['recipes', 'brewing']);
   const method = useController({ control, name: 'method' }).field;
   const gear = useController({ control, name: 'gear' }).field;
@@ -39,3 +40,5 @@ export function MethodFields({ form: { control } }: { form: RecipeForm }) {
     </>
   );
 }
+
+export const MethodFields = memo(MethodFieldsView);

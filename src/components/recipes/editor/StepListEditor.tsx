@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { MAX_STEP_COUNT } from '../../../../domain/recipes/types';
@@ -8,7 +9,7 @@ import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { StepEditor } from './StepEditor';
 
-export function StepListEditor({ form }: { form: RecipeForm }) {
+function StepListEditorView({ form }: { form: RecipeForm }) {
   const { t } = useTranslation(['recipes', 'validation']);
   const { stepKeys, addStep, moveStep, removeStep } = useStepList(form);
 
@@ -44,3 +45,5 @@ export function StepListEditor({ form }: { form: RecipeForm }) {
     </>
   );
 }
+
+export const StepListEditor = memo(StepListEditorView);

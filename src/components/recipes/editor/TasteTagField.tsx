@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TASTE_TAGS } from '../../../../domain/recipes/types';
 import type { RecipeForm } from '../../../hooks/recipes/recipeFormValues';
 import { MultiChoiceChips } from '../../forms/MultiChoiceChips';
 
-export function TasteTagField({ form: { control } }: { form: RecipeForm }) {
+function TasteTagFieldView({ form: { control } }: { form: RecipeForm }) {
   const { t } = useTranslation('recipes');
   const { field } = useController({ control, name: 'tasteTags' });
 
@@ -18,3 +19,5 @@ export function TasteTagField({ form: { control } }: { form: RecipeForm }) {
     />
   );
 }
+
+export const TasteTagField = memo(TasteTagFieldView);
