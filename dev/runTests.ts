@@ -5,6 +5,7 @@ import {
   runWithTestEmulators,
   type CommandLine,
 } from './emulators/runWithTestEmulators';
+import { JEST_COMMAND } from './jestCommand';
 import { runCommand } from './processes/runCommand';
 
 /** This file needs a database that no other test has written to. */
@@ -26,11 +27,11 @@ runCommand(async () => {
   );
   const commandLines: CommandLine[] = [];
   if (firstPaths.length > 0) {
-    commandLines.push(['jest', FIRST_TEST_FILE]);
+    commandLines.push([...JEST_COMMAND, FIRST_TEST_FILE]);
   }
   if (otherPaths.length > 0) {
     commandLines.push([
-      'jest',
+      ...JEST_COMMAND,
       ...jestArguments,
       '--testPathIgnorePatterns',
       FIRST_TEST_FILE,

@@ -1,12 +1,19 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
+/** A query by role takes about 25 ms, so the default of 50 ms takes CPU time from the awaited work. */
+const ROLE_POLL_INTERVAL_MS = 150;
+
 /** Waits for the control with `role` and `name`, and presses it. */
 export async function pressControl(
   role: string,
   name: string | RegExp,
 ): Promise<void> {
-  const control = await screen.findByRole(role, { name });
+  const control = await screen.findByRole(
+    role,
+    { name },
+    { interval: ROLE_POLL_INTERVAL_MS },
+  );
   await act(async () => {
     fireEvent.press(control);
   });

@@ -12,7 +12,7 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-// React captures a stack trace for every element; at Jest's 100 frames that dominates rendering.
+// React captures a stack trace for every element, and each frame adds to the rendering time.
 Error.stackTraceLimit = 5;
 
 // React Native's Jest preset reports 200% text.

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const TIMEOUT_MS = 40000;
-const POLL_INTERVAL_MS = 100;
+const POLL_INTERVAL_MS = 200;
 
 /** Repeats `assertCondition` until it stops throwing, and returns its result. */
 export async function waitUntil<Result>(

@@ -86,6 +86,8 @@ export async function prepareEmulatorServer(
     env: {
       ...buildFunctionsEnvironment(suite),
       FUNCTIONS_DISCOVERY_TIMEOUT: String(FUNCTIONS_DISCOVERY_TIMEOUT_S),
+      // In a run of minutes, the JVM's optimizing compiler costs more CPU time than it saves.
+      JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1',
       NODE_OPTIONS: PRELOADED_MODULES.map(
         name => `--require "${require.resolve(name)}"`,
       ).join(' '),
