@@ -4,6 +4,11 @@ import { FieldValue, type Query } from 'firebase-admin/firestore';
 import { encodeDocument } from '../../domain/shared/documentTimes';
 import { firestore } from '../../functions/src/shared/admin';
 import { listDocuments } from '../../functions/src/shared/documents';
+import { registerFileTeardown } from './teardown';
+
+// A request that fails after its test file has ended throws in the worker's next file.
+// `terminate` waits for the pending requests, such as a transaction's rollback.
+registerFileTeardown(() => firestore.terminate());
 
 export function createId(prefix: string): string {
   return `${prefix}-${randomUUID().slice(0, 13)}`;

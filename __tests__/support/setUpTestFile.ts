@@ -4,7 +4,7 @@ import {
   TEST_SUITE,
 } from '../../dev/emulators/emulatorSuites';
 import { startFirestoreProxy } from './firestoreProxy/startFirestoreProxy';
-import { runTeardowns } from './teardown';
+import { runFileTeardowns, runTeardowns } from './teardown';
 
 // The Firestore SDK parses the same protocol definitions for each client, which takes about 50 ms.
 jest.mock('@grpc/proto-loader', () => {
@@ -40,6 +40,8 @@ beforeAll(async () => {
 });
 
 afterEach(runTeardowns);
+
+afterAll(runFileTeardowns);
 
 afterAll(() => firestoreProxy.stop());
 

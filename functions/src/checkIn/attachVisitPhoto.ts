@@ -18,8 +18,8 @@ export const attachVisitPhoto = defineCallable({
   schema: visitPhotoSchema,
   handleCall: ({ visitId, photoUrl }, { user }) =>
     firestore.runTransaction(async transaction => {
-      const [visit, review, media] = await Promise.all([
-        requireOwnVisit(transaction, user.id, visitId),
+      const visit = await requireOwnVisit(transaction, user.id, visitId);
+      const [review, media] = await Promise.all([
         findDocument(`venueReviews/${visitId}`, transaction),
         findDocument<{ userId: string }>(
           `media/${parseMediaId(photoUrl)}`,

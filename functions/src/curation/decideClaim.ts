@@ -30,11 +30,15 @@ export const decideClaim = defineCallable({
       requireStatus(claim, 'pending');
 
       const { userId, venueId } = claim;
-      const [claimant, venue, secret] = await Promise.all([
-        requireDocument<User>(`users/${userId}`, transaction),
-        requireDocument<Venue>(`venues/${venueId}`, transaction),
-        findDocument(`venueSecrets/${venueId}`, transaction),
-      ]);
+      const claimant = await requireDocument<User>(
+        `users/${userId}`,
+        transaction,
+      );
+      const venue = await requireDocument<Venue>(
+        `venues/${venueId}`,
+        transaction,
+      );
+      const secret = await findDocument(`venueSecrets/${venueId}`, transaction);
       await notifyOfDecision(transaction, {
         kind: 'claimDecision',
         userId,

@@ -23,9 +23,12 @@ export const revokeClaim = defineCallable({
       requireStatus(claim, 'approved');
 
       const { userId, venueId } = claim;
-      const [owner, venue, ownedVenueIds] = await Promise.all([
+      const venue = await requireDocument<Venue>(
+        `venues/${venueId}`,
+        transaction,
+      );
+      const [owner, ownedVenueIds] = await Promise.all([
         findLiveUser(userId, transaction),
-        requireDocument<Venue>(`venues/${venueId}`, transaction),
         listOwnedVenueIds(transaction, userId),
       ]);
       await createNotification(transaction, {
