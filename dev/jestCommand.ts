@@ -1,7 +1,11 @@
 import type { CommandLine } from './emulators/runWithTestEmulators';
 
-/** Rendering allocates many short-lived objects, which outlive V8's default semi-space of 16 MB. */
-const v8Options = ['--max-semi-space-size=64'];
+const v8Options = [
+  // Rendering allocates many short-lived objects, which outlive the default semi-space of 16 MB.
+  '--max-semi-space-size=64',
+  // The worker's later test files reuse the bytecode.
+  '--no-flush-bytecode',
+];
 
 // V8 optimizes the same functions again for each test file, and a higher threshold limits that
 // to the most frequently called ones. Later Node versions do not have this option.

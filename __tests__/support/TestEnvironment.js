@@ -2,6 +2,7 @@ const vm = require('node:vm');
 const { ModernFakeTimers } = require('@jest/fake-timers');
 const { ModuleMocker } = require('jest-mock');
 const { installCommonGlobals } = require('jest-util');
+require('./shareCompiledModules');
 
 /** Node's modules return instances of these classes, so `instanceof` needs Node's constructors. */
 const SHARED_CLASSES = { ArrayBuffer, Uint8Array };

@@ -1,6 +1,5 @@
 /** Rules tests run under their own project id, where no triggers fire. */
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import {
   initializeTestEnvironment,
   type RulesTestEnvironment,
@@ -19,10 +18,8 @@ let environment: RulesTestEnvironment;
 beforeAll(async () => {
   // The SDK logs each refusal, which these tests cause on purpose.
   setLogLevel('silent');
-  environment = await initializeTestEnvironment({
-    projectId,
-    firestore: { rules: readFileSync('firestore.rules', 'utf8') },
-  });
+  // The emulator applies `firestore.rules` to every project. Passing it here would recompile it.
+  environment = await initializeTestEnvironment({ projectId });
 });
 
 afterAll(async () => {
