@@ -15,6 +15,10 @@ const STATE_OVERRIDES = {
   loading: { connection: 'stalled' },
   error: { connection: 'failing' },
   offline: { steps: changeConnection('offline') },
+  // A reconnection refreshes the screen's data.
+  'refresh-error': {
+    steps: chainSteps(changeConnection('offline'), changeConnection('failing')),
+  },
   guest: { login: 'guest' },
   'no-access': { login: 'new-drinker' },
 } satisfies Record<string, Partial<Scenario>>;
@@ -41,11 +45,16 @@ export function buildStateScenarios(
   }));
 }
 
-/** Returns the loading, error and offline states of a screen that reads from the server. */
+/** Returns the loading, error, offline and failed refresh states of a screen that reads from the server. */
 export function buildReadScenarios(
   screen: Omit<Scenario, 'steps'>,
 ): Scenario[] {
-  return buildStateScenarios(screen, ['loading', 'error', 'offline']);
+  return buildStateScenarios(screen, [
+    'loading',
+    'error',
+    'offline',
+    'refresh-error',
+  ]);
 }
 
 /** Returns `<name>-<suffix>`, which runs `nextSteps` after the steps of `scenario`. */

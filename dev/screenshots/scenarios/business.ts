@@ -57,7 +57,13 @@ function createClaimSeed(
 
 export const scenarios: Scenario[] = [
   { ...dashboard, name: 'business-home' },
-  ...buildStateScenarios(dashboard, ['loading', 'error', 'offline', 'guest']),
+  ...buildStateScenarios(dashboard, [
+    'loading',
+    'error',
+    'offline',
+    'refresh-error',
+    'guest',
+  ]),
   { ...dashboard, name: 'business-empty', login: 'new-drinker' },
   {
     ...dashboard,

@@ -119,7 +119,7 @@ export const scenarios: Scenario[] = [
     buildStateScenarios(screen, ['loading', 'error', 'guest', 'no-access']),
   ),
   ...[events, recipes, code].flatMap(screen =>
-    buildStateScenarios(screen, ['offline']),
+    buildStateScenarios(screen, ['offline', 'refresh-error']),
   ),
   ...[bar, events, recipes, code].map(screen => ({
     ...screen,

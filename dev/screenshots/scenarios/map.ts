@@ -1,5 +1,6 @@
 import { getSeedVenue } from '../../seed/venues/seedVenueList';
 import type { Scenario, ScenarioActions } from '../scenario';
+import { chainSteps, changeConnection } from '../scenarioSteps';
 
 const MAP = { path: 'map', login: 'regular-drinker' } as const;
 const READ_STATES = [
@@ -8,6 +9,7 @@ const READ_STATES = [
 ] as const;
 const LONG_NAME_VENUE = getSeedVenue('kaffeehaus-morgenroete');
 const EMPTY_AREA_POSITION = { lat: 49.195, lon: 16.608 };
+const NO_EVENTS_POSITION = { lat: 38.711, lon: -9.139 };
 /** Near the festival with the longest location name. */
 const FESTIVAL_POSITION = { lat: 50.105, lon: 14.4461 };
 
@@ -125,7 +127,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'map-nearest-events',
     ...MAP,
-    position: { lat: 38.711, lon: -9.139 },
+    position: NO_EVENTS_POSITION,
     steps: showNearestEvents,
   },
   {
@@ -137,6 +139,19 @@ export const scenarios: Scenario[] = [
     name: 'map-offline',
     ...MAP,
     steps: ({ setConnection }) => setConnection('offline'),
+  },
+  {
+    name: 'map-search-offline',
+    ...MAP,
+    steps: chainSteps(changeConnection('offline'), actions =>
+      searchMap(actions, 'la'),
+    ),
+  },
+  {
+    name: 'map-events-offline',
+    ...MAP,
+    position: NO_EVENTS_POSITION,
+    steps: chainSteps(showNearestEvents, changeConnection('offline')),
   },
   {
     name: 'map-locate-denied',

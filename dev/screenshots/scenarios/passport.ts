@@ -1,4 +1,5 @@
 import type { Scenario } from '../scenario';
+import { chainSteps, changeConnection, pressControls } from '../scenarioSteps';
 import { buildReadScenarios } from '../stateScenarios';
 
 const PASSPORT = { path: 'passport', login: 'regular-drinker' } as const;
@@ -25,6 +26,14 @@ export const scenarios: Scenario[] = [
   },
   { ...CITY, height: 1500 },
   ...buildReadScenarios(CITY),
+  {
+    ...CITY,
+    name: 'passport-city-photo-saving',
+    steps: chainSteps(
+      changeConnection('stalled'),
+      pressControls('checkIn:photo.addPublic', 'checkIn:photo.choose'),
+    ),
+  },
   { ...CITY, name: 'passport-city-guest', login: 'guest' },
   { ...PASSPORT, name: 'passport-city-missing', path: 'passport/vienna-at' },
   { ...MILES, name: 'passport-miles' },
