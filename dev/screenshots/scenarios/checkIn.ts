@@ -2,6 +2,7 @@ import type { CheckInResult, Visit } from '../../../domain/checkIn/types';
 import { createFakeCrypto } from '../../fakes/createFakeCrypto';
 import { getSeedQrPayload } from '../../seed/checkIn/seedQrCodes';
 import { getSeedVenue } from '../../seed/venues/seedVenueList';
+import { waitUntilPageIdle } from '../createScenarioActions';
 import type { Scenario } from '../scenario';
 import { STAMP_ANIMATION_MS, stubCheckIn } from '../stubCheckIn';
 
@@ -56,13 +57,15 @@ export const scenarios: Scenario[] = [
   {
     ...SCANNER,
     name: 'check-in-camera-error',
-    steps: ({ page }) =>
-      page.evaluate(() => {
+    async steps({ page }) {
+      await page.evaluate(() => {
         const { ScannerView, crashReporter } = window.preview.services;
         // The preview logs each report as a console error, which would fail the capture.
         crashReporter.reportError = () => {};
         ScannerView.emitError(new Error('The camera is in use'));
-      }),
+      });
+      await waitUntilPageIdle(page);
+    },
   },
   {
     ...SCANNER,
