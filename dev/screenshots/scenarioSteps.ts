@@ -33,6 +33,12 @@ export function changeConnection(connection: Connection): ScenarioStep {
   return ({ setConnection }) => setConnection(connection);
 }
 
+/** A reconnection refreshes the screen's data. */
+export const failRefresh = chainSteps(
+  changeConnection('offline'),
+  changeConnection('failing'),
+);
+
 /** A queued save is busy only until it is stored on the phone. */
 export async function stallStorage({
   page,

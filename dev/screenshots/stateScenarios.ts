@@ -3,6 +3,7 @@ import type { Scenario } from './scenario';
 import {
   chainSteps,
   changeConnection,
+  failRefresh,
   failStorage,
   pressControls,
   stallStorage,
@@ -15,10 +16,7 @@ const STATE_OVERRIDES = {
   loading: { connection: 'stalled' },
   error: { connection: 'failing' },
   offline: { steps: changeConnection('offline') },
-  // A reconnection refreshes the screen's data.
-  'refresh-error': {
-    steps: chainSteps(changeConnection('offline'), changeConnection('failing')),
-  },
+  'refresh-error': { steps: failRefresh },
   guest: { login: 'guest' },
   'no-access': { login: 'new-drinker' },
 } satisfies Record<string, Partial<Scenario>>;

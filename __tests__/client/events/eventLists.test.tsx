@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { getEventInterestId } from '../../../domain/events/types';
 import { fetchEventSummaries, fetchVenueEvents } from '../../../src/api/events';
 import { AppError } from '../../../src/utils/errors';
@@ -48,6 +48,23 @@ it("shows a failed read in the map's event sheet as an error", async () => {
 
   expect(
     await screen.findByText('This is taking too long. Please try again.'),
+  ).toBeOnTheScreen();
+});
+
+it("says in the map's event sheet that the phone is offline", async () => {
+  const event = await createMapEvent();
+  const { device } = await launchApp({
+    device: createDeviceAt({ lat: event.lat + 0.2, lon: event.lon }),
+  });
+  await pressButton('Nearest events');
+  await screen.findByText(event.title);
+
+  await act(async () => device.network.setOnline(false));
+
+  expect(
+    await screen.findByText(
+      'You are offline. Showing what is saved on this phone.',
+    ),
   ).toBeOnTheScreen();
 });
 

@@ -121,6 +121,7 @@ export const scenarios: Scenario[] = [
   ...[events, recipes, code].flatMap(screen =>
     buildStateScenarios(screen, ['offline', 'refresh-error']),
   ),
+  ...buildStateScenarios(bar, ['refresh-error']),
   ...[bar, events, recipes, code].map(screen => ({
     ...screen,
     name: `${screen.name}-empty`,

@@ -94,7 +94,7 @@ export const scenarios: Scenario[] = [
     buildStateScenarios(screen, ['loading', 'error']),
   ),
   ...[...lists, venue].flatMap(screen =>
-    buildStateScenarios(screen, ['offline']),
+    buildStateScenarios(screen, ['offline', 'refresh-error']),
   ),
   // Every curator screen gets these two states from CuratorGate; these are its two headers.
   ...[home, vetting].flatMap(screen =>

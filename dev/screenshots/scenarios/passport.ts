@@ -1,5 +1,10 @@
 import type { Scenario } from '../scenario';
-import { chainSteps, changeConnection, pressControls } from '../scenarioSteps';
+import {
+  chainSteps,
+  changeConnection,
+  failRefresh,
+  pressControls,
+} from '../scenarioSteps';
 import { buildReadScenarios } from '../stateScenarios';
 
 const PASSPORT = { path: 'passport', login: 'regular-drinker' } as const;
@@ -14,6 +19,7 @@ export const scenarios: Scenario[] = [
     height: 1300,
     steps: ({ setConnection }) => setConnection('offline'),
   },
+  { ...PASSPORT, name: 'passport-refresh-error', steps: failRefresh },
   { ...PASSPORT, name: 'passport-empty', login: 'new-drinker' },
   { ...PASSPORT, name: 'passport-guest', login: 'guest' },
   { ...PASSPORT, name: 'passport-loading', connection: 'stalled' },

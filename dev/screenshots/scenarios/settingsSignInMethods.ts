@@ -4,6 +4,7 @@ import type { Scenario } from '../scenario';
 import {
   chainSteps,
   changeConnection,
+  failRefresh,
   enterText,
   pressControls,
 } from '../scenarioSteps';
@@ -54,6 +55,11 @@ export const scenarios: Scenario[] = [
     ...settings,
     name: 'settings-methods-offline',
     steps: chainSteps(openMethods, changeConnection('offline')),
+  },
+  {
+    ...settings,
+    name: 'settings-methods-refresh-error',
+    steps: chainSteps(openMethods, failRefresh),
   },
   {
     name: 'settings-methods-unverified',

@@ -9,6 +9,7 @@ import { BeanTasteCard } from '../matching/BeanTasteCard';
 import { WantAlertCard } from '../matching/WantAlertCard';
 import { WantButton } from '../matching/WantButton';
 import { OfflineBanner } from '../shell/OfflineBanner';
+import { ReadErrorBanner } from '../shell/ReadErrorBanner';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -33,7 +34,7 @@ export function CatalogBeanDetail({ bean }: { bean: Bean }) {
         </ButtonRow>
       }
     >
-      <OfflineBanner />
+      {venues.data ? <ReadErrorBanner resource={venues} /> : <OfflineBanner />}
       <BeanTasteCard bean={bean} />
       <BeanRatingCard bean={bean} />
       <WantAlertCard bean={bean} />

@@ -6,7 +6,7 @@ import { useFriends } from '../../hooks/friends/useFriends';
 import { useFormatters } from '../../hooks/i18n/useFormatters';
 import { useSharedRecipes } from '../../hooks/recipes/useSharedRecipes';
 import { SPACING } from '../../theme/metrics';
-import { OfflineBanner } from '../shell/OfflineBanner';
+import { ReadErrorBanner } from '../shell/ReadErrorBanner';
 import { ResourceView } from '../shell/ResourceView';
 import { EmptyState } from '../ui/EmptyState';
 import { ListSkeleton } from '../ui/ListSkeleton';
@@ -48,7 +48,7 @@ export function PeopleList() {
       }
       ListHeaderComponent={
         <Stack style={styles.header}>
-          <OfflineBanner />
+          {friends.data && <ReadErrorBanner resource={friends} />}
           <MyQrCard />
           <FriendCodeActions />
           <SectionHeader

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { MapEvents } from '../../../domain/events/selectEvents';
 import { useEventSummaries } from '../../hooks/events/useEventSummaries';
 import { EventListItem } from '../events/EventListItem';
+import { ReadErrorBanner } from '../shell/ReadErrorBanner';
 import { ResourceView } from '../shell/ResourceView';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -46,6 +47,7 @@ export function MapEventsSheet({
         />
       }
     >
+      {summaries.data && <ReadErrorBanner resource={summaries} />}
       {mapEvents.events.slice(0, MAX_ROW_COUNT).map(summary => (
         <EventListItem key={summary.id} summary={summary} />
       ))}

@@ -63,6 +63,7 @@ export function MapSearchResults({
   }
   return (
     <>
+      <ReadErrorBanner resource={serverResource} />
       {displayedCities.length > 0 && (
         <Stack gap="xxs">
           <AppText variant="overline" role="heading">
@@ -100,7 +101,6 @@ export function MapSearchResults({
       {isLoading && venues.length === 0 && (
         <ListSkeleton rowCount={hasQuery ? 1 : 4} />
       )}
-      <ReadErrorBanner resource={serverResource} />
       <Button
         {...suggestAction}
         variant="text"

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { PassportCity } from '../../hooks/passport/usePassportCity';
 import { SPACING } from '../../theme/metrics';
-import { OfflineBanner } from '../shell/OfflineBanner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -22,7 +21,6 @@ export function CityOverview({ earnedStamp, venues }: PassportCity) {
 
   return (
     <Stack style={styles.overview}>
-      <OfflineBanner />
       <CityStampHero earnedStamp={earnedStamp} />
       <SectionHeader title={t('venueCount', { count: venues.length })} />
       <Card>

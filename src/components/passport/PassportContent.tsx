@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 import type { Passport } from '../../hooks/passport/usePassport';
-import { OfflineBanner } from '../shell/OfflineBanner';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Stack } from '../ui/Stack';
 import { BadgeSection } from './BadgeSection';
@@ -22,7 +21,6 @@ export function PassportContent({
 
   return (
     <>
-      <OfflineBanner />
       <LevelCard miles={user.miles} onPress={openHistory} />
       {earnedStamps.length === 0 ? (
         <PassportInvitation

@@ -6,7 +6,7 @@ import { NoReviewsState } from '../../components/checkIn/NoReviewsState';
 import { RatingSummary } from '../../components/checkIn/RatingSummary';
 import { ReviewCard } from '../../components/checkIn/ReviewCard';
 import { ReviewSafetySheet } from '../../components/checkIn/ReviewSafetySheet';
-import { OfflineBanner } from '../../components/shell/OfflineBanner';
+import { ReadErrorBanner } from '../../components/shell/ReadErrorBanner';
 import { PagedListFooter } from '../../components/shell/PagedListFooter';
 import { ResourceView } from '../../components/shell/ResourceView';
 import { ListSkeleton } from '../../components/ui/ListSkeleton';
@@ -57,7 +57,7 @@ export function VenueReviewsScreen({ route }: ScreenProps<'VenueReviews'>) {
         )}
         ListHeaderComponent={
           <Stack>
-            <OfflineBanner />
+            <ReadErrorBanner resource={reviews} />
             {venue && venue.ratingCount > 0 && (
               <RatingSummary aggregates={venue} />
             )}

@@ -6,7 +6,7 @@ import { IntroCard } from '../../components/business/IntroCard';
 import { CityStampGrid } from '../../components/curation/CityStampGrid';
 import { CuratorGate } from '../../components/curation/CuratorGate';
 import { CityPickerSheet } from '../../components/map/CityPickerSheet';
-import { OfflineBanner } from '../../components/shell/OfflineBanner';
+import { ReadErrorBanner } from '../../components/shell/ReadErrorBanner';
 import { ResourceView } from '../../components/shell/ResourceView';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -43,7 +43,7 @@ export function CityStampsScreen() {
           />
         }
       >
-        <OfflineBanner />
+        {resource.data && <ReadErrorBanner resource={resource} />}
         <ResourceView resource={resource} skeleton={skeleton}>
           {cities =>
             cities.length > 0 ? (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { JournalStateView } from '../../components/journal/JournalStateView';
 import { BrewCalendarContent } from '../../components/journal/streak/BrewCalendarContent';
 import { CalendarSkeleton } from '../../components/journal/streak/CalendarSkeleton';
-import { OfflineBanner } from '../../components/shell/OfflineBanner';
+import { ReadErrorBanner } from '../../components/shell/ReadErrorBanner';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -43,7 +43,7 @@ export function BrewCalendarScreen({ route }: ScreenProps<'BrewCalendar'>) {
       {...pullToRefresh}
     >
       <JournalStateView resource={resource} skeleton={<CalendarSkeleton />}>
-        <OfflineBanner />
+        <ReadErrorBanner resource={resource} />
         <BrewCalendarContent calendar={calendar} />
       </JournalStateView>
     </Screen>

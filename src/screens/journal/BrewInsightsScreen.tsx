@@ -3,7 +3,7 @@ import { InsightsSkeleton } from '../../components/journal/insights/InsightsSkel
 import { JournalOverviewSection } from '../../components/journal/insights/JournalOverviewSection';
 import { SubjectInsights } from '../../components/journal/insights/SubjectInsights';
 import { JournalStateView } from '../../components/journal/JournalStateView';
-import { OfflineBanner } from '../../components/shell/OfflineBanner';
+import { ReadErrorBanner } from '../../components/shell/ReadErrorBanner';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
@@ -24,7 +24,7 @@ export function BrewInsightsScreen({ route }: ScreenProps<'BrewInsights'>) {
         skeleton={<InsightsSkeleton />}
         subject="insights"
       >
-        <OfflineBanner />
+        <ReadErrorBanner resource={resource} />
         <SubjectInsights entries={entries} initialSubject={route.params} />
         <JournalOverviewSection entries={entries} />
       </JournalStateView>

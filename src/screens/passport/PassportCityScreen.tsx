@@ -6,12 +6,14 @@ import { PassportCitySkeleton } from '../../components/passport/PassportCitySkel
 import { StampShareCard } from '../../components/passport/StampShareCard';
 import { VisitCard } from '../../components/passport/VisitCard';
 import { GuestState } from '../../components/shell/GuestState';
+import { ReadErrorBanner } from '../../components/shell/ReadErrorBanner';
 import { ResourceView } from '../../components/shell/ResourceView';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { PullToRefresh } from '../../components/ui/PullToRefresh';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { Stack } from '../../components/ui/Stack';
 import { useScreenContentInsets } from '../../components/ui/useScreenContentInsets';
 import { VirtualList } from '../../components/ui/VirtualList';
 import { useUserId } from '../../hooks/auth/useUserId';
@@ -91,7 +93,12 @@ export function PassportCityScreen({ route }: ScreenProps<'PassportCity'>) {
         data={visits}
         keyExtractor={visit => visit.id}
         renderItem={({ item }) => <VisitCard visit={item} />}
-        ListHeaderComponent={<CityOverview {...city.data} />}
+        ListHeaderComponent={
+          <Stack>
+            <ReadErrorBanner resource={city} />
+            <CityOverview {...city.data} />
+          </Stack>
+        }
         refreshControl={
           <PullToRefresh refreshing={isRefreshing} onRefresh={onRefresh} />
         }

@@ -5,6 +5,7 @@ import { BadgeSection } from '../../components/passport/BadgeSection';
 import { PassportContent } from '../../components/passport/PassportContent';
 import { PassportInvitation } from '../../components/passport/PassportInvitation';
 import { PassportSkeleton } from '../../components/passport/PassportSkeleton';
+import { ReadErrorBanner } from '../../components/shell/ReadErrorBanner';
 import { ResourceView } from '../../components/shell/ResourceView';
 import { TabHeader } from '../../components/shell/TabHeader';
 import { IconButton } from '../../components/ui/IconButton';
@@ -50,6 +51,7 @@ export function PassportScreen() {
   }
   return (
     <Screen header={header} {...refreshProps}>
+      {passport.data && <ReadErrorBanner resource={passport} />}
       <ResourceView resource={passport} skeleton={<PassportSkeleton />}>
         {content => <PassportContent {...content} />}
       </ResourceView>

@@ -1,12 +1,10 @@
 import { RecipeDetail } from '../../components/recipes/detail/RecipeDetail';
 import { RecipeResourceView } from '../../components/recipes/RecipeResourceView';
-import { usePullToRefresh } from '../../hooks/data/usePullToRefresh';
 import { useRecipe } from '../../hooks/recipes/useRecipe';
 import type { ScreenProps } from '../../navigation/types';
 
 export function RecipeScreen({ route }: ScreenProps<'Recipe'>) {
   const resource = useRecipe(route.params.recipeId);
-  const refreshProps = usePullToRefresh(resource);
 
   // The key resets the chosen dose when the recipe's own dose changes.
   return (
@@ -15,7 +13,7 @@ export function RecipeScreen({ route }: ScreenProps<'Recipe'>) {
         <RecipeDetail
           key={`${recipe.id}/${recipe.doseG}`}
           recipe={recipe}
-          {...refreshProps}
+          resource={resource}
         />
       )}
     </RecipeResourceView>

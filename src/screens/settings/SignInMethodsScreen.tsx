@@ -4,7 +4,7 @@ import { AccountAddressCard } from '../../components/settings/AccountAddressCard
 import { MenuSkeleton } from '../../components/settings/MenuSkeleton';
 import { PasskeyList } from '../../components/settings/PasskeyList';
 import { SignInMethodList } from '../../components/settings/SignInMethodList';
-import { OfflineBanner } from '../../components/shell/OfflineBanner';
+import { ReadErrorBanner } from '../../components/shell/ReadErrorBanner';
 import { ResourceView } from '../../components/shell/ResourceView';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
@@ -51,7 +51,7 @@ export function SignInMethodsScreen() {
       >
         {loadedMethods => (
           <>
-            <OfflineBanner />
+            <ReadErrorBanner resource={methods} />
             <AccountAddressCard
               methods={loadedMethods}
               emailVerification={emailVerification}

@@ -10,7 +10,7 @@ import { useFormatters } from '../../../hooks/i18n/useFormatters';
 import type { BarEntry } from '../../../hooks/venues/useBarEntries';
 import { BeanListItem } from '../../beans/BeanListItem';
 import { BeanPickerSheet } from '../../beans/BeanPickerSheet';
-import { OfflineBanner } from '../../shell/OfflineBanner';
+import { ReadErrorBanner } from '../../shell/ReadErrorBanner';
 import { ResourceView } from '../../shell/ResourceView';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -62,7 +62,7 @@ export function BarManager({
         />
       }
     >
-      <OfflineBanner />
+      {entries.data && <ReadErrorBanner resource={entries} />}
       <ResourceView resource={entries} skeleton={<ListSkeleton />}>
         {activeEntries =>
           activeEntries.length > 0 ? (

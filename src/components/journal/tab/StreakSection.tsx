@@ -1,6 +1,6 @@
 import type { Journal } from '../../../hooks/journal/useJournal';
 import type { StreakStatus } from '../../../hooks/journal/useStreak';
-import { OfflineBanner } from '../../shell/OfflineBanner';
+import { ReadErrorBanner } from '../../shell/ReadErrorBanner';
 import { StreakHero } from '../streak/StreakHero';
 import { StreakSkeleton } from '../streak/StreakSkeleton';
 import { JournalErrorCard } from './JournalErrorCard';
@@ -18,7 +18,7 @@ export function StreakSection({
   if (isGuest || resource.data) {
     return (
       <>
-        <OfflineBanner />
+        <ReadErrorBanner resource={resource} />
         <StreakHero streak={streak} latestEntry={entries[0]} />
       </>
     );

@@ -2,11 +2,13 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { isHiddenRecipe, type Recipe } from '../../../../domain/recipes/types';
+import type { Resource } from '../../../hooks/data/resource';
+import { usePullToRefresh } from '../../../hooks/data/usePullToRefresh';
 import { useOpenPlayer } from '../../../hooks/recipes/useOpenPlayer';
 import { useScaledRecipe } from '../../../hooks/recipes/useScaledRecipe';
 import type { Overlaid } from '../../../store/writeQueue/overlay';
 import { ChampionSwitch } from '../../curation/ChampionSwitch';
-import { OfflineBanner } from '../../shell/OfflineBanner';
+import { ReadErrorBanner } from '../../shell/ReadErrorBanner';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -23,12 +25,13 @@ import { RecipeStepList } from './RecipeStepList';
 
 interface RecipeDetailProps {
   recipe: Overlaid<Recipe>;
-  isRefreshing: boolean;
-  onRefresh: () => void;
+  /** The read that delivered `recipe`. */
+  resource: Resource<unknown>;
 }
 
-export function RecipeDetail({ recipe, ...refreshProps }: RecipeDetailProps) {
+export function RecipeDetail({ recipe, resource }: RecipeDetailProps) {
   const { t } = useTranslation(['recipes', 'threads']);
+  const refreshProps = usePullToRefresh(resource);
   const scaling = useScaledRecipe(recipe);
   const openPlayer = useOpenPlayer();
 
@@ -52,7 +55,7 @@ export function RecipeDetail({ recipe, ...refreshProps }: RecipeDetailProps) {
         />
       }
     >
-      <OfflineBanner />
+      <ReadErrorBanner resource={resource} />
       {isHiddenRecipe(recipe) && (
         <Banner
           tone="secondary"
