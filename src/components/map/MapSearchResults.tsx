@@ -4,12 +4,14 @@ import type { City, VenueCity } from '../../../domain/map/types';
 import type { Coordinates } from '../../../domain/shared/coordinates';
 import { sortByDistance } from '../../../domain/shared/sortByDistance';
 import type { Venue } from '../../../domain/venues/types';
+import { useErrorMessage } from '../../hooks/i18n/useErrorMessage';
 import { useMapSearch } from '../../hooks/map/useMapSearch';
 import { useVenueCities } from '../../hooks/map/useVenueCities';
 import { ReadErrorBanner } from '../shell/ReadErrorBanner';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
 import { ListSkeleton } from '../ui/ListSkeleton';
 import { Stack } from '../ui/Stack';
 import { VenueListItem } from '../venues/VenueListItem';
@@ -33,6 +35,7 @@ export function MapSearchResults({
   onSuggestVenue,
 }: MapSearchResultsProps) {
   const { t } = useTranslation(['map', 'venues', 'common']);
+  const getErrorMessage = useErrorMessage();
   const cityResource = useVenueCities();
   const listedCities = cityResource.data ?? [];
   const { hasQuery, cities, venues, serverVenues } = useMapSearch(
@@ -44,7 +47,8 @@ export function MapSearchResults({
     ? cities
     : sortByDistance(listedCities, origin).slice(0, MAX_LISTED_CITY_COUNT);
   const serverResource = hasQuery ? serverVenues : cityResource;
-  const isLoading = !serverResource.data && !serverResource.errorReason;
+  const { errorReason } = serverResource;
+  const isLoading = !serverResource.data && !errorReason;
   const suggestAction = {
     label: t('venues:suggest.title'),
     onPress: onSuggestVenue,
@@ -58,6 +62,16 @@ export function MapSearchResults({
         title={t('common:noResults')}
         message={t('search.noResults')}
         action={suggestAction}
+      />
+    );
+  }
+  if (errorReason && displayedCities.length + venues.length === 0) {
+    return (
+      <ErrorState
+        isCompact
+        message={getErrorMessage(errorReason)}
+        isOffline={errorReason === 'offline'}
+        onRetry={serverResource.refresh}
       />
     );
   }

@@ -23,7 +23,7 @@ export function ListedVenuesScreen() {
     <CuratorGate title={t('listed.title')}>
       <Screen
         layout="list"
-        gap="xs"
+        gap="sm"
         header={<ScreenHeader title={t('listed.title')} />}
       >
         <Stack hasGutter>
